@@ -1,0 +1,41 @@
+// Exports the app to app/dist, with a service worker and precompressed files. --quick skips the compression.
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+import { exportApp } from './expo.js';
+import { WEB_BUILD } from './run.js';
+
+async function writeServiceWorker() {
+  const { warnings } = await generateSW({
+    globDirectory: WEB_BUILD,
+    globPatterns: ['**/*.{js,css,html,ttf,woff2,png,ico}'],
+    // Fonts are exported under assets/node_modules, which Workbox ignores by default.
+    globIgnores: [],
+    swDest: join(WEB_BUILD, 'sw.js'),
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    dontCacheBustURLsMatching: /[.-][\da-f]{32}\./,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api(\/|$)/],
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    clientsClaim: true,
+    skipWaiting: true,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+async function precompress(file) {
+  const bytes = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+exportApp(['web'], WEB_BUILD);
+await writeServiceWorker();
+if (!process.argv.includes('--quick')) {
+  const names = await readdir(WEB_BUILD, { recursive: true });
+  const compressible = names.filter((name) => /\.(js|css|ttf)$/.test(name));
+  await Promise.all(compressible.map((name) => precompress(join(WEB_BUILD, name))));
+}
