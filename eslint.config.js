@@ -64,7 +64,10 @@ export default defineConfig([
   },
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
 
-  layer(['packages/rules/src/**'], [{ regex: '^[^.]', message: 'The rules are pure and import nothing.' }]),
+  layer(
+    ['packages/rules/src/**'],
+    [{ regex: '^(?![.]|dequal)', message: 'The rules are pure: no I/O or framework.' }],
+  ),
   {
     files: ['packages/rules/src/**'],
     rules: {
