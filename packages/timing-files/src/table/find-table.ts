@@ -1,0 +1,63 @@
+import { SEPARATORS, splitCells, withPlainLineEnds, type CellLine } from '../text/cells';
+import type { LineProblem } from '../text/problems';
+import { layoutOfHeadings, type Column, type Layout } from './columns';
+import { guessLayout, type TableKind } from './guess-layout';
+
+export interface TableLine {
+  line: number;
+  cell: (column: Column) => string;
+}
+
+export interface FoundTable {
+  layout: Layout;
+  hasHeadings: boolean;
+  /** The lines above the headings. */
+  titles: string[];
+  lines: TableLine[];
+  problems: LineProblem[];
+}
+
+const LINES_SEARCHED = 30;
+
+const sizeOf = (layout: Layout): number => Object.keys(layout).length;
+
+/** The line near the top that, cut at some separator, names the most columns. */
+export function findHeadings(text: string): (CellLine & { separator: string; layout: Layout }) | undefined {
+  return SEPARATORS.flatMap((separator) =>
+    splitCells(text, separator, [], LINES_SEARCHED).map((line) => ({
+      ...line,
+      separator,
+      layout: layoutOfHeadings(line.cells),
+    })),
+  )
+    .filter(({ layout, cells }) => {
+      const namesSomeone = layout.last ?? layout.name ?? layout.school ?? layout.bib;
+      return namesSomeone && sizeOf(layout) >= Math.min(2, cells.filter(Boolean).length);
+    })
+    .sort((a, b) => sizeOf(b.layout) - sizeOf(a.layout) || a.line - b.line)[0];
+}
+
+// A comma comes last, since "Moss, Ada" and "10,41" hold one.
+const likelySeparator = (text: string): string => ['\t', ';', '|'].find((mark) => text.includes(mark)) ?? ',';
+
+export function findTable(typed: string, kind: TableKind): FoundTable {
+  const text = withPlainLineEnds(typed);
+  const headings = findHeadings(text);
+  const problems: LineProblem[] = [];
+  const all = splitCells(text, headings?.separator ?? likelySeparator(text), problems);
+  const headingLine = headings?.line ?? 0;
+  const headingText = headings?.cells.join();
+  // Long reports repeat their headings on every page.
+  const body = all.filter(({ line, cells }) => line > headingLine && cells.join() !== headingText);
+  const layout = headings?.layout ?? guessLayout(body, kind);
+  return {
+    layout,
+    hasHeadings: Boolean(headings),
+    titles: all.filter(({ line }) => line < headingLine).map(({ cells }) => cells.filter(Boolean).join(' ')),
+    lines: body.map(({ line, cells }) => ({
+      line,
+      cell: (column) => layout[column]?.map((position) => cells[position]).find(Boolean) ?? '',
+    })),
+    problems,
+  };
+}

@@ -1,0 +1,30 @@
+/** A line that could not be read. Lines count from 1; 0 stands for the whole file. */
+export interface LineProblem {
+  line: number;
+  message: string;
+}
+
+/** Thrown while reading a line, with the cause in words for the timer. */
+export class Unreadable extends Error {}
+
+/** Reads each line on its own, so that a bad one is reported and the others are kept. */
+export function readEach<Line extends { line: number }, Row>(
+  lines: Line[],
+  problems: LineProblem[],
+  read: (line: Line) => Row,
+): Row[] {
+  return lines.flatMap((line) => {
+    try {
+      return [read(line)];
+    } catch (error) {
+      if (!(error instanceof Unreadable)) throw error;
+      problems.push({ line: line.line, message: error.message });
+      return [];
+    }
+  });
+}
+
+const LONGEST_QUOTE = 60;
+
+export const quoted = (text: string): string =>
+  `"${text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text}"`;
