@@ -21,7 +21,7 @@ export const text = (maxLength: number): z.ZodString =>
 export const name = text(LIMITS.nameLength).min(1, `Must be 1 to ${LIMITS.nameLength} characters`);
 
 /** Text that may be left blank, and that spreadsheets often hold as a number: a bib or a grade. */
-export const label = (maxLength: number) =>
+export const label = (maxLength: number): z.ZodType<string | null, string | number | null> =>
   z
     .union([text(maxLength), z.int().transform(String)])
     .nullable()
@@ -31,7 +31,9 @@ export const list = <Item extends z.ZodType>(item: Item, limit: number, what: st
   z.array(item).max(limit, `At most ${limit.toLocaleString('en-US')} ${what}`);
 
 /** A field that may be left out or null; either way it is absent afterwards. */
-export const omissible = <Value extends z.ZodType>(value: Value) =>
+export const omissible = <Value extends z.ZodType>(
+  value: Value,
+): z.ZodOptional<z.ZodType<NonNullable<z.output<Value>> | undefined, z.input<Value> | null>> =>
   value
     .nullable()
     .transform((given) => given ?? undefined)
