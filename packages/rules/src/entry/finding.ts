@@ -1,0 +1,69 @@
+import { athleteName, type Roster } from '../model/competitor';
+import type { Athlete, EventGender, School } from '../model/entered';
+import { findById, oncePer } from '../util/collections';
+import { ascending } from '../util/compare';
+import { plainWords } from '../util/names';
+
+export interface FindingHints {
+  gender: EventGender;
+  /** The athletes who are expected in the event. */
+  expected?: ReadonlySet<string>;
+}
+
+const athleteWords = oncePer((athlete: Athlete) => plainWords(athleteName(athlete)));
+const schoolWords = oncePer((school: School) => plainWords(`${school.name} ${school.abbrev}`));
+const plainBib = (bib: string): string =>
+  bib
+    .trim()
+    .toLowerCase()
+    .replace(/^#?0*(?=.)/, '');
+
+const beginsAWord = (words: string[], typed: string): boolean => words.some((word) => word.startsWith(typed));
+
+export const hasBib = (athlete: Athlete, typed: string): boolean =>
+  athlete.bib !== null && plainBib(athlete.bib) === plainBib(typed);
+
+const suits = (athlete: Athlete, gender: EventGender): boolean =>
+  gender === 'mixed' || athlete.gender === 'mixed' || athlete.gender === gender;
+
+/** By bib, or by the first letters of a name and school. The likeliest comes first. */
+export function findAthletes(query: string, roster: Roster, { gender, expected }: FindingHints): Athlete[] {
+  const typedWords = plainWords(query);
+  if (typedWords.length === 0) return [];
+  const typedBib = plainBib(query);
+
+  const byName = (athlete: Athlete): boolean => {
+    const own = athleteWords(athlete);
+    if (!typedWords.some((typed) => beginsAWord(own, typed))) return false;
+    const school = findById(roster.schools, athlete.schoolId);
+    return typedWords.every((typed) => beginsAWord([...own, ...(school ? schoolWords(school) : [])], typed));
+  };
+  const doubt = (athlete: Athlete): number =>
+    (hasBib(athlete, query) ? 0 : 4) + (expected?.has(athlete.id) ? 0 : 2) + (suits(athlete, gender) ? 0 : 1);
+
+  return roster.athletes
+    .filter(
+      (athlete) => (athlete.bib !== null && plainBib(athlete.bib).startsWith(typedBib)) || byName(athlete),
+    )
+    .map((athlete) => ({ athlete, doubt: doubt(athlete) }))
+    .sort((a, b) => a.doubt - b.doubt || ascending(a.athlete.last, b.athlete.last))
+    .map(({ athlete }) => athlete);
+}
+
+/**
+ * The one athlete that `query` stands for, where Enter can pick without a look: the wearer of that very bib,
+ * or the only match for a name. Part of a bib is never enough, since 41 is not 412.
+ */
+export function certainAthlete(query: string, matches: Athlete[], hints: FindingHints): Athlete | undefined {
+  const candidates = /\d/.test(query) ? matches.filter((athlete) => hasBib(athlete, query)) : matches;
+  const narrowings = [
+    candidates,
+    candidates.filter((athlete) => hints.expected?.has(athlete.id)),
+    candidates.filter((athlete) => suits(athlete, hints.gender)),
+  ];
+  return narrowings.find((athletes) => athletes.length === 1)?.[0];
+}
+
+/** Every school for an empty query. */
+export const findSchools = (query: string, schools: School[]): School[] =>
+  schools.filter((school) => plainWords(query).every((typed) => beginsAWord(schoolWords(school), typed)));

@@ -1,0 +1,6 @@
+// The timer's desk: reading a keypad, moving places, and finding competitors.
+export * from './finding';
+export * from './keyed-mark';
+export * from './keyed-wind';
+export * from './moving-places';
+export * from './ties';
