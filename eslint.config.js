@@ -13,7 +13,10 @@ const folders = (...names) => ({
   regex: String.raw`^\.{1,2}/(.*/)?(${names.join('|')})(/|$)`,
   allowTypeImports: true,
 });
-const notInApp = [upwards('@tfr/server', '@tfr/timing-files', '**/server/src/**')];
+const notInApp = [
+  upwards('@tfr/server', '**/server/src/**'),
+  { regex: '^@tfr/timing-files(?!/table)', message: DOWNWARDS },
+];
 const noApiCalls = {
   regex: String.raw`/services/(api|feed)(/|$)`,
   allowTypeImports: true,
