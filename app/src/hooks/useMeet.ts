@@ -1,0 +1,44 @@
+import { NavigationContext } from '@react-navigation/native';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import type { MeetSnapshot } from '@tfr/contract/feed';
+import { useCallback, useContext, useEffect } from 'react';
+import { snapshotKey } from '../services/api/queryClient';
+import { serverAddress } from '../services/api/serverAddress';
+import { meetLinks, refetchMeet, watchMeet } from '../services/feed/openMeets';
+
+export interface MeetData {
+  snapshot: MeetSnapshot | undefined;
+  /** May come with a stored snapshot, so show the snapshot whenever there is one. */
+  error: Error | null;
+  refetch: () => Promise<void>;
+}
+
+/** A stack keeps its earlier screens mounted, so it is focus that holds a feed open. */
+function useFeedWhileOnScreen(meetId: string | undefined): void {
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    if (!meetId) return undefined;
+    let release: (() => void) | undefined;
+    const hold = (): void => void (release ??= watchMeet(meetId));
+    const letGo = (): void => {
+      release?.();
+      release = undefined;
+    };
+    if (navigation?.isFocused() ?? true) hold();
+    const stops = [navigation?.addListener('focus', hold), navigation?.addListener('blur', letGo), letGo];
+    return () => stops.forEach((stop) => stop?.());
+  }, [meetId, navigation]);
+}
+
+/** The whole meet, kept current by its feed and stored for offline use. */
+export function useMeet(meetId: string | undefined): MeetData {
+  useFeedWhileOnScreen(meetId);
+  const address = serverAddress((state) => state.address);
+  const { data } = useQuery<MeetSnapshot | null>({
+    queryKey: snapshotKey(address, meetId),
+    queryFn: skipToken,
+  });
+  const error = meetLinks(({ byMeet }) => byMeet[meetId ?? '']?.error ?? null);
+  const refetch = useCallback(() => refetchMeet(meetId ?? ''), [meetId]);
+  return { snapshot: data ?? undefined, error, refetch };
+}

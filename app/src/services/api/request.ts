@@ -1,0 +1,42 @@
+import type { AnswerOf, RouteKey } from '@tfr/contract';
+import { createClient, type CallOptions } from '@tfr/contract/client';
+import { ApiError, hasStatus, isUnreachable, NoAnswerError } from './errors';
+import { noteAnswer, noteNoAnswer } from './reachability';
+import { currentAddress } from './serverAddress';
+import { refuseToken, session } from './session';
+
+const TIMEOUT_MS = 20_000;
+
+/**
+ * Calls the current server with the current token. Rejects with an `ApiError` for a refusal and a
+ * `NoAnswerError` for anything else; after the latter, a write may or may not have been stored.
+ */
+export async function callApi<Key extends RouteKey>(
+  route: Key,
+  options: CallOptions<Key>,
+  timeoutMs = TIMEOUT_MS,
+): Promise<AnswerOf<Key>> {
+  const baseUrl = currentAddress();
+  if (!baseUrl) throw new NoAnswerError();
+  const token = route === 'POST /auth/login' ? null : session.getState().token;
+
+  const request = new AbortController();
+  const abort = (): void => request.abort();
+  const timeout = setTimeout(abort, timeoutMs);
+  if (options.signal?.aborted) abort();
+  options.signal?.addEventListener('abort', abort);
+  try {
+    const answer = await createClient({ baseUrl, token })(route, { ...options, signal: request.signal });
+    noteAnswer();
+    return answer;
+  } catch (cause) {
+    const error = cause instanceof ApiError ? cause : new NoAnswerError(cause);
+    if (hasStatus(error, 401)) refuseToken(baseUrl, token);
+    if (!isUnreachable(error)) noteAnswer();
+    else if (!options.signal?.aborted) noteNoAnswer();
+    throw error;
+  } finally {
+    clearTimeout(timeout);
+    options.signal?.removeEventListener('abort', abort);
+  }
+}

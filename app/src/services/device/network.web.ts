@@ -1,0 +1,11 @@
+/** NetInfo ignores these two events wherever the browser has `navigator.connection`. */
+export function watchNetwork(onChange: (connected: boolean) => void): () => void {
+  const report = (): void => onChange(navigator.onLine);
+  window.addEventListener('online', report);
+  window.addEventListener('offline', report);
+  report();
+  return () => {
+    window.removeEventListener('online', report);
+    window.removeEventListener('offline', report);
+  };
+}

@@ -1,0 +1,92 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { logger } from '../../utils/logger';
+import { currentAddress, serverAddress } from '../api/serverAddress';
+import { offlineCache } from './offlineCache';
+
+interface StoreSettings<State> {
+  name: string;
+  /** Raise it when the shape changes: what an earlier version stored is then left unread. */
+  version: number;
+  /** Plain JSON. Change it with the store's `setState`. */
+  initial: State;
+  /** For anything that holds a server's ids or data: each server address then has its own. */
+  perServer?: boolean;
+}
+
+export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
+  /** Resolves once the stored state is in. Stores made at start-up are in before the first screen. */
+  loaded: () => Promise<void>;
+  /** Resolves once the latest change is on the device: false if the device refused it. */
+  saved: () => Promise<boolean>;
+};
+
+const stores: { loaded: () => Promise<void> }[] = [];
+
+export async function storesLoaded(): Promise<void> {
+  await Promise.all(stores.map((store) => store.loaded()));
+}
+
+async function read<State>(key: string): Promise<Partial<State> | null> {
+  try {
+    return JSON.parse((await AsyncStorage.getItem(key)) ?? 'null') as Partial<State> | null;
+  } catch (error) {
+    logger.warn(`${key} is unreadable`, error);
+    return null;
+  }
+}
+
+/** On a full device, cached meets give way: they can be fetched again, and this cannot. */
+async function write(key: string, state: () => unknown): Promise<boolean> {
+  const attempt = (): Promise<void> => AsyncStorage.setItem(key, JSON.stringify(state()));
+  try {
+    await attempt().catch(() => offlineCache.remove(() => true).then(attempt));
+    return true;
+  } catch (error) {
+    logger.error(`${key} was not stored`, error);
+    return false;
+  }
+}
+
+/** A zustand store that is kept in AsyncStorage. */
+export function persistedStore<State extends object>(settings: StoreSettings<State>): PersistedStore<State> {
+  const { name, version, initial, perServer } = settings;
+  const store = create<State>(() => initial);
+  let loading = Promise.resolve();
+  let saving = Promise.resolve(true);
+  let close = (): void => {};
+
+  function open(key: string): void {
+    close();
+    store.setState(initial, true);
+    let closed = false;
+    close = () => (closed = true);
+    // Nothing is written until the stored state is in, or an early change would wipe it.
+    loading = read<State>(key).then((stored) => {
+      if (closed) return;
+      const early = Object.entries(store.getState()).filter(
+        ([field, value]) => value !== initial[field as keyof State],
+      );
+      let latest = { ...initial, ...stored, ...Object.fromEntries(early) };
+      const save = (state: State): void => {
+        latest = state;
+        saving = write(key, () => latest);
+      };
+      store.setState(latest, true);
+      close = store.subscribe(save);
+      if (early.length > 0 || store.getState() !== latest) save(store.getState());
+    });
+  }
+
+  const key = `store/${name}/${version}`;
+  const openForServer = (): void => open(`${key}/${currentAddress()}`);
+  if (!perServer) open(key);
+  else {
+    openForServer();
+    serverAddress.subscribe(({ address }, before) => address !== before.address && openForServer());
+  }
+
+  const persisted = Object.assign(store, { loaded: () => loading, saved: () => loading.then(() => saving) });
+  stores.push(persisted);
+  return persisted;
+}
