@@ -1,0 +1,20 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { i18n } from './i18n';
+import { AppNavigation } from './navigation/AppNavigation';
+import { useFontsReady, useTheme } from './theme';
+
+export function App(): ReactElement | null {
+  const { isDark } = useTheme();
+  if (!useFontsReady()) return null;
+  return (
+    <I18nextProvider i18n={i18n}>
+      <SafeAreaProvider>
+        <StatusBar style={isDark ? 'light' : 'dark'} />
+        <AppNavigation />
+      </SafeAreaProvider>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,64 @@
+import type { EventStatus, MeetStatus } from '@tfr/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing, useTheme, type TintName } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface BadgeProps {
+  label: string;
+  tint?: TintName;
+  icon?: IconName;
+}
+
+export function Badge({ label, tint = 'neutral', icon }: BadgeProps): ReactElement {
+  const { text, fill } = useTheme().colors.tints[tint];
+  return (
+    <View style={[styles.badge, { backgroundColor: fill }]}>
+      {tint === 'live' && <View style={[styles.dot, { backgroundColor: text }]} />}
+      {icon && <Icon name={icon} size={12} color={text} />}
+      <Text variant="caption" weight={600} style={[styles.label, { color: text }]}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const MEET_TINTS: Record<MeetStatus, TintName> = {
+  draft: 'warning',
+  upcoming: 'success',
+  live: 'live',
+  final: 'neutral',
+};
+
+export function MeetStatusBadge({ status }: { status: MeetStatus }): ReactElement {
+  const { t } = useTranslation();
+  return <Badge label={t(`common.meetStatus.${status}`)} tint={MEET_TINTS[status]} />;
+}
+
+const EVENT_LOOKS: Record<EventStatus, Omit<BadgeProps, 'label'>> = {
+  scheduled: { tint: 'neutral' },
+  in_progress: { tint: 'info' },
+  unofficial: { tint: 'warning' },
+  official: { tint: 'success', icon: 'checkmark' },
+};
+
+export function EventStatusBadge({ status }: { status: EventStatus }): ReactElement {
+  const { t } = useTranslation();
+  return <Badge label={t(`common.eventStatus.${status}`)} {...EVENT_LOOKS[status]} />;
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+  },
+  dot: { width: 6, height: 6, borderRadius: radius.pill },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,49 @@
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { column, spacing } from '../theme';
+import { useBottomClearance } from './useBottomClearance';
+
+export interface ListProps<Item> extends FlashListProps<Item> {
+  renderItem: ListRenderItem<Item>;
+  /** Scrolls with the rows, above them. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactElement;
+  /** Between rows. */
+  gap?: number;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A virtualised list in the page's column and gutter, which ends clear of the tab bar. */
+export function List<Item>({
+  renderItem,
+  header,
+  footer,
+  empty,
+  gap = spacing.sm,
+  ...rest
+}: ListProps<Item>): ReactElement {
+  const paddingBottom = useBottomClearance() + spacing.lg;
+  const renderCell = useCallback<ListRenderItem<Item>>(
+    (info) => <View style={[styles.cell, { paddingBottom: gap }]}>{renderItem(info)}</View>,
+    [renderItem, gap],
+  );
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      renderItem={renderCell}
+      ListHeaderComponent={
+        <View style={[styles.cell, styles.header, !!header && { paddingBottom: gap }]}>{header}</View>
+      }
+      ListFooterComponent={<View style={[styles.cell, { gap, paddingBottom }]}>{footer}</View>}
+      ListEmptyComponent={empty}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { ...column, paddingHorizontal: spacing.md },
+  header: { gap: spacing.sm, paddingTop: spacing.md },
+});

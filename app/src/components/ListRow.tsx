@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { RowSurface, type RowSurfaceProps } from './RowSurface';
+import { Text } from './Text';
+
+interface ListRowProps extends RowSurfaceProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Takes the place of the chevron. A row that can be pressed must hold no other control. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  leading,
+  trailing,
+  children,
+  ...surface
+}: ListRowProps): ReactElement {
+  return (
+    <RowSurface {...surface}>
+      <View style={styles.line}>
+        {icon ? <Icon name={icon} tone="accentText" /> : leading}
+        <View style={styles.texts}>
+          <Text variant="label">{title}</Text>
+          {!!detail && (
+            <Text variant="caption" tone="secondary">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {trailing ?? (surface.onPress && <Icon name="chevron-forward" size={16} tone="muted" />)}
+      </View>
+      {children}
+    </RowSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { fixedColors, radius } from '../theme';
+import { Text } from './Text';
+
+export interface PlaceDiscProps {
+  place: number | null;
+  tied?: boolean;
+  /** Gold, silver or bronze for the first three. Only an official, deciding place has earned it. */
+  medal?: boolean;
+}
+
+export function PlaceDisc({ place, tied = false, medal = false }: PlaceDiscProps): ReactElement {
+  const { t } = useTranslation();
+  const metal = medal && place ? fixedColors.medals[place - 1] : undefined;
+  return (
+    <View style={styles.column}>
+      <View style={[styles.disc, metal && { backgroundColor: metal }]}>
+        <Text weight={700} tone="secondary" tabular style={metal && styles.onMetal}>
+          {place && tied ? t('common.tiedPlace', { place }) : (place ?? '–')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { minWidth: 32, alignItems: 'center' },
+  disc: {
+    minWidth: 28,
+    minHeight: 28,
+    paddingHorizontal: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  onMetal: { color: fixedColors.ink },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radius, spacing, useTheme } from '../theme';
+import { Touchable } from './Touchable';
+
+export interface RowSurfaceProps {
+  /** The whole row as one sentence, for a screen reader. */
+  label?: string;
+  onPress?: () => void;
+  /** Tinted, as a followed school's rows are. */
+  highlighted?: boolean;
+  testID?: string;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The ground that every row of a list stands on. */
+export function RowSurface({ label, onPress, highlighted, style, ...rest }: RowSurfaceProps): ReactElement {
+  const { colors } = useTheme();
+  const look = [
+    styles.row,
+    highlighted
+      ? { backgroundColor: colors.highlight, borderColor: colors.accent }
+      : { backgroundColor: colors.surface, borderColor: colors.border },
+    style,
+  ];
+  if (onPress) return <Touchable aria-label={label} onPress={onPress} style={look} {...rest} />;
+  return (
+    <View accessible={!!label} role={label ? 'group' : undefined} aria-label={label} style={look} {...rest} />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,94 @@
+import { NavigationContext } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { column, spacing, useTheme } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface ScreenProps {
+  /** The header's title, and the page's in a browser. */
+  title: string;
+  subtitle?: string;
+  /** A tab's first screen: a larger title and no way back. */
+  root?: boolean;
+  onBack?: () => void;
+  /** IconButtons, on the right of the header. */
+  actions?: ReactNode;
+  /** Joined to the header, under the title: facts about the page, or its SubTabs. */
+  headerExtension?: ReactNode;
+  /** Under the header: the connection banner. */
+  banner?: ReactNode;
+  /** Usually one List or ScrollBody. */
+  children?: ReactNode;
+}
+
+const TOP_LEFT = { x: 0, y: 0 };
+const BOTTOM_RIGHT = { x: 1, y: 1 };
+
+export function Screen(props: ScreenProps): ReactElement {
+  const { title, subtitle, root = false, onBack, actions, headerExtension, banner, children } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { top, left, right } = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.page, paddingLeft: left, paddingRight: right }]}>
+      <LinearGradient
+        colors={[colors.washStart, colors.washMiddle, colors.washEnd]}
+        start={TOP_LEFT}
+        end={BOTTOM_RIGHT}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        style={[
+          { backgroundColor: colors.surface, borderColor: colors.border, paddingTop: top },
+          !headerExtension && styles.ruled,
+        ]}
+      >
+        <View style={[styles.header, root && styles.rootHeader]}>
+          {!root && (
+            <IconButton
+              icon="arrow-back"
+              label={t('common.back')}
+              onPress={onBack ?? (() => navigation?.goBack())}
+            />
+          )}
+          <View style={styles.fill}>
+            <Text
+              role="heading"
+              aria-level={1}
+              variant={root ? 'headline' : 'heading'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+            >
+              {title}
+            </Text>
+            {!!subtitle && (
+              <Text variant="caption" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {actions}
+        </View>
+        {headerExtension}
+      </View>
+      {banner}
+      <View role="main" style={styles.fill}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  ruled: { borderBottomWidth: 1 },
+  header: { ...column, minHeight: 56, flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  rootHeader: { paddingLeft: spacing.lg },
+});

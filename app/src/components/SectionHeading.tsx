@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+import { Text } from './Text';
+
+interface SectionHeadingProps {
+  title: string;
+  /** On the right, in small type: a count or a wind reading. */
+  detail?: string;
+  action?: ReactNode;
+}
+
+export function SectionHeading({ title, detail, action }: SectionHeadingProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+        {title}
+      </Text>
+      {!!detail && (
+        <Text variant="caption" tone="secondary" tabular>
+          {detail}
+        </Text>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+  title: { flex: 1 },
+});

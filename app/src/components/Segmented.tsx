@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { haptics } from '../services/device/haptics';
+import { radius, spacing, useTheme } from '../theme';
+import type { ChoiceProps } from './choice';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
+  const { colors, isDark } = useTheme();
+  const raised = {
+    backgroundColor: isDark ? colors.tints.neutral.fill : colors.surface,
+    boxShadow: colors.shadow,
+  };
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.sunken }]}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        const tone = selected ? 'accentText' : 'secondary';
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={selected}
+            onPress={() => {
+              haptics.tap();
+              onChange(option.value);
+            }}
+            style={styles.segment}
+          >
+            <View style={[styles.thumb, selected && raised]}>
+              {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
+              <Text weight={selected ? 600 : 500} tone={tone} style={styles.label}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: radius.md },
+  segment: { flex: 1, padding: spacing.xs },
+  thumb: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radius.sm,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,2 @@
+// One line for each area. A key is the area and a path within it: t('common.back').
+export { common } from './common';

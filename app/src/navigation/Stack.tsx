@@ -1,0 +1,30 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { useReducedMotion } from '../theme';
+import { routes } from './routes';
+import { ScreenBoundary } from './ScreenBoundary';
+import type { RouteName } from './types';
+
+const { Navigator, Screen } = createNativeStackNavigator();
+
+const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
+  <ScreenBoundary>{children}</ScreenBoundary>
+);
+
+interface StackProps {
+  /** A navigator that lies beneath the screens. */
+  base?: { name: string; component: ComponentType };
+  names: RouteName[];
+}
+
+export function Stack({ base, names }: StackProps): ReactElement {
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false, animation }}>
+      {base && <Screen {...base} />}
+      {names.map((name) => (
+        <Screen key={name} name={name} component={routes[name].screen as ComponentType} />
+      ))}
+    </Navigator>
+  );
+}

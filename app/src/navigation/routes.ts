@@ -1,0 +1,49 @@
+import type { ComponentType } from 'react';
+import { MeetsScreen } from '../screens/meets/MeetsScreen';
+import type { RouteName, ScreenPropsOf } from './types';
+
+interface Route<Name extends RouteName> {
+  /** Parameters that the path does not name go in the query. */
+  path: string;
+  /** A heavy screen is `lazyComponent('ItsName')`, with a line in `screens/lazy.ts`. */
+  screen?: ComponentType<ScreenPropsOf<Name>>;
+  /** Covers the tab bar. Any other screen opens inside the current tab. */
+  fullScreen?: boolean;
+  /** Where Back leads from a link, if not to Meet Home (given a `meetId`) or to Meets. */
+  parent?: RouteName;
+}
+
+export const routes: { [Name in RouteName]: Route<Name> } = {
+  Meets: { path: '', screen: MeetsScreen },
+  Search: { path: 'search' },
+  Following: { path: 'following' },
+
+  MeetHome: { path: 'meets/:meetId', parent: 'Meets' },
+  EventResults: { path: 'events/:eventId' },
+  TeamScoreDetail: { path: 'meets/:meetId/scores/:gender/:schoolId' },
+  School: { path: 'meets/:meetId/schools/:schoolId' },
+  Athlete: { path: 'meets/:meetId/athletes/:athleteId' },
+  MeetSearch: { path: 'meets/:meetId/search' },
+
+  MedalReport: { path: 'meets/:meetId/reports/medals' },
+  PodiumReport: { path: 'meets/:meetId/reports/podium' },
+  MvpReport: { path: 'meets/:meetId/reports/mvp' },
+  RecordReport: { path: 'meets/:meetId/reports/records' },
+  SessionReport: { path: 'meets/:meetId/reports/sessions' },
+
+  Share: { path: 'meets/:meetId/share/:card', fullScreen: true },
+
+  Settings: { path: 'settings', fullScreen: true },
+  SignIn: { path: 'sign-in', fullScreen: true, parent: 'Settings' },
+  MyMeets: { path: 'timer', fullScreen: true, parent: 'Settings' },
+  MeetSetup: { path: 'timer/meets/:meetId', fullScreen: true, parent: 'MyMeets' },
+  ResultEntry: { path: 'timer/meets/:meetId/events/:eventId', fullScreen: true, parent: 'MeetSetup' },
+  Import: { path: 'timer/meets/:meetId/import', fullScreen: true, parent: 'MeetSetup' },
+};
+
+export const TABS = ['Meets', 'Search', 'Following'] as const;
+export type TabName = (typeof TABS)[number];
+
+export const isTab = (name: RouteName): name is TabName => TABS.some((tab) => tab === name);
+
+export const routeNames = (Object.keys(routes) as RouteName[]).filter((name) => routes[name].screen);

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Gender } from '@tfr/rules';
+
+export type MeetTab = 'schedule' | 'results' | 'scores' | 'reports';
+export type ShareCardKind = 'result' | 'team' | 'standings' | 'podium' | 'mvp';
+
+type InMeet = { meetId: string };
+
+/** Every screen's parameters. They travel in links, so each is text. */
+export type RouteParams = {
+  Meets: undefined;
+  Search: undefined;
+  Following: undefined;
+
+  MeetHome: InMeet & { tab?: MeetTab };
+  EventResults: { eventId: string; meetId?: string };
+  TeamScoreDetail: InMeet & { schoolId: string; gender: Gender; division?: string; eventId?: string };
+  School: InMeet & { schoolId: string };
+  Athlete: InMeet & { athleteId: string };
+  MeetSearch: InMeet;
+
+  MedalReport: InMeet;
+  PodiumReport: InMeet;
+  MvpReport: InMeet;
+  RecordReport: InMeet;
+  SessionReport: InMeet;
+
+  Share: InMeet & {
+    card: ShareCardKind;
+    eventId?: string;
+    resultId?: string;
+    schoolId?: string;
+    gender?: Gender;
+    division?: string;
+  };
+
+  Settings: undefined;
+  SignIn: undefined;
+  MyMeets: undefined;
+  MeetSetup: InMeet;
+  ResultEntry: InMeet & { eventId: string };
+  Import: InMeet;
+};
+
+export type RouteName = keyof RouteParams;
+export type ScreenPropsOf<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
+export type AppNavigator = NativeStackNavigationProp<RouteParams>;
+
+/** Any screen can `navigate` to any other by name, but for the three tabs' first screens. */
+export const useAppNavigation = (): AppNavigator => useNavigation<AppNavigator>();

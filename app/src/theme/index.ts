@@ -1,0 +1,6 @@
+export { fontOf, useFontsReady } from './fonts';
+export * from './metrics';
+export * from './palette';
+export * from './typography';
+export * from './useTheme';
+export * from './useReducedMotion';
