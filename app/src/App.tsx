@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { i18n } from './i18n';
 import { AppNavigation } from './navigation/AppNavigation';
+import { DataProvider } from './providers/DataProvider';
 import { useFontsReady, useTheme } from './theme';
 
 export function App(): ReactElement | null {
@@ -13,7 +14,9 @@ export function App(): ReactElement | null {
     <I18nextProvider i18n={i18n}>
       <SafeAreaProvider>
         <StatusBar style={isDark ? 'light' : 'dark'} />
-        <AppNavigation />
+        <DataProvider>
+          <AppNavigation />
+        </DataProvider>
       </SafeAreaProvider>
     </I18nextProvider>
   );

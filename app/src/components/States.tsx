@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '../theme';
+import { errorMessage } from '../utils/errorMessage';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -42,8 +43,7 @@ export function LoadingState(): ReactElement {
 }
 
 interface ErrorStateProps {
-  /** Its message is shown; without one, a hint to check the connection. */
-  error?: { message: string } | null;
+  error?: unknown;
   onRetry: () => unknown;
 }
 
@@ -53,7 +53,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
     <EmptyState
       icon="cloud-offline-outline"
       title={t('common.errorTitle')}
-      message={error?.message ?? t('common.errorHint')}
+      message={error ? errorMessage(error) : t('common.errorHint')}
       action={{ label: t('common.retry'), onPress: () => void onRetry() }}
     />
   );

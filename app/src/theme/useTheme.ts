@@ -1,11 +1,15 @@
 import { useColorScheme } from 'react-native';
-import { create } from 'zustand';
+import { persistedStore } from '../services/storage/persistedStore';
 import { palettes, type Colors } from './palette';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export type ThemeChoice = (typeof THEME_CHOICES)[number];
 
-export const useThemeChoice = create<{ choice: ThemeChoice }>(() => ({ choice: 'system' }));
+export const useThemeChoice = persistedStore<{ choice: ThemeChoice }>({
+  name: 'theme',
+  version: 1,
+  initial: { choice: 'system' },
+});
 
 export interface Theme {
   colors: Colors;
