@@ -1,13 +1,13 @@
-// Exports the app to app/dist, with a service worker and precompressed files. --quick skips the compression.
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
-import { generateSW } from 'workbox-build';
 import { exportApp } from './expo.js';
 import { WEB_BUILD } from './run.js';
+import { buildIfStale } from './stale.js';
 
 async function writeServiceWorker() {
+  const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     globDirectory: WEB_BUILD,
     globPatterns: ['**/*.{js,css,html,ttf,woff2,png,ico}'],
@@ -32,10 +32,16 @@ async function precompress(file) {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
-exportApp(['web'], WEB_BUILD);
-await writeServiceWorker();
-if (!process.argv.includes('--quick')) {
-  const names = await readdir(WEB_BUILD, { recursive: true });
-  const compressible = names.filter((name) => /\.(js|css|ttf)$/.test(name));
-  await Promise.all(compressible.map((name) => precompress(join(WEB_BUILD, name))));
+/** The app in app/dist, with its service worker. */
+export async function exportWeb() {
+  exportApp(['web'], WEB_BUILD);
+  await writeServiceWorker();
 }
+
+export const ensureWebBuilt = () =>
+  buildIfStale('app', WEB_BUILD, async () => {
+    await exportWeb();
+    const names = await readdir(WEB_BUILD, { recursive: true });
+    const compressible = names.filter((name) => /\.(js|css|ttf)$/.test(name));
+    await Promise.all(compressible.map((name) => precompress(join(WEB_BUILD, name))));
+  });

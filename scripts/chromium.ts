@@ -1,0 +1,29 @@
+import { existsSync } from 'node:fs';
+import { chromium, type LaunchOptions } from '@playwright/test';
+import { run } from './run.js';
+import { findProgram, installWithApt } from './system';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string | undefined {
+  const candidates = [...NAMES.map((name) => findProgram(name)), chromium.executablePath()];
+  return process.env.CHROMIUM_PATH || candidates.find((path) => path && existsSync(path));
+}
+
+export function ensureChromium(): void {
+  if (findChromium() || installWithApt('chromium')) return;
+  run('npx', ['playwright', 'install', 'chromium']);
+}
+
+/** The flags keep the browser from calling out on its own. */
+export const launchOptions = (): LaunchOptions => ({
+  executablePath: findChromium(),
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--no-first-run',
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+  ],
+});
