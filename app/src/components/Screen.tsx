@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, spacing, useTheme } from '../theme';
+import { ConnectionBanner } from './ConnectionBanner';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -19,7 +20,7 @@ export interface ScreenProps {
   actions?: ReactNode;
   /** Joined to the header, under the title: facts about the page, or its SubTabs. */
   headerExtension?: ReactNode;
-  /** Under the header: the connection banner. */
+  /** Under the header, in place of the connection banner. */
   banner?: ReactNode;
   /** Usually one List or ScrollBody. */
   children?: ReactNode;
@@ -78,7 +79,7 @@ export function Screen(props: ScreenProps): ReactElement {
         </View>
         {headerExtension}
       </View>
-      {banner}
+      {banner ?? <ConnectionBanner />}
       <View role="main" style={styles.fill}>
         {children}
       </View>

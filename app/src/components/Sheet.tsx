@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing, useReducedMotion, useTheme } from '../theme';
 import { IconButton } from './IconButton';
+import { InterruptibleSheet } from './Interruption';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -41,36 +42,38 @@ export function Sheet({
       animationType={reducedMotion ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[styles.outside, { minHeight: insets.top + spacing.xxl }]}
-        />
-        <View
-          style={[
-            styles.sheet,
-            !scroll && styles.tall,
-            { backgroundColor: colors.surface, paddingBottom: insets.bottom },
-          ]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" aria-level={2} variant="title" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} tone="secondary" onPress={onClose} />
+      <InterruptibleSheet>
+        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={[styles.outside, { minHeight: insets.top + spacing.xxl }]}
+          />
+          <View
+            style={[
+              styles.sheet,
+              !scroll && styles.tall,
+              { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+            ]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} tone="secondary" onPress={onClose} />
+            </View>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {!!footer && <View style={styles.content}>{footer}</View>}
           </View>
-          {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {!!footer && <View style={styles.content}>{footer}</View>}
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </InterruptibleSheet>
     </Modal>
   );
 }

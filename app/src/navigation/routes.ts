@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { MeetsScreen } from '../screens/meets/MeetsScreen';
+import { lazyComponent } from './lazyComponent';
 import type { RouteName, ScreenPropsOf } from './types';
 
 interface Route<Name extends RouteName> {
@@ -34,7 +35,7 @@ export const routes: { [Name in RouteName]: Route<Name> } = {
   Share: { path: 'meets/:meetId/share/:card', fullScreen: true },
 
   Settings: { path: 'settings', fullScreen: true },
-  SignIn: { path: 'sign-in', fullScreen: true, parent: 'Settings' },
+  SignIn: { path: 'sign-in', screen: lazyComponent('SignInScreen'), fullScreen: true, parent: 'Settings' },
   MyMeets: { path: 'timer', fullScreen: true, parent: 'Settings' },
   MeetSetup: { path: 'timer/meets/:meetId', fullScreen: true, parent: 'MyMeets' },
   ResultEntry: { path: 'timer/meets/:meetId/events/:eventId', fullScreen: true, parent: 'MeetSetup' },

@@ -1,2 +1,3 @@
 // One line for each area. A key is the area and a path within it: t('common.back').
 export { common } from './common';
+export { connection } from './connection';

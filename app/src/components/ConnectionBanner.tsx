@@ -1,0 +1,67 @@
+import type { TFunction } from 'i18next';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useConnection } from '../hooks/useConnection';
+import { spacing, useTheme } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** Most drops mend sooner than this, and a banner for each would jolt the rows beneath it. */
+const GRACE_MS = 1_500;
+
+function offlineText(t: TFunction, updatedAt: number | null): string {
+  if (updatedAt === null) return t('connection.offline');
+  const when = new Date(updatedAt);
+  const time = when.toLocaleTimeString(undefined, { hour: '2-digit', minute: '2-digit' });
+  if (when.toDateString() === new Date().toDateString()) return t('connection.offlineSince', { time });
+  const day = when.toLocaleDateString(undefined, { month: 'short', day: 'numeric' });
+  return t('connection.offlineSinceDay', { time, day });
+}
+
+function useHasLasted(condition: boolean): boolean {
+  const [lasted, setLasted] = useState(false);
+  useEffect(() => {
+    if (!condition) return undefined;
+    const timer = setTimeout(() => setLasted(true), GRACE_MS);
+    return () => {
+      clearTimeout(timer);
+      setLasted(false);
+    };
+  }, [condition]);
+  return condition && lasted;
+}
+
+/** Says when what is on screen may be out of date. The live region stays, so that changes are announced. */
+export function ConnectionBanner(): ReactElement {
+  const { t } = useTranslation();
+  const { tints } = useTheme().colors;
+  const { state, updatedAt } = useConnection();
+  const offline = state === 'offline';
+  const shown = useHasLasted(state !== 'live') || offline;
+  const { text: color, fill } = offline ? tints.warning : tints.info;
+  return (
+    <View role="status" aria-live="polite">
+      {shown && (
+        <View style={[styles.banner, { backgroundColor: fill }]}>
+          <Icon name={offline ? 'cloud-offline-outline' : 'sync-outline'} size={16} color={color} />
+          <Text variant="caption" weight={600} tabular style={[styles.text, { color }]}>
+            {offline ? offlineText(t, updatedAt) : t('connection.reconnecting')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  text: { flexShrink: 1 },
+});
