@@ -14,10 +14,9 @@ function isInstalled() {
   // npm writes this file last, so an install that broke off has none.
   const installed = packagesIn('node_modules/.package-lock.json');
   return Object.entries(packagesIn('package-lock.json')).every(
-    ([path, { version, optional, devOptional }]) =>
+    ([path, { version, optional }]) =>
       !path.includes('node_modules/') ||
       optional ||
-      devOptional ||
       (path in installed && installed[path].version === version),
   );
 }

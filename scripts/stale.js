@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { ROOT } from './run.js';
 
 export const STAMP = '.sources';
-const NOT_SOURCE = /^(\..*|node_modules|dist|ios|android|test|.*\.test\.tsx?)$/;
+const NOT_SOURCE = /^(\..*|node_modules|dist|generated|ios|android|test|.*\.test\.tsx?)$/;
 const COMMON_SOURCES = ['packages', 'scripts'];
 
 function filesUnder(folder) {
