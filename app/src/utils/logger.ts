@@ -1,5 +1,3 @@
-/* eslint-disable no-console -- The one place that writes to the console. */
-
 /** Never give it a password, a token or a position. */
 export const logger = {
   warn: (message: string, cause?: unknown): void => console.warn(message, cause ?? ''),

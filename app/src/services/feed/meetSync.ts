@@ -100,7 +100,12 @@ export class MeetSync {
 
   private connect(): void {
     let firstAttempt = true;
-    this.disconnect = keepConnected(
+    const patience = setTimeout(() => {
+      if (this.feed !== 'untried') return;
+      this.feed = 'down';
+      this.report();
+    }, this.timing.patienceMs);
+    const disconnect = keepConnected(
       {
         read: (signal, onText) =>
           this.source.readStream({ version: this.copy.snapshot?.version, signal, onText }),
@@ -124,6 +129,10 @@ export class MeetSync {
       },
       this.timing,
     );
+    this.disconnect = () => {
+      clearTimeout(patience);
+      disconnect();
+    };
   }
 
   private closeFeed(): void {

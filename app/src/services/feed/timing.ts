@@ -1,6 +1,8 @@
 import { HEARTBEAT_MS } from '@tfr/contract/feed';
 
 export interface Timing {
+  /** How long a first attempt may take before the reader is told that the copy may be old. */
+  patienceMs: number;
   /** How long a new connection may take to say anything. */
   connectMs: number;
   /** How long an open one may say nothing before it counts as dead. */
@@ -11,6 +13,7 @@ export interface Timing {
 }
 
 export const TIMING: Timing = {
+  patienceMs: 2_000,
   connectMs: 10_000,
   silenceMs: 2 * HEARTBEAT_MS + 5_000,
   pollMs: 30_000,
