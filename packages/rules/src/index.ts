@@ -9,6 +9,7 @@ export * from './marks/wind';
 export * from './model/competitor';
 export * from './model/entered';
 export * from './model/order';
+export * from './model/typed-row';
 export * from './model/view';
 export * from './multi/parts';
 export * from './points/exact-sum';
