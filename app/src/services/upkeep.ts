@@ -7,6 +7,7 @@ import { currentAddress, loadAddress, serverAddress } from './api/serverAddress'
 import { session, sessionLoaded } from './api/session';
 import { watchNetwork } from './device/network';
 import { reconnectFeeds, reopenMeets, restFeeds } from './feed/openMeets';
+import { startOutbox } from './outbox/currentOutbox';
 import { offlineCache } from './storage/offlineCache';
 import { storesLoaded } from './storage/persistedStore';
 
@@ -72,6 +73,6 @@ function followViewer(): () => void {
 
 /** Returns how to stop. */
 export function startUpkeep(): () => void {
-  const stops = [followNetwork(), followReachability(), followAppState(), followViewer()];
+  const stops = [followNetwork(), followReachability(), followAppState(), followViewer(), startOutbox()];
   return () => stops.forEach((stop) => stop());
 }
