@@ -11,8 +11,6 @@ async function writeServiceWorker() {
   const { warnings } = await generateSW({
     globDirectory: WEB_BUILD,
     globPatterns: ['**/*.{js,css,html,ttf,woff2,png,ico}'],
-    // Fonts are exported under assets/node_modules, which Workbox ignores by default.
-    globIgnores: [],
     swDest: join(WEB_BUILD, 'sw.js'),
     maximumFileSizeToCacheInBytes: 10_000_000,
     dontCacheBustURLsMatching: /[.-][\da-f]{32}\./,

@@ -1,9 +1,16 @@
 import { existsSync } from 'node:fs';
-import { chromium, type LaunchOptions } from '@playwright/test';
+import { chromium, type BrowserContextOptions, type LaunchOptions } from '@playwright/test';
 import { run } from './run.js';
 import { findProgram, installWithApt } from './system';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  isMobile: true,
+  hasTouch: true,
+  locale: 'en-US',
+} satisfies BrowserContextOptions;
 
 function findChromium(): string | undefined {
   const candidates = [...NAMES.map((name) => findProgram(name)), chromium.executablePath()];

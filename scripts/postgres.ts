@@ -1,12 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { run } from './run.js';
-import { findProgram, installWithApt, isRoot } from './system';
+import { findProgram, freePort, installWithApt, isRoot } from './system';
 
 export interface Postgres {
   /** Its user may create databases. */
@@ -22,14 +20,6 @@ function findInitdb(): string | undefined {
     'initdb',
     versions.map((version) => join(DEBIAN_VERSIONS, version, 'bin')),
   );
-}
-
-export async function freePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
 }
 
 /** TEST_DATABASE_URL where it is set, or else a throwaway PostgreSQL on loopback. */
