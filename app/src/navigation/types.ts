@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Gender } from '@tfr/rules';
+import type { Gender, MvpOptions } from '@tfr/rules';
 
 export type MeetTab = 'schedule' | 'results' | 'scores' | 'reports';
 export type ShareCardKind = 'result' | 'team' | 'standings' | 'podium' | 'mvp';
@@ -32,7 +32,13 @@ export type RouteParams = {
     resultId?: string;
     schoolId?: string;
     gender?: Gender;
+    /** On the MVP card: left out for every division, empty for the events that name none. */
     division?: string;
+    /** The MVP Report's other filters. */
+    sort?: MvpOptions['sort'];
+    relayLegs?: 'true';
+    /** The Podium Report's depth: 3, 5 or 8. */
+    top?: string;
   };
 
   Settings: undefined;

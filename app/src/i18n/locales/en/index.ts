@@ -1,3 +1,4 @@
 // One line for each area. A key is the area and a path within it: t('common.back').
 export { common } from './common';
 export { connection } from './connection';
+export { share } from './share';
