@@ -32,7 +32,7 @@ export const routes: { [Name in RouteName]: Route<Name> } = {
   RecordReport: { path: 'meets/:meetId/reports/records' },
   SessionReport: { path: 'meets/:meetId/reports/sessions' },
 
-  Share: { path: 'meets/:meetId/share/:card', fullScreen: true },
+  Share: { path: 'meets/:meetId/share/:card', screen: lazyComponent('ShareScreen'), fullScreen: true },
 
   Settings: { path: 'settings', fullScreen: true },
   SignIn: { path: 'sign-in', screen: lazyComponent('SignInScreen'), fullScreen: true, parent: 'Settings' },
