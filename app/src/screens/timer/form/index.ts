@@ -1,0 +1,13 @@
+export { ChoiceInput, SwitchInput } from './ChoiceInput';
+export { ColourInput } from './ColourInput';
+export { DateTimeInput } from './DateTimeInput';
+export { EditorScreen } from './EditorScreen';
+export { FieldRow } from './FieldFrame';
+export { FormScreen } from './FormScreen';
+export { PickerInput } from './PickerInput';
+export { NumberInput, TextInput } from './TextInput';
+export { useEditor } from './useEditor';
+export { useStableIds } from './useStableIds';
+export { useWrite, type Confirmation, type Write } from './useWrite';
+export { changedFields, useZodForm } from './useZodForm';
+export { NoMatches, SearchBox, useMatches } from './search';
