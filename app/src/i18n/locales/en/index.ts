@@ -2,3 +2,4 @@
 export { common } from './common';
 export { connection } from './connection';
 export { share } from './share';
+export { form } from './form';
