@@ -6,8 +6,8 @@ import type { z } from 'zod';
 
 /** Plain words for the rules to which the contract gives no message of its own. */
 function plainMessage(issue: z.core.$ZodRawIssue, t: TFunction): string {
-  if (issue.code === 'too_small') return t('form.errors.atLeast', { limit: issue.minimum });
-  if (issue.code === 'too_big') return t('form.errors.atMost', { limit: issue.maximum });
+  if (issue.code === 'too_small') return t('form.errors.atLeast', { limit: Number(issue.minimum) });
+  if (issue.code === 'too_big') return t('form.errors.atMost', { limit: Number(issue.maximum) });
   if (issue.code !== 'invalid_type') return t('form.errors.required');
   return t(issue.expected === 'int' ? 'form.errors.wholeNumber' : 'form.errors.number');
 }

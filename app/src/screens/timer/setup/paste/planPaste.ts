@@ -101,8 +101,8 @@ export function planAthletes(text: string, roster: Roster, settings: PasteSettin
     }
 
     const id = settings.idFor(`athlete ${key} ${gender} ${bib}`);
-    const fresh = { id, schoolId: school.id, first, last, gender, grade: null, bib: null };
-    const athlete: Athlete = { ...(known ?? fresh), ...definedFields({ grade, bib }) };
+    const base = known ?? { id, schoolId: school.id, first, last, gender, grade: null, bib: null };
+    const athlete: Athlete = { ...base, grade: grade ?? base.grade, bib: bib ?? base.bib };
     if (!knownSchool && !passes(newSchool, school, line, plan)) continue;
     if (!passes(newAthlete, athlete, line, plan)) continue;
 
