@@ -23,10 +23,12 @@ const LayersContext = createContext<Layers>({ content: null, topSheet: undefined
 
 function Layer({ sheet, children }: { sheet?: string; children: ReactNode }): ReactElement {
   const { content, topSheet } = useContext(LayersContext);
+  // Hiding a lower layer would take the sheet above it off the screen too.
+  const shown = sheet === topSheet && content;
   return (
     <>
-      <View style={content ? styles.hidden : styles.fill}>{children}</View>
-      {sheet === topSheet && content}
+      <View style={shown ? styles.hidden : styles.fill}>{children}</View>
+      {shown}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { useServerQuery, type QuerySettings } from './useServerQuery';
 export function useApiQuery<Key extends RouteKey & `GET ${string}`>(
   route: Key,
   options: CallOptions<Key>,
-  settings: QuerySettings = {},
+  settings: QuerySettings<AnswerOf<Key>> = {},
 ): UseQueryResult<AnswerOf<Key>> {
   return useServerQuery({
     ...settings,

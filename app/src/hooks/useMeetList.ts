@@ -22,6 +22,15 @@ async function fetchAllPages(range: DayRange, signal: AbortSignal): Promise<Meet
   return meets;
 }
 
+/** A range such as "this week" moves with the date, and the meets of yesterday's are still worth showing. */
+function knownMeetsIn({ from, to }: DayRange, lists: MeetSummary[][]): MeetSummary[] | undefined {
+  const oldestFirst = lists.flat().reverse();
+  const meets = [...new Map(oldestFirst.map((meet) => [meet.id, meet])).values()]
+    .filter(({ startDate, endDate }) => (!from || endDate >= from) && (!to || startDate <= to))
+    .sort((a, b) => a.startDate.localeCompare(b.startDate));
+  return meets.length > 0 ? meets : undefined;
+}
+
 /** Public meets with a day in the range, by start date. Each range is stored for offline use. */
 export function useMeetList(range: DayRange = {}): UseQueryResult<MeetSummary[]> {
   return useServerQuery({
@@ -29,6 +38,7 @@ export function useMeetList(range: DayRange = {}): UseQueryResult<MeetSummary[]>
     fetch: (signal) => fetchAllPages(range, signal),
     isPublic: true,
     offline: true,
+    makeDo: (lists) => knownMeetsIn(range, lists),
     refetchInterval: REFRESH_MS,
   });
 }

@@ -1,6 +1,7 @@
 // What the data layer does when the world changes around it.
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { ANSWERS, queryClient } from './api/queryClient';
 import { reachability } from './api/reachability';
 import { callApi } from './api/request';
 import { currentAddress, loadAddress, serverAddress } from './api/serverAddress';
@@ -65,7 +66,10 @@ function followViewer(): () => void {
     serverAddress.subscribe(() => follow(false)),
     session.subscribe((now, before) => {
       if (now.lastTimer?.id !== before.lastTimer?.id) follow(true, before.lastTimer?.id);
-      else if (now.token && now.token !== before.token) reconnectFeeds();
+      else if (now.token && now.token !== before.token) {
+        reconnectFeeds();
+        void queryClient.invalidateQueries({ queryKey: [ANSWERS] });
+      }
     }),
   ];
   return () => stops.forEach((stop) => stop());

@@ -1,6 +1,7 @@
 import type { SignedIn } from '@tfr/contract';
 import { create } from 'zustand';
 import { logger } from '../../utils/logger';
+import { watchOtherTabs } from '../device/otherTabs';
 import { secrets } from '../device/secrets';
 import { storesLoaded } from '../storage/persistedStore';
 import { currentAddress, serverAddress } from './serverAddress';
@@ -53,4 +54,9 @@ serverAddress.subscribe(({ address }, before) => {
   if (address === before.address) return;
   session.setState(SIGNED_OUT);
   if (address) loading = Promise.resolve(address).then(load);
+});
+
+watchOtherTabs((key, json) => {
+  if (key === keyOf(currentAddress() ?? ''))
+    session.setState(json ? (JSON.parse(json) as Session) : SIGNED_OUT);
 });

@@ -87,14 +87,14 @@ export class BoundedCache {
       // Too large by itself. Its earlier copy, which says how old it is, is better than none.
       if (entries.length === 0) return;
       // The device may be fuller than our own limit allows for.
-      for (; entries.length > 1; entries.length = Math.ceil(entries.length / 2)) {
+      for (let count = entries.length; count > 0; count = Math.floor(count / 2)) {
         try {
-          return await this.commit(entries, newRows);
+          return await this.commit(entries.slice(0, count), newRows);
         } catch (error) {
           this.onFailure(error);
         }
       }
-      await this.commit(entries, newRows);
+      await this.commit([]);
     });
   }
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { logger } from '../../utils/logger';
 import { currentAddress, serverAddress } from '../api/serverAddress';
+import { watchOtherTabs } from '../device/otherTabs';
 import { offlineCache } from './offlineCache';
 
 interface StoreSettings<State> {
@@ -69,12 +70,22 @@ export function persistedStore<State extends object>(settings: StoreSettings<Sta
       );
       let latest = { ...initial, ...stored, ...Object.fromEntries(early) };
       const save = (state: State): void => {
+        if (state === latest) return;
         latest = state;
         saving = write(key, () => latest);
       };
       store.setState(latest, true);
-      close = store.subscribe(save);
-      if (early.length > 0 || store.getState() !== latest) save(store.getState());
+      if (early.length > 0) saving = write(key, () => latest);
+      save(store.getState());
+      const stops = [
+        store.subscribe(save),
+        watchOtherTabs((written, json) => {
+          if (written !== key || !json) return;
+          latest = JSON.parse(json) as State;
+          store.setState(latest, true);
+        }),
+      ];
+      close = () => stops.forEach((stop) => stop());
     });
   }
 
