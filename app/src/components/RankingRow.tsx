@@ -6,8 +6,7 @@ import { RowSurface, type RowSurfaceProps } from './RowSurface';
 import { SchoolMark } from './SchoolMark';
 import { Text } from './Text';
 
-export interface RankingRowProps extends RowSurfaceProps, PlaceDiscProps {
-  label: string;
+interface RankingLineProps extends PlaceDiscProps {
   title: string;
   detail?: string;
   /** The school's colour. */
@@ -17,42 +16,57 @@ export interface RankingRowProps extends RowSurfaceProps, PlaceDiscProps {
   figureDetail?: ReactNode;
 }
 
-/** Place, name over detail, and a figure on the right. Children go beneath, in line with the name. */
-export function RankingRow({
-  place,
-  tied,
-  medal,
+/** Place, name over detail, and a figure on the right. */
+export function RankingLine({
   title,
   detail,
   colour,
   figure,
   figureDetail,
+  ...disc
+}: RankingLineProps): ReactElement {
+  return (
+    <View style={styles.line}>
+      <PlaceDisc {...disc} />
+      {!!colour && <SchoolMark colour={colour} shape="bar" />}
+      <View style={styles.names}>
+        <Text variant="label">{title}</Text>
+        {!!detail && (
+          <Text variant="caption" tone="secondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <View style={styles.figures}>
+        {!!figure && <Text variant="figure">{figure}</Text>}
+        {!!figureDetail && (
+          <Text variant="caption" tone="muted" tabular>
+            {figureDetail}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export interface RankingRowProps extends RowSurfaceProps, RankingLineProps {
+  label: string;
+}
+
+/** A RankingLine as a row of a list. Children go beneath, in line with the name. */
+export function RankingRow({
+  label,
+  onPress,
+  highlighted,
+  testID,
+  style,
   children,
-  ...surface
+  ...line
 }: RankingRowProps): ReactElement {
   return (
-    <RowSurface {...surface}>
-      <View style={styles.line}>
-        <PlaceDisc place={place} tied={tied} medal={medal} />
-        {!!colour && <SchoolMark colour={colour} shape="bar" />}
-        <View style={styles.names}>
-          <Text variant="label">{title}</Text>
-          {!!detail && (
-            <Text variant="caption" tone="secondary">
-              {detail}
-            </Text>
-          )}
-        </View>
-        <View style={styles.figures}>
-          {!!figure && <Text variant="figure">{figure}</Text>}
-          {!!figureDetail && (
-            <Text variant="caption" tone="muted" tabular>
-              {figureDetail}
-            </Text>
-          )}
-        </View>
-      </View>
-      {!!children && <View style={[styles.beneath, !!colour && styles.pastBar]}>{children}</View>}
+    <RowSurface {...{ label, onPress, highlighted, testID, style }}>
+      <RankingLine {...line} />
+      {!!children && <View style={[styles.beneath, !!line.colour && styles.pastBar]}>{children}</View>}
     </RowSurface>
   );
 }

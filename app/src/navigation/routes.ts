@@ -1,5 +1,9 @@
 import type { ComponentType } from 'react';
+import { MeetHomeScreen } from '../screens/meet/MeetHomeScreen';
 import { MeetsScreen } from '../screens/meets/MeetsScreen';
+import { EventResultsScreen } from '../screens/results/EventResultsScreen';
+import { TeamScoreDetailScreen } from '../screens/scores/TeamScoreDetailScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { lazyComponent } from './lazyComponent';
 import type { RouteName, ScreenPropsOf } from './types';
 
@@ -19,9 +23,9 @@ export const routes: { [Name in RouteName]: Route<Name> } = {
   Search: { path: 'search' },
   Following: { path: 'following' },
 
-  MeetHome: { path: 'meets/:meetId', parent: 'Meets' },
-  EventResults: { path: 'events/:eventId' },
-  TeamScoreDetail: { path: 'meets/:meetId/scores/:gender/:schoolId' },
+  MeetHome: { path: 'meets/:meetId', screen: MeetHomeScreen, parent: 'Meets' },
+  EventResults: { path: 'events/:eventId', screen: EventResultsScreen },
+  TeamScoreDetail: { path: 'meets/:meetId/scores/:gender/:schoolId', screen: TeamScoreDetailScreen },
   School: { path: 'meets/:meetId/schools/:schoolId' },
   Athlete: { path: 'meets/:meetId/athletes/:athleteId' },
   MeetSearch: { path: 'meets/:meetId/search' },
@@ -34,7 +38,7 @@ export const routes: { [Name in RouteName]: Route<Name> } = {
 
   Share: { path: 'meets/:meetId/share/:card', screen: lazyComponent('ShareScreen'), fullScreen: true },
 
-  Settings: { path: 'settings', fullScreen: true },
+  Settings: { path: 'settings', screen: SettingsScreen, fullScreen: true },
   SignIn: { path: 'sign-in', screen: lazyComponent('SignInScreen'), fullScreen: true, parent: 'Settings' },
   MyMeets: { path: 'timer', fullScreen: true, parent: 'Settings' },
   MeetSetup: { path: 'timer/meets/:meetId', fullScreen: true, parent: 'MyMeets' },

@@ -2,3 +2,4 @@
 // It must stay one: Metro moves whatever two lazy chunks share into the first download.
 export { SignInScreen } from './timer/sign-in/SignInScreen';
 export { ShareScreen } from './share/ShareScreen';
+export { MeetLink } from './meet/MeetLink';

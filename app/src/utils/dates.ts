@@ -23,11 +23,16 @@ export function formatDays(first: Day, last: Day): string {
   return first === last ? end : `${formatDay(first, { month: 'short', day: 'numeric' })} – ${end}`;
 }
 
+const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
+
 /** "9:30 PM" at the venue, and "9:30 PM PDT" when the phone's own clock would say otherwise. */
 export function formatVenueTime(instant: Instant, timeZone: string): string {
-  const clock = { hour: 'numeric', minute: '2-digit' } as const;
-  const atVenue = format(instant, { ...clock, timeZone });
-  return atVenue === format(instant, clock)
+  const atVenue = format(instant, { ...CLOCK, timeZone });
+  return atVenue === format(instant, CLOCK)
     ? atVenue
-    : format(instant, { ...clock, timeZone, timeZoneName: 'short' });
+    : format(instant, { ...CLOCK, timeZone, timeZoneName: 'short' });
 }
+
+/** "Fri 9:30 PM", for a time that stands under no day's heading. */
+export const formatVenueDayAndTime = (instant: Instant, timeZone: string): string =>
+  `${format(instant, { weekday: 'short', timeZone })} ${formatVenueTime(instant, timeZone)}`;

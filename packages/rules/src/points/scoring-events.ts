@@ -4,6 +4,8 @@ import type { MeetEvent, ScoringSettings } from '../model/entered';
 export const isDeciding = (event: MeetEvent): boolean =>
   event.round === 'final' && event.kind !== 'multi_part';
 
+export const awardsMedals = (event: MeetEvent): boolean => event.status === 'official' && isDeciding(event);
+
 /** Whether the event gives points once it is official. */
 export const isScoring = (event: MeetEvent): boolean =>
   event.scoring && isDeciding(event) && event.gender !== 'mixed';

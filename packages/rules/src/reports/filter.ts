@@ -1,6 +1,6 @@
 import type { Gender, MeetEvent } from '../model/entered';
 import type { MeetView, ResultRow } from '../model/view';
-import { isDeciding } from '../points/scoring-events';
+import { awardsMedals, isDeciding } from '../points/scoring-events';
 
 export interface ReportFilter {
   /** Left out: combined. */
@@ -19,9 +19,7 @@ export const passesFilter = (event: MeetEvent, { gender, division }: ReportFilte
   (division === undefined || event.division === division);
 
 export const officialFinals = (view: MeetView, filter: ReportFilter): MeetEvent[] =>
-  view.events.filter(
-    (event) => event.status === 'official' && isDeciding(event) && passesFilter(event, filter),
-  );
+  view.events.filter((event) => awardsMedals(event) && passesFilter(event, filter));
 
 /** The divisions to choose from, in schedule order; null stands for events with none. Empty when none is named. */
 export function divisionsIn(events: MeetEvent[]): (string | null)[] {

@@ -3,3 +3,7 @@ export { common } from './common';
 export { connection } from './connection';
 export { share } from './share';
 export { form } from './form';
+export { meet } from './meet';
+export { results } from './results';
+export { scores } from './scores';
+export { settings } from './settings';

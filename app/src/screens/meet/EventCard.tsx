@@ -1,0 +1,81 @@
+import {
+  awardsMedals,
+  competitorName,
+  findById,
+  markLabel,
+  type EventResults,
+  type MeetEvent,
+  type Roster,
+} from '@tfr/rules';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge, EventStatusBadge, RankingLine, RowSurface, Text } from '../../components';
+import { spacing, useTheme } from '../../theme';
+import { formatVenueDayAndTime } from '../../utils/dates';
+import { eventTitle, sentence } from '../../utils/wording';
+
+interface EventCardProps {
+  event: MeetEvent;
+  results: EventResults | undefined;
+  hasRecord: boolean;
+  roster: Roster;
+  timeZone: string;
+  onPress: (event: MeetEvent) => void;
+}
+
+/** An event with its status, and whoever leads it. */
+export const EventCard = memo(function EventCard(props: EventCardProps): ReactElement {
+  const { event, results, hasRecord, roster, timeZone, onPress } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const title = eventTitle(event, t);
+  const time = event.status === 'scheduled' && formatVenueDayAndTime(event.scheduledAt, timeZone);
+  const [leader, ...level] = results?.rows.filter((row) => row.place === 1) ?? [];
+  const school = findById(roster.schools, leader?.schoolId);
+  const name = leader ? competitorName(leader, roster) : '';
+  const leaders = level.length ? t('meet.results.sharedLead', { name, count: level.length }) : name;
+  const mark = leader && markLabel(leader);
+  const record = hasRecord && t('meet.results.record');
+
+  return (
+    <RowSurface
+      label={sentence(title, t(`common.eventStatus.${event.status}`), time, leaders, mark, record)}
+      onPress={() => onPress(event)}
+    >
+      <View style={styles.top}>
+        <View style={styles.titles}>
+          <Text variant="label" weight={700}>
+            {title}
+          </Text>
+          {time && (
+            <Text variant="caption" tone="secondary">
+              {time}
+            </Text>
+          )}
+        </View>
+        {record && <Badge tint="record" icon="flash" label={record} />}
+        <EventStatusBadge status={event.status} />
+      </View>
+      {leader && (
+        <View style={[styles.leader, { borderColor: colors.border }]}>
+          <RankingLine
+            place={1}
+            tied={level.length > 0}
+            medal={awardsMedals(event)}
+            colour={school?.colour}
+            title={leaders}
+            detail={leader.relay || level.length ? undefined : school?.name}
+            figure={mark}
+          />
+        </View>
+      )}
+    </RowSurface>
+  );
+});
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  titles: { flexGrow: 1, flexBasis: 120, gap: 2 },
+  leader: { paddingTop: spacing.sm, borderTopWidth: 1 },
+});

@@ -1,0 +1,54 @@
+import type { MeetSummary } from '@tfr/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, MeetStatusBadge, Text } from '../../components';
+import { radius, spacing, useTheme } from '../../theme';
+import { formatDay, formatDays } from '../../utils/dates';
+import { dotted, sentence } from '../../utils/wording';
+
+interface MeetCardProps {
+  meet: MeetSummary;
+  onPress: () => void;
+}
+
+export function MeetCard({ meet, onPress }: MeetCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { text: color, fill } = useTheme().colors.tints[meet.status === 'final' ? 'neutral' : 'success'];
+  const days = formatDays(meet.startDate, meet.endDate);
+  const level = t(`common.level.${meet.level}`);
+  return (
+    <Card
+      aria-label={sentence(meet.name, meet.venue, days, level, t(`common.meetStatus.${meet.status}`))}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <View style={[styles.tile, { backgroundColor: fill }]}>
+        <Text variant="caption" weight={600} style={[styles.month, { color }]}>
+          {formatDay(meet.startDate, { month: 'short' })}
+        </Text>
+        <Text variant="title" tabular style={{ color }}>
+          {formatDay(meet.startDate, { day: 'numeric' })}
+        </Text>
+      </View>
+      <View style={styles.texts}>
+        <Text variant="heading">{meet.name}</Text>
+        <Text tone="secondary">{meet.venue}</Text>
+        <View style={styles.facts}>
+          <MeetStatusBadge status={meet.status} />
+          <Text variant="caption" tone="muted">
+            {dotted(level, days)}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start' },
+  tile: { minWidth: 48, minHeight: 48, padding: spacing.xs, alignItems: 'center', borderRadius: radius.md },
+  month: { textTransform: 'uppercase' },
+  texts: { flex: 1, gap: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, marginTop: 6 },
+});

@@ -1,0 +1,43 @@
+import { formatWind, type Attempt } from '@tfr/rules';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components';
+import { radius, spacing, useTheme } from '../../theme';
+
+/** Each jump or throw in order, or each bar height with its tries. The one that counts stands out. */
+export function AttemptSeries({ attempts, best }: { attempts: Attempt[]; best: string }): ReactElement {
+  const { neutral, success } = useTheme().colors.tints;
+  const bestIndex = attempts.findIndex(({ mark }) => mark === best);
+  return (
+    <View style={styles.series}>
+      {attempts.map(({ mark, wind, tries }, index) => {
+        const { text: color, fill } = index === bestIndex ? success : neutral;
+        const beneath = tries ?? (wind !== undefined && formatWind(wind));
+        return (
+          <View key={index} style={[styles.attempt, { backgroundColor: fill }]}>
+            <Text variant="caption" weight={index === bestIndex ? 700 : 500} tabular style={{ color }}>
+              {mark}
+            </Text>
+            {!!beneath && (
+              <Text variant="caption" tabular style={{ color }}>
+                {beneath}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  series: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  attempt: {
+    minWidth: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.xs,
+  },
+});

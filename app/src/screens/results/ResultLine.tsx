@@ -1,0 +1,96 @@
+import { formatWind, markLabel, type RecordBreak, type ResultRow, type Roster } from '@tfr/rules';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge, RankingRow, Text } from '../../components';
+import { spacing } from '../../theme';
+import { dotted, pointsText, sentence } from '../../utils/wording';
+import { AttemptSeries } from './AttemptSeries';
+import { competitorWording, placeWording } from './competitorWording';
+
+// No prop is the event or the meet, which are new with every mark: a row redraws only when it has changed.
+interface ResultLineProps {
+  row: ResultRow;
+  roster: Roster;
+  breaks: RecordBreak[];
+  medal: boolean;
+  /** Its heat or lane, in words. */
+  position?: string;
+  onPress?: (row: ResultRow) => void;
+}
+
+export const ResultLine = memo(function ResultLine(props: ResultLineProps): ReactElement {
+  const { row, roster, breaks, medal, position, onPress } = props;
+  const { t } = useTranslation();
+  const { name, school, grade, colour, runners } = competitorWording(row, roster);
+  const wind = row.wind !== undefined && formatWind(row.wind);
+  const records = breaks.map(({ scope }) => t(`common.recordScope.${scope}`));
+  const exhibition = row.exhibition && t('results.exhibition');
+  const remarks = [runners, row.ineligible && t(`results.ineligible.${row.ineligible}`), row.note].filter(
+    Boolean,
+  );
+  const hasBadges = records.length > 0 || exhibition;
+
+  const label = sentence(
+    placeWording(row, t),
+    name,
+    school,
+    row.status === 'ok' || row.status === 'pending' ? row.markText : t(`results.spokenStatus.${row.status}`),
+    wind && t('results.wind', { wind }),
+    row.windAided && t('results.windAided'),
+    row.points > 0 && pointsText(row.points, t),
+    ...records,
+    exhibition,
+    position,
+    ...remarks,
+  );
+  const points = row.points > 0 && (
+    <Text variant="caption" weight={600} tone="accentText" tabular>
+      {pointsText(row.points, t, 'pts')}
+    </Text>
+  );
+
+  return (
+    <RankingRow
+      label={label}
+      place={row.place}
+      tied={row.tied}
+      medal={medal}
+      colour={colour}
+      title={name}
+      detail={dotted(school, grade, position)}
+      figure={markLabel(row)}
+      figureDetail={
+        (wind || points) && (
+          <>
+            {wind}
+            {wind && points && ' · '}
+            {points}
+          </>
+        )
+      }
+      onPress={onPress && (() => onPress(row))}
+    >
+      {(hasBadges || remarks.length > 0 || !!row.attempts?.length) && (
+        <>
+          {hasBadges && (
+            <View style={styles.badges}>
+              {records.map((record, index) => (
+                <Badge key={index} tint="record" icon="flash" label={record} />
+              ))}
+              {exhibition && <Badge label={exhibition} />}
+            </View>
+          )}
+          {remarks.map((remark, index) => (
+            <Text key={index} variant="caption" tone="muted">
+              {remark}
+            </Text>
+          ))}
+          {row.attempts && <AttemptSeries attempts={row.attempts} best={row.markText} />}
+        </>
+      )}
+    </RankingRow>
+  );
+});
+
+const styles = StyleSheet.create({ badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs } });

@@ -1,0 +1,76 @@
+import { CommonActions } from '@react-navigation/native';
+import {
+  awardsMedals,
+  findById,
+  recordsBrokenBy,
+  type MeetEvent,
+  type MeetView,
+  type ResultRow,
+} from '@tfr/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ListRow, Sheet, Text } from '../../components';
+import { useAppNavigation, type RouteName, type RouteParams } from '../../navigation/types';
+import { eventTitle, pointsText } from '../../utils/wording';
+import { awardWording } from '../scores/awardWording';
+import { ResultLine } from './ResultLine';
+
+interface ResultSheetProps {
+  view: MeetView;
+  event: MeetEvent;
+  row: ResultRow;
+  onClose: () => void;
+}
+
+/** Where a reader can go from one result. */
+export function ResultSheet({ view, event, row, onClose }: ResultSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { meetId, gender, division } = event;
+  const school = findById(view.schools, row.schoolId);
+  const standing =
+    gender !== 'mixed' &&
+    view.standings[gender].find(
+      (team) => team.schoolId === row.schoolId && (team.division ?? null) === division,
+    );
+  const award = awardWording({ event, row }, view.meet, t);
+
+  function leaveFor<Name extends RouteName>(name: Name, params: RouteParams[Name]): void {
+    onClose();
+    navigation.dispatch(CommonActions.navigate(name, params));
+  }
+
+  return (
+    <Sheet visible title={eventTitle(event, t)} onClose={onClose}>
+      <ResultLine
+        row={row}
+        roster={view}
+        breaks={recordsBrokenBy(view, row.id)}
+        medal={awardsMedals(event)}
+      />
+      {!!award && <Text tone="secondary">{award}</Text>}
+      {standing && (
+        <ListRow
+          icon="trophy-outline"
+          title={t('results.actions.teamScore')}
+          detail={`${school?.name} · ${pointsText(standing.points, t)}`}
+          onPress={() =>
+            leaveFor('TeamScoreDetail', {
+              meetId,
+              schoolId: row.schoolId,
+              gender,
+              division: standing.division,
+            })
+          }
+        />
+      )}
+      {row.status === 'ok' && (
+        <Button
+          icon="share-outline"
+          label={t('results.actions.share')}
+          onPress={() => leaveFor('Share', { meetId, card: 'result', eventId: event.id, resultId: row.id })}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,121 @@
+import {
+  awardsMedals,
+  findById,
+  formatWind,
+  measureOf,
+  recordsBrokenBy,
+  type Entry,
+  type MeetEvent,
+  type MeetView,
+  type ResultRow,
+} from '@tfr/rules';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, List, SectionHeading, Segmented } from '../../components';
+import { dotted } from '../../utils/wording';
+import { useRoster } from '../meet/useRoster';
+import { Arrival, useSettledIds } from './Arrival';
+import { EntryLine } from './EntryLine';
+import { hasHeats, resultItems, type ResultItem } from './resultItems';
+import { ResultLine } from './ResultLine';
+import { ResultSheet } from './ResultSheet';
+import { StandingRecords } from './StandingRecords';
+
+const NO_ROWS: ResultRow[] = [];
+const NO_ENTRIES: Entry[] = [];
+
+/** A race, jump or throw: its start list, then its results as they arrive. */
+export function TrackFieldResults({ view, event }: { view: MeetView; event: MeetEvent }): ReactElement {
+  const { t } = useTranslation();
+  const roster = useRoster(view);
+  const isOfficial = event.status === 'official';
+  const rows = view.results[event.id]?.rows ?? NO_ROWS;
+  // Once the event is official, an entrant with no result is not coming.
+  const entries = (!isOfficial && view.entries[event.id]) || NO_ENTRIES;
+  const settled = useSettledIds(rows);
+  const [openId, setOpenId] = useState<string>();
+  const open = useCallback((row: ResultRow) => setOpenId(row.id), []);
+  const openRow = findById(rows, openId);
+
+  const words = measureOf(event) === 'distance' ? 'flight' : 'heat';
+  const inHeats = useMemo(() => hasHeats([...rows, ...entries]), [rows, entries]);
+  const [chosenByHeat, setByHeat] = useState<boolean>();
+  const byHeat = inHeats && (chosenByHeat ?? rows.length === 0);
+  const items = useMemo(() => resultItems(rows, entries, byHeat), [rows, entries, byHeat]);
+
+  const heatText = (n?: number): string | undefined => (n ? t(`results.${words}.number`, { n }) : undefined);
+  const laneText = (n?: number): string | undefined => (n ? t(`results.${words}.lane`, { n }) : undefined);
+  const namesHeat = inHeats && !byHeat;
+
+  function renderItem({ item }: { item: ResultItem }): ReactElement {
+    switch (item.type) {
+      case 'heat': {
+        const wind = item.wind === undefined ? undefined : t('results.wind', { wind: formatWind(item.wind) });
+        return <SectionHeading title={heatText(item.heat) ?? t(`results.${words}.none`)} detail={wind} />;
+      }
+      case 'waiting':
+        return (
+          <SectionHeading
+            title={t(rows.length ? 'results.toCome' : 'results.startList')}
+            detail={t('results.entrants', { count: item.count })}
+          />
+        );
+      case 'entry': {
+        const { heat, lane } = item.entry;
+        return (
+          <EntryLine
+            entry={item.entry}
+            roster={roster}
+            position={dotted(namesHeat && heatText(heat), laneText(lane))}
+          />
+        );
+      }
+      case 'result':
+        return (
+          <Arrival id={item.row.id} settled={settled}>
+            <ResultLine
+              row={item.row}
+              roster={roster}
+              breaks={recordsBrokenBy(view, item.row.id)}
+              medal={awardsMedals(event)}
+              position={namesHeat ? heatText(item.row.heat) : laneText(item.row.lane)}
+              onPress={open}
+            />
+          </Arrival>
+        );
+    }
+  }
+
+  const orders = [
+    { value: false, label: t('results.overall') },
+    { value: true, label: t(`results.${words}.by`) },
+  ];
+  return (
+    <>
+      <List
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={renderItem}
+        header={
+          <>
+            <StandingRecords view={view} event={event} />
+            {inHeats && (
+              <Segmented label={t('results.order')} options={orders} value={byHeat} onChange={setByHeat} />
+            )}
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="stopwatch-outline"
+            title={t(isOfficial ? 'results.publishedEmpty' : 'common.noResults')}
+            message={t(isOfficial ? 'results.publishedEmptyHint' : 'meet.results.emptyHint')}
+          />
+        }
+      />
+      {openRow && (
+        <ResultSheet view={view} event={event} row={openRow} onClose={() => setOpenId(undefined)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import {
+  athleteName,
+  competitorName,
+  findById,
+  schoolIdOf,
+  type Competitor,
+  type ResultRow,
+  type Roster,
+} from '@tfr/rules';
+import type { TFunction } from 'i18next';
+import { ordinal } from '../../utils/wording';
+
+/** Runners go in heats and lanes; jumpers and throwers in flights and an order. */
+export type Grouping = 'heat' | 'flight';
+
+export interface CompetitorWording {
+  name: string;
+  /** Left out for a relay, whose name is its school's. */
+  school?: string;
+  grade?: string;
+  colour?: string;
+  /** A relay's, in running order. */
+  runners?: string;
+}
+
+export function competitorWording(competitor: Competitor, roster: Roster): CompetitorWording {
+  const school = findById(roster.schools, schoolIdOf(competitor, roster));
+  return {
+    name: competitorName(competitor, roster),
+    school: competitor.relay ? undefined : school?.name,
+    grade: findById(roster.athletes, competitor.athleteId)?.grade ?? undefined,
+    colour: school?.colour,
+    runners: competitor.relay?.athleteIds
+      .flatMap((id) => findById(roster.athletes, id) ?? [])
+      .map(athleteName)
+      .join(', '),
+  };
+}
+
+/** "3rd" or "Tied for 3rd". */
+export function placeWording(
+  { place, tied }: Pick<ResultRow, 'place' | 'tied'>,
+  t: TFunction,
+): string | undefined {
+  if (place === null) return undefined;
+  return tied ? t('results.tiedFor', { place: ordinal(place, t) }) : ordinal(place, t);
+}

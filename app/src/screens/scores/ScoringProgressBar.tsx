@@ -1,0 +1,44 @@
+import type { ScoringProgress } from '@tfr/rules';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Meter, Text } from '../../components';
+import { spacing } from '../../theme';
+import { pointsText } from '../../utils/wording';
+
+export const isComplete = ({ scoredEvents, scoringEvents }: ScoringProgress): boolean =>
+  scoredEvents === scoringEvents;
+
+/** How much of the team race has been run, and how much is left to win. */
+export function ScoringProgressBar({
+  progress,
+  action,
+}: {
+  progress: ScoringProgress;
+  action?: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { scoredEvents, scoringEvents, pointsRemaining } = progress;
+  return (
+    <View style={styles.block}>
+      <View style={styles.line}>
+        <View style={styles.texts}>
+          <Text variant="label">{t('scores.progress', { scored: scoredEvents, count: scoringEvents })}</Text>
+          <Text variant="caption" tone="secondary">
+            {isComplete(progress)
+              ? t('scores.complete')
+              : t('scores.remaining', { points: pointsText(pointsRemaining, t) })}
+          </Text>
+        </View>
+        {action}
+      </View>
+      {!isComplete(progress) && <Meter share={scoredEvents / scoringEvents} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1, gap: 2 },
+});

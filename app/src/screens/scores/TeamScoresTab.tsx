@@ -1,0 +1,22 @@
+import { GENDERS, type Gender, type MeetView } from '@tfr/rules';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Segmented } from '../../components';
+import { PointsTable } from './PointsTable';
+
+/** The choice of men or women, over a table that depends on the kind of meet. */
+export function TeamScoresTab({ view }: { view: MeetView }): ReactElement {
+  const { t } = useTranslation();
+  const [gender, setGender] = useState<Gender>(
+    () => GENDERS.find((one) => view.events.some((event) => event.gender === one)) ?? 'men',
+  );
+  const toggle = (
+    <Segmented
+      label={t('meet.genderFilter')}
+      options={GENDERS.map((value) => ({ value, label: t(`common.gender.${value}`) }))}
+      value={gender}
+      onChange={setGender}
+    />
+  );
+  return <PointsTable view={view} gender={gender} toggle={toggle} />;
+}

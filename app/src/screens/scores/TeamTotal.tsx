@@ -1,0 +1,62 @@
+import { formatPoints, type School, type ScoringProgress, type Standing } from '@tfr/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, SchoolMark, Text } from '../../components';
+import { spacing, useTheme } from '../../theme';
+import { pointsText, sentence } from '../../utils/wording';
+import { placeWording } from '../results/competitorWording';
+import { ScoringProgressBar } from './ScoringProgressBar';
+import { gapWording, sharesPlace } from './teamTable';
+
+interface TeamTotalProps {
+  school: School;
+  table: Standing[];
+  progress: ScoringProgress;
+}
+
+export function TeamTotal({ school, table, progress }: TeamTotalProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const standing = table.find(({ schoolId }) => schoolId === school.id);
+  const points = standing?.points ?? 0;
+  const place = standing && placeWording({ place: standing.place, tied: sharesPlace(standing, table) }, t);
+  const rank = place && t('scores.placeOf', { place, count: table.length });
+  const gap = place && gapWording(standing, table, t);
+  return (
+    <Card>
+      <View
+        accessible
+        role="group"
+        aria-label={sentence(t('scores.total'), pointsText(points, t), rank, gap)}
+        style={styles.total}
+      >
+        <SchoolMark colour={school.colour} shape="bar" />
+        <View style={styles.points}>
+          <Text variant="display" tabular>
+            {formatPoints(points)}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {t('scores.total')}
+          </Text>
+        </View>
+        <View style={styles.rank}>
+          <Text variant="title">{rank}</Text>
+          <Text variant="caption" tone="secondary">
+            {gap}
+          </Text>
+        </View>
+      </View>
+      <View style={[styles.progress, { borderColor: colors.border }]}>
+        <ScoringProgressBar progress={progress} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  points: { flexGrow: 1 },
+  rank: { flexShrink: 1, alignItems: 'flex-end', gap: spacing.xs },
+  progress: { paddingTop: spacing.md, borderTopWidth: 1 },
+});
