@@ -1,0 +1,6 @@
+import type { Command } from 'commander';
+import { addTimerCommand } from './add-timer';
+import { resetPasswordCommand } from './reset-password';
+import { serveCommand } from './serve';
+
+export const commands: ((program: Command) => void)[] = [serveCommand, addTimerCommand, resetPasswordCommand];

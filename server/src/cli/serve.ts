@@ -1,0 +1,21 @@
+import type { Command } from 'commander';
+import { readSettings } from '../settings';
+import { startServer } from '../start';
+
+const NO_TIMER = `No timer has an account yet. Make one with:
+  npm run -s cli -- add-timer EMAIL
+or, where it is installed:
+  track-field-results add-timer EMAIL`;
+
+export function serveCommand(program: Command): void {
+  program
+    .command('serve')
+    .description('serve the API and the web app (settings: PORT, HOST, DATA_DIR, DATABASE_URL)')
+    .action(async () => {
+      const server = await startServer({ ...readSettings(), logger: true });
+      for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+      const hasTimer = await server.services.accounts.anyExist();
+      console.log(`Track Field Results is at ${server.url}`);
+      if (!hasTimer) console.log(NO_TIMER);
+    });
+}

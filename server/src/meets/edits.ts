@@ -1,0 +1,112 @@
+import {
+  findById,
+  groupBy,
+  type Athlete,
+  type EnteredMeet,
+  type EnteredRow,
+  type Entry,
+  type Meet,
+  type MeetEvent,
+  type RecordStandard,
+  type School,
+  type Session,
+} from '@tfr/rules';
+
+export interface StoredRow extends EnteredRow {
+  /** What a timing file last said of this row. It is never published, and outlives a timer's edits. */
+  imported?: unknown;
+}
+
+export interface StoredMeet extends EnteredMeet {
+  rows: Record<string, StoredRow[]>;
+}
+
+export interface Items {
+  meet: Meet;
+  sessions: Session;
+  events: MeetEvent;
+  schools: School;
+  athletes: Athlete;
+  records: RecordStandard;
+  entries: Entry;
+  rows: StoredRow;
+}
+
+export type ItemKind = keyof Items;
+export type EventList = 'entries' | 'rows';
+export type MeetList = Exclude<ItemKind, EventList | 'meet'>;
+
+/** One item's new value, or null to delete it. */
+export type Edit = {
+  [Kind in ItemKind]: { kind: Kind; id: string; eventId: string | null; value: Items[Kind] | null };
+}[ItemKind];
+
+export type StoredEdit = Edit & { version: number };
+
+export const put = <Kind extends MeetList | 'meet'>(kind: Kind, value: Items[Kind]): Edit =>
+  ({ kind, id: value.id, eventId: null, value }) as Edit;
+
+export const drop = (kind: MeetList, id: string): Edit => ({ kind, id, eventId: null, value: null });
+
+export const putIn = <Kind extends EventList>(kind: Kind, eventId: string, value: Items[Kind]): Edit =>
+  ({ kind, id: value.id, eventId, value }) as Edit;
+
+export const dropFrom = (kind: EventList, eventId: string, id: string): Edit => ({
+  kind,
+  id,
+  eventId,
+  value: null,
+});
+
+export const isEventList = (kind: ItemKind): kind is EventList => kind === 'entries' || kind === 'rows';
+
+export const emptyMeet = (meet: Meet): StoredMeet => ({
+  meet,
+  sessions: [],
+  events: [],
+  schools: [],
+  athletes: [],
+  records: [],
+  entries: {},
+  rows: {},
+});
+
+type Item = Items[ItemKind];
+
+/** The item that an edit would replace. */
+export function findItem(stored: StoredMeet, { kind, id, eventId }: Edit): Item | undefined {
+  if (kind === 'meet') return stored.meet;
+  return findById<Item>(isEventList(kind) ? (stored[kind][eventId ?? ''] ?? []) : stored[kind], id);
+}
+
+/** Every list and item that the edits leave alone stays the same object, so that derivation reuses it. */
+export function applyEdits(stored: StoredMeet, edits: Edit[]): StoredMeet {
+  const next = { ...stored };
+  for (const [kind, ofKind] of groupBy(edits, (edit) => edit.kind)) {
+    if (kind === 'meet') {
+      next.meet = ofKind.at(-1)?.value as Meet;
+    } else if (isEventList(kind)) {
+      const lists: Record<string, Item[]> = { ...stored[kind] };
+      for (const [eventId, ofEvent] of groupBy(ofKind, (edit) => edit.eventId ?? '')) {
+        const list = editList(lists[eventId] ?? [], ofEvent);
+        if (list.length) lists[eventId] = list;
+        else delete lists[eventId];
+      }
+      Object.assign(next, { [kind]: lists });
+    } else {
+      Object.assign(next, { [kind]: editList(stored[kind], ofKind) });
+    }
+  }
+  return next;
+}
+
+function editList(items: Item[], edits: Edit[]): Item[] {
+  const pending = new Map<string, Item | null>(edits.map(({ id, value }) => [id, value]));
+  const edited = items.map((item) => {
+    const value = pending.get(item.id);
+    if (value === undefined) return item;
+    pending.delete(item.id);
+    return value;
+  });
+  return [...edited, ...pending.values()].filter((item) => item !== null);
+}

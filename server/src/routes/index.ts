@@ -1,0 +1,21 @@
+import type { Handle } from '../http/handle';
+import type { Services } from '../services';
+import { authRoutes } from './auth';
+import { findingRoutes } from './finding';
+import { meetRoutes } from './meets';
+import { readRoutes } from './reads';
+import { reportRoutes } from './reports';
+import { resultRoutes } from './results';
+import { setupRoutes } from './setup';
+import { streamRoutes } from './stream';
+
+export const routeGroups: ((handle: Handle, services: Services) => void)[] = [
+  authRoutes,
+  findingRoutes,
+  meetRoutes,
+  setupRoutes,
+  resultRoutes,
+  readRoutes,
+  reportRoutes,
+  streamRoutes,
+];

@@ -1,0 +1,86 @@
+import type { FastifyInstance } from 'fastify';
+import type { AddressInfo } from 'node:net';
+import { Accounts, type Timer } from './auth/accounts';
+import { Feed } from './feed/feed';
+import { Access } from './http/access';
+import { createApp, type HttpOptions } from './http/app';
+import { handlerFor } from './http/handle';
+import { ReadCache } from './http/read-cache';
+import { Meets } from './meets/meets';
+import { routeGroups } from './routes';
+import type { Services } from './services';
+import { openStore, type StoreLocation } from './store/open';
+import type { Db } from './store/schema';
+import { serveWebApp } from './web/web-app';
+
+export interface ServerOptions extends StoreLocation, HttpOptions {
+  /** Left out or 0: any free port. */
+  port?: number;
+  host?: string;
+  webDir?: string;
+  now?: () => number;
+  /** Runs before any route is added. Tests use it to get in the way of requests. */
+  extend?: (app: FastifyInstance) => void;
+}
+
+export interface RunningServer {
+  url: string;
+  services: Services;
+  addTimer(email: string, password: string): Promise<Timer>;
+  /** Lets requests under way finish, hangs up on listeners, and closes the store. */
+  close(): Promise<void>;
+}
+
+const UPKEEP_MS = 5_000;
+const CLOSING_GRACE_MS = 3_000;
+// A stadium's phones all come back at once after a restart.
+const CONNECTION_BACKLOG = 8_192;
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { port = 0, host = '127.0.0.1', now = Date.now } = options;
+  const app = await createApp(options);
+  const services = createServices(await openStore(options), now);
+
+  const upkeep = setInterval(() => {
+    keepCurrent(services).catch((error: unknown) =>
+      app.log.warn({ err: error }, 'Could not check the store'),
+    );
+  }, UPKEEP_MS).unref();
+  app.addHook('preClose', async () => {
+    clearInterval(upkeep);
+    services.feed.close();
+  });
+  app.addHook('onClose', () => services.db.destroy());
+
+  async function close(): Promise<void> {
+    const cutOff = setTimeout(() => app.server.closeAllConnections(), CLOSING_GRACE_MS);
+    await app.close();
+    clearTimeout(cutOff);
+  }
+
+  try {
+    options.extend?.(app);
+    for (const addRoutes of routeGroups) addRoutes(handlerFor(app, services.access), services);
+    await serveWebApp(app, services.access, options.webDir ?? (process.env.WEB_DIR || undefined));
+    await app.listen({ port, host, backlog: CONNECTION_BACKLOG });
+  } catch (error) {
+    await close();
+    throw error;
+  }
+
+  const url = `http://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
+  return { url, services, close, addTimer: (email, password) => services.accounts.add(email, password) };
+}
+
+function createServices(db: Db, now: () => number): Services {
+  const accounts = new Accounts(db, now);
+  const meets = new Meets(db, now);
+  const access = new Access(db, accounts, meets);
+  return { db, accounts, access, meets, feed: new Feed(meets.cache), reads: new ReadCache(), now };
+}
+
+/** Meets end, and other processes write, with no request to this one. Open feeds must still hear of it. */
+async function keepCurrent({ meets, feed }: Services): Promise<void> {
+  for (const meetId of feed.watchedMeetIds) await meets.get(meetId);
+  await meets.catchUpAll();
+}
