@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+export { generateChampionship, generateCrossCountry } from '../../server/src/demo/generate';
+export { enterMeet, saveArrivals, setUpMeet } from '../../server/src/demo/player';
+export { expectAccessible } from './axe';
+export { test } from './fixtures';
+export { signIn } from './sign-in';
