@@ -1,6 +1,12 @@
 import type { Command } from 'commander';
 import { addTimerCommand } from './add-timer';
+import { demoCommand } from './demo';
 import { resetPasswordCommand } from './reset-password';
 import { serveCommand } from './serve';
 
-export const commands: ((program: Command) => void)[] = [serveCommand, addTimerCommand, resetPasswordCommand];
+export const commands: ((program: Command) => void)[] = [
+  serveCommand,
+  demoCommand,
+  addTimerCommand,
+  resetPasswordCommand,
+];
