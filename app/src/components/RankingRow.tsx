@@ -51,6 +51,8 @@ export function RankingLine({
 
 export interface RankingRowProps extends RowSurfaceProps, RankingLineProps {
   label: string;
+  /** Beneath everything, across the whole row. */
+  footer?: ReactNode;
 }
 
 /** A RankingLine as a row of a list. Children go beneath, in line with the name. */
@@ -61,12 +63,14 @@ export function RankingRow({
   testID,
   style,
   children,
+  footer,
   ...line
 }: RankingRowProps): ReactElement {
   return (
     <RowSurface {...{ label, onPress, highlighted, testID, style }}>
       <RankingLine {...line} />
       {!!children && <View style={[styles.beneath, !!line.colour && styles.pastBar]}>{children}</View>}
+      {footer}
     </RowSurface>
   );
 }

@@ -90,6 +90,13 @@ export function Screen(props: ScreenProps): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   ruled: { borderBottomWidth: 1 },
-  header: { ...column, minHeight: 56, flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  header: {
+    ...column,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 6,
+  },
   rootHeader: { paddingLeft: spacing.lg },
 });

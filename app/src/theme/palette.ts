@@ -14,7 +14,7 @@ const light = {
   page: '#f8fafb',
   surface: '#ffffff',
   /** A well inside a surface: the track of a segmented control or a bar. */
-  sunken: '#eef1f4',
+  sunken: '#e7ecf0',
   highlight: '#f0fdf4',
   text: '#111827',
   secondary: '#4b5563',

@@ -2,7 +2,7 @@ import { formatWind, type Attempt } from '@tfr/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components';
-import { radius, spacing, useTheme } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 
 /** Each jump or throw in order, or each bar height with its tries. The one that counts stands out. */
 export function AttemptSeries({ attempts, best }: { attempts: Attempt[]; best: string }): ReactElement {
@@ -14,12 +14,15 @@ export function AttemptSeries({ attempts, best }: { attempts: Attempt[]; best: s
         const { text: color, fill } = index === bestIndex ? success : neutral;
         const beneath = tries ?? (wind !== undefined && formatWind(wind));
         return (
-          <View key={index} style={[styles.attempt, { backgroundColor: fill }]}>
-            <Text variant="caption" weight={index === bestIndex ? 700 : 500} tabular style={{ color }}>
+          <View
+            key={index}
+            style={[styles.attempt, tries ? styles.bar : styles.round, { backgroundColor: fill }]}
+          >
+            <Text variant="caption" weight={index === bestIndex ? 700 : 500} style={{ color }}>
               {mark}
             </Text>
             {!!beneath && (
-              <Text variant="caption" tabular style={{ color }}>
+              <Text variant="caption" style={{ color }}>
                 {beneath}
               </Text>
             )}
@@ -32,12 +35,13 @@ export function AttemptSeries({ attempts, best }: { attempts: Attempt[]; best: s
 
 const styles = StyleSheet.create({
   series: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  round: { minWidth: '23.5%' },
+  bar: { minWidth: '18.5%' },
   attempt: {
-    minWidth: 28,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderRadius: radius.xs,
+    paddingHorizontal: 2,
+    paddingVertical: 3,
+    borderRadius: 6,
   },
 });

@@ -1,6 +1,6 @@
 import type { Entry, Roster } from '@tfr/rules';
 import { memo, type ReactElement } from 'react';
-import { RankingRow } from '../../components';
+import { Badge, ListRow, SchoolMark } from '../../components';
 import { dotted, sentence } from '../../utils/wording';
 import { competitorWording } from './competitorWording';
 
@@ -14,13 +14,12 @@ interface EntryLineProps {
 export const EntryLine = memo(function EntryLine({ entry, roster, position }: EntryLineProps): ReactElement {
   const { name, school, grade, colour, runners } = competitorWording(entry, roster);
   return (
-    <RankingRow
+    <ListRow
       label={sentence(name, school, runners, position)}
-      place={null}
-      colour={colour}
+      leading={colour && <SchoolMark colour={colour} shape="bar" />}
       title={name}
       detail={dotted(school, grade, runners)}
-      figureDetail={position}
+      trailing={!!position && <Badge label={position} />}
     />
   );
 });

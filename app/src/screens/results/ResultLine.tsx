@@ -69,9 +69,10 @@ export const ResultLine = memo(function ResultLine(props: ResultLineProps): Reac
           </>
         )
       }
+      footer={!!row.attempts?.length && <AttemptSeries attempts={row.attempts} best={row.markText} />}
       onPress={onPress && (() => onPress(row))}
     >
-      {(hasBadges || remarks.length > 0 || !!row.attempts?.length) && (
+      {(hasBadges || remarks.length > 0) && (
         <>
           {hasBadges && (
             <View style={styles.badges}>
@@ -86,7 +87,6 @@ export const ResultLine = memo(function ResultLine(props: ResultLineProps): Reac
               {remark}
             </Text>
           ))}
-          {row.attempts && <AttemptSeries attempts={row.attempts} best={row.markText} />}
         </>
       )}
     </RankingRow>
