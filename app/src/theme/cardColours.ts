@@ -7,8 +7,7 @@ extend([a11y]);
 export interface CardPalette {
   /** Behind the text. */
   ground: string;
-  /** Below 1 where a photo shows through. */
-  groundOpacity: number;
+
   track: string;
   laneLine: string;
   ink: string;
@@ -32,11 +31,11 @@ const ACCENT_CONTRAST = 6;
 
 const dark = (ground: string, track: string, accent: string): CardPalette => ({
   ground,
-  groundOpacity: 1,
+
   track,
   laneLine: colord(track).contrast(WHITE) < 2 ? ground : WHITE,
   ink: WHITE,
-  muted: colord(ground).desaturate(0.3).lighten(0.68).toHex(),
+  muted: colord({ h: colord(ground).hue(), s: 14, l: 80 }).toHex(),
   accent,
   onAccent: ground,
 });
@@ -48,7 +47,7 @@ export const presetPalettes = {
   violet: dark('#190a33', '#7433e0', '#ffcf33'),
   chalk: {
     ground: '#f6f1e7',
-    groundOpacity: 1,
+
     track: '#d8432a',
     laneLine: WHITE,
     ink: '#15171f',
@@ -71,14 +70,18 @@ export function schoolPalette(hex: string): CardPalette {
   const colour = colord(hex);
   const { h, s, l } = colour.toHsl();
   // The shades of yellow and orange are olive and brown, so those schools get black.
-  const ground = h > 15 && h < 90 ? NEAR_BLACK : colord({ h, s: Math.min(s, 70), l: 8 }).toHex();
+  const ground = h > 15 && h < 90 ? NEAR_BLACK : colord({ h, s: Math.min(s, 70), l: 10 }).toHex();
   const track = l < 16 ? colord({ h, s, l: 16 }).toHex() : hex;
-  return dark(ground, track, s < 10 ? WHITE : lightenedToRead(colour, ground));
+  // The tints of red are pink and those of grey are dull, so those schools get white.
+  const hasNoTint = s < 10 || h >= 325 || h <= 15;
+  return dark(ground, track, hasNoTint ? WHITE : lightenedToRead(colour, ground));
 }
 
-/** Dense enough that its text reads over a pure white photo. */
+/** The least that the ground covers a photo: enough for text to read over pure white. */
+export const PHOTO_SHADE = 0.78;
+
 export const photoPalette: CardPalette = {
   ...dark(NEAR_BLACK, NEAR_BLACK, '#d9ff3d'),
-  groundOpacity: 0.78,
+
   muted: '#e2e5ea',
 };

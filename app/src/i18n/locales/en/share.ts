@@ -68,6 +68,7 @@ export const share = {
     teamTime: 'Team time',
     average: 'Average',
     gap: '1–5 gap',
+    seconds: '{{time}}s',
     standings: 'Team standings',
     podium: 'Podium',
     top: 'Top {{count}}',

@@ -1,22 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { cardFills, type CardPalette } from '../../../theme/cardColours';
 import type { CardLayout } from '../layout/layOutCard';
-import { bendAbove, outsideOf } from './bend';
+import type { CardSize } from '../layout/sizes';
+import { CardBackdrop, type Picture } from './CardBackdrop';
 import { CardShape } from './CardShape';
 import { CardText } from './CardText';
-import { CourseArt } from './CourseArt';
-import { TrackArt } from './TrackArt';
-
-export type Picture = 'track' | 'course' | 'photo';
-
-// A flatter bend hides less of a photo.
-const BEND_RADIUS: Record<Picture, number> = { track: 1750, course: 1750, photo: 3400 };
-const ECHO_LANES = Array.from({ length: 12 }, (_, index) => (index + 1) * 130);
 
 interface CardFaceProps {
   layout: CardLayout;
+  size: CardSize;
   palette: CardPalette;
   picture: Picture;
   /** Points for each pixel of the image. */
@@ -24,45 +18,21 @@ interface CardFaceProps {
 }
 
 /** All of a card but its photo, so that moving the photo redraws nothing else. */
-export const CardFace = memo(function CardFace({
-  layout,
-  palette,
-  picture,
-  unit,
-}: CardFaceProps): ReactElement {
-  const { width, height, pieces } = layout;
-  const bend = bendAbove(layout.pictureBottom, BEND_RADIUS[picture]);
+export const CardFace = memo(function CardFace(props: CardFaceProps): ReactElement {
+  const { layout, size, palette, picture, unit } = props;
   const paints = { ...palette, ...cardFills };
-  return (
+  // On a phone, Svg drops the fraction of a point from its size.
+const [width, height] = [Math.ceil(size.width * unit), Math.ceil(size.height * unit)];
+return (
     <View style={StyleSheet.absoluteFill} aria-hidden>
-      <Svg width={width * unit} height={height * unit} viewBox={`0 0 ${width} ${height}`}>
-        {picture === 'track' && <TrackArt bend={bend} palette={palette} />}
-        {picture === 'course' && <CourseArt bend={bend} palette={palette} />}
-        <Path
-          d={outsideOf(bend, width, height)}
-          fillRule="evenodd"
-          fill={palette.ground}
-          opacity={palette.groundOpacity}
-        />
-        {picture !== 'photo' &&
-          ECHO_LANES.map((offset) => (
-            <Circle
-              key={offset}
-              {...bend}
-              r={bend.r + offset}
-              fill="none"
-              stroke={palette.track}
-              strokeWidth={4}
-              opacity={0.13}
-            />
-          ))}
-        <Circle {...bend} fill="none" stroke={palette.accent} strokeWidth={12} />
-        {pieces.map(
+      <Svg width={width} height={height} viewBox={`0 0 ${width / unit} ${height / unit}`}>
+        <CardBackdrop size={size} pictureBottom={layout.pictureBottom} palette={palette} picture={picture} />
+        {layout.pieces.map(
           (piece, index) =>
             piece.kind !== 'text' && <CardShape key={index} piece={piece} colour={paints[piece.paint]} />,
         )}
       </Svg>
-      {pieces.map(
+      {layout.pieces.map(
         (piece, index) =>
           piece.kind === 'text' && (
             <CardText key={index} piece={piece} colour={paints[piece.paint]} unit={unit} />

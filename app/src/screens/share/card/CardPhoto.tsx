@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { PixelSize } from '../../../services/device/captureView';
 import type { Photo } from '../../../services/device/pickPhoto';
-import { coveringSize, keptOnCard, type Framing } from './photoFraming';
+import { coveringSize, keptCovering, type Framing } from './photoFraming';
 
 // A phone decodes a photo at its view's size. A larger view, scaled down, keeps detail for zooming in.
 const DETAIL = 1.5;
@@ -13,27 +14,29 @@ export interface FramedPhoto extends Photo {
 
 interface CardPhotoProps {
   photo: FramedPhoto;
-  card: PixelSize;
+  area: PixelSize;
   unit: number;
 }
 
-export function CardPhoto({ photo, card, unit }: CardPhotoProps): ReactElement {
-  const cover = coveringSize(photo, card);
-  const { zoom, x, y } = keptOnCard(photo.framing, photo, card);
+export function CardPhoto({ photo, area, unit }: CardPhotoProps): ReactElement {
+  const cover = coveringSize(photo, area);
+  const { zoom, x, y } = keptCovering(photo.framing, photo, area);
   const [width, height] = [cover.width * DETAIL * unit, cover.height * DETAIL * unit];
   return (
-    <Image
-      source={{ uri: photo.uri }}
-      accessibilityLabel=""
-      cachePolicy="none"
-      style={{
-        position: 'absolute',
-        left: (card.width * unit - width) / 2,
-        top: (card.height * unit - height) / 2,
-        width,
-        height,
-        transform: [{ translateX: x * unit }, { translateY: y * unit }, { scale: zoom / DETAIL }],
-      }}
-    />
+    <View style={{ width: area.width * unit, height: area.height * unit, overflow: 'hidden' }}>
+      <Image
+        source={{ uri: photo.uri }}
+        accessibilityLabel=""
+        cachePolicy="none"
+        style={{
+          position: 'absolute',
+          left: (area.width * unit - width) / 2,
+          top: (area.height * unit - height) / 2,
+          width,
+          height,
+          transform: [{ translateX: x * unit }, { translateY: y * unit }, { scale: zoom / DETAIL }],
+        }}
+      />
+    </View>
   );
 }

@@ -19,13 +19,14 @@ export interface ShareCardProps {
 /** The card at one screen pixel for each pixel of its image. The preview shrinks this very view. */
 export function ShareCard({ content, size, palette, photo, ref }: ShareCardProps): ReactElement {
   const unit = pointsPerPixel();
-  const layout = useMemo(() => layOutCard(content, size), [content, size]);
+  const hasPhoto = !!photo;
+  const layout = useMemo(() => layOutCard(content, size, hasPhoto), [content, size, hasPhoto]);
   const picture = photo ? 'photo' : content.crossCountry ? 'course' : 'track';
   const frame = { width: size.width * unit, height: size.height * unit, backgroundColor: palette.ground };
   return (
     <View ref={ref} testID="share-card" collapsable={false} style={[styles.card, frame]}>
-      {photo && <CardPhoto photo={photo} card={size} unit={unit} />}
-      <CardFace layout={layout} palette={palette} picture={picture} unit={unit} />
+      {photo && <CardPhoto photo={photo} area={size.photoArea} unit={unit} />}
+      <CardFace layout={layout} size={size} palette={palette} picture={picture} unit={unit} />
     </View>
   );
 }

@@ -36,8 +36,8 @@ export function TrackArt({ bend, palette }: TrackArtProps): ReactElement {
       <Circle cx={cx} cy={cy} r={kerb} fill={palette.ground} opacity={0.55} />
       {LANE_NUMBERS.map((digit, index) => {
         const outer = r - index * lane;
-        const degrees = (outerStart * (1 - index * 0.085) * 180) / Math.PI;
-        const size = lane / 17;
+        const degrees = (outerStart * (1 - index * 0.1) * 180) / Math.PI;
+        const size = lane / 22;
         return (
           <G key={digit} fill="none" stroke={palette.laneLine}>
             <Circle
@@ -54,7 +54,7 @@ export function TrackArt({ bend, palette }: TrackArtProps): ReactElement {
               opacity={0.85}
             >
               <Path d={`M0 ${-lane / 2}v${lane}`} strokeWidth={LINE_WIDTH * 1.5} />
-              <Path d={digit} strokeWidth={1.9} transform={`scale(${size}) translate(-5 -4) rotate(90)`} />
+              <Path d={digit} strokeWidth={2.1} transform={`scale(${size}) translate(-13 -6) skewX(-7)`} />
             </G>
           </G>
         );

@@ -25,11 +25,13 @@ export function CardPreview(card: ShareCardProps): ReactElement {
           .enabled(hasPhoto)
           .averageTouches(true)
           .runOnJS(true)
-          .onChange(({ changeX, changeY }) => movePhoto({ x: changeX / scale, y: changeY / scale }, size)),
+          .onChange(({ changeX, changeY }) =>
+            movePhoto({ x: changeX / scale, y: changeY / scale }, size.photoArea),
+          ),
         Gesture.Pinch()
           .enabled(hasPhoto)
           .runOnJS(true)
-          .onChange(({ scaleChange }) => movePhoto({ zoom: scaleChange }, size)),
+          .onChange(({ scaleChange }) => movePhoto({ zoom: scaleChange }, size.photoArea)),
       ),
     [hasPhoto, scale, size],
   );

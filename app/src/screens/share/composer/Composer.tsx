@@ -54,7 +54,7 @@ export function Composer({ content }: { content: CardContent }): ReactElement {
           palette={photo ? photoPalette : palettes[draft.background]}
           photo={photo}
         />
-        {photo && <PhotoTools card={size} onChoosePhoto={actions.choosePhoto} />}
+        {photo && <PhotoTools area={size.photoArea} onChoosePhoto={actions.choosePhoto} />}
         {actions.outcome && <OutcomeNotice outcome={actions.outcome} onDone={actions.forgetOutcome} />}
       </View>
 

@@ -18,12 +18,12 @@ const TOOLS = [
 ] as const;
 
 interface PhotoToolsProps {
-  card: PixelSize;
+  area: PixelSize;
   onChoosePhoto: () => void;
 }
 
 /** All that dragging and pinching do, for a mouse, a keyboard or a screen reader. */
-export function PhotoTools({ card, onChoosePhoto }: PhotoToolsProps): ReactElement {
+export function PhotoTools({ area, onChoosePhoto }: PhotoToolsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="group" aria-label={t('share.photo.tools')} style={styles.tools}>
@@ -33,7 +33,7 @@ export function PhotoTools({ card, onChoosePhoto }: PhotoToolsProps): ReactEleme
           icon={icon}
           tone="secondary"
           label={t(`share.photo.${name}`)}
-          onPress={() => movePhoto(change, card)}
+          onPress={() => movePhoto(change, area)}
         />
       ))}
       <IconButton

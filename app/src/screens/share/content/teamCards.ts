@@ -106,7 +106,16 @@ function scoringFive(
         return { name, place, value };
       }),
     facts: times.flatMap(([name, seconds]): CardFact[] =>
-      seconds == null ? [] : [{ about: 'mark', label: t(`share.card.${name}`), value: formatTime(seconds) }],
+      seconds == null
+        ? []
+        : [
+            {
+              about: 'mark',
+              label: t(`share.card.${name}`),
+              value:
+                seconds < 60 ? t('share.card.seconds', { time: formatTime(seconds) }) : formatTime(seconds),
+            },
+          ],
     ),
   };
 }

@@ -31,15 +31,13 @@ export interface ShapePiece extends Box {
 export type Piece = TextPiece | ShapePiece;
 export type Align = 'left' | 'center' | 'right';
 
-export interface Block {
-  width: number;
-  height: number;
-  pieces: Piece[];
-}
+export interface Block { width: number; height: number; pieces: Piece[]; }
+
+/** Whether any of its text had to be cut short. */
+export const isCut = ({ pieces }: Block): boolean => pieces.some((piece) => piece.kind === 'text' && piece.text.endsWith('…'));
 
 export const LEAN = 0.16;
 const SHARE_OF_SLACK: Record<Align, number> = { left: 0, center: 0.5, right: 1 };
-const LINE_GAP = 0.16;
 
 export const shape = (
   kind: ShapePiece['kind'],
@@ -123,7 +121,7 @@ export function text(words: string | undefined, style: TextStyle): Block {
     const box = { width: measure(line, face) * size, height: (above + below) * size };
     return { ...box, pieces: [{ kind: 'text', text: line, face, size, align, paint, x: 0, y: 0, ...box }] };
   });
-  return column(size * LINE_GAP, blocks, align);
+  return column(6 + size * 0.11, blocks, align);
 }
 
 /** A line of text on a slab of its own. */

@@ -15,22 +15,33 @@ export interface TextRoom {
 export interface FittedText {
   lines: string[];
   size: number;
+  
 }
+
+/** Two lines must be this much larger than one to be worth their height. */
+const WRAP_GAIN = 1.15;
 
 /** The largest setting of the text that fits: one line, or two where that is clearly larger. */
 export function fitText(text: string, { face, width, size, wrappedSize }: TextRoom): FittedText {
+  const widest = (lines: string[]): number => Math.max(...lines.map((line) => measure(line, face)));
   const setting = (lines: string[], largest: number): FittedText => ({
     lines,
-    size: Math.floor(Math.min(largest, ...lines.map((line) => width / measure(line, face)))),
+    size: Math.floor(Math.min(Math.max(largest, SMALLEST_TEXT), width / widest(lines))),
+    
   });
   const oneLine = setting([text], size);
-  const twoLines = wrappedSize ? breaksOf(text).map((lines) => setting(lines, wrappedSize)) : [];
-  const imbalance = ({ lines }: FittedText): number => Math.max(...lines.map((line) => measure(line, face)));
-  const [wrapped] = twoLines.sort((a, b) => imbalance(a) - imbalance(b));
-  const best = wrapped && wrapped.size > oneLine.size * 1.15 ? wrapped : oneLine;
+  const breaks = wrappedSize ? breaksOf(text) : [];
+  const [evenest] = [...breaks].sort((a, b) => widest(a) - widest(b));
+  const twoLines = evenest && setting(evenest, wrappedSize ?? size);
 
-  if (best.size >= SMALLEST_TEXT) return best;
-  return { size: SMALLEST_TEXT, lines: best.lines.map((line) => cutTo(width / SMALLEST_TEXT, line, face)) };
+  if (twoLines && twoLines.size >= SMALLEST_TEXT) {
+    if (oneLine.size < SMALLEST_TEXT || twoLines.size > oneLine.size * WRAP_GAIN) return twoLines;
+  }
+  if (oneLine.size >= SMALLEST_TEXT) return oneLine;
+
+  const ems = width / SMALLEST_TEXT;
+  const fullest = breaks.filter(([first = '']) => measure(first, face) <= ems).pop() ?? [text];
+  return { size: SMALLEST_TEXT, lines: fullest.map((line) => cutTo(ems, line, face)) };
 }
 
 /** Every way to break the text in two, after a space or a hyphen. */

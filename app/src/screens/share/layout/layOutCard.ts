@@ -1,15 +1,15 @@
 import type { CardContent } from '../content/cardContent';
 import { cell, column, layered, moved, row, shape, tag, text, type Block, type Piece } from './blocks';
-import { factStrip, figure, recordLine } from './figureBlocks';
+import { factColumn, factStrip, figure, figureOverUnit, recordLine } from './figureBlocks';
 import { head } from './headBlocks';
+import { podiumSteps } from './podiumBlocks';
 import { MARGIN, TEXT_WIDTH, type CardSize, type Scale } from './sizes';
-import { fitsOnSteps, podiumSteps, table } from './tableBlocks';
+import { table } from './tableBlocks';
 
 export interface CardLayout {
-  width: number;
-  height: number;
   /** Where the picture gives way to the ground behind the text, at the left edge. */
   pictureBottom: number;
+
   pieces: Piece[];
 }
 
@@ -20,9 +20,9 @@ const SHRINK = 0.97;
 const TIGHTEST = 0.72;
 
 /** The text stands on the card's foot and grows upwards. What it does not need goes to the picture. */
-export function layOutCard(content: CardContent, size: CardSize): CardLayout {
+export function layOutCard(content: CardContent, size: CardSize, hasPhoto: boolean): CardLayout {
   const bottom = size.height - size.clearBottom;
-  const room = bottom - size.picture - PICTURE_GAP;
+  const room = bottom - (hasPhoto ? size.photo : size.artwork) - PICTURE_GAP;
   let factor = 1;
   let block = wholeCard(content, size, size.scale);
   while (block.height > room && factor > TIGHTEST) {
@@ -31,7 +31,7 @@ export function layOutCard(content: CardContent, size: CardSize): CardLayout {
   }
   const top = bottom - block.height;
   const { pieces } = moved(block, MARGIN, top);
-  return { width: size.width, height: size.height, pictureBottom: top - PICTURE_GAP, pieces };
+  return { pictureBottom: top - PICTURE_GAP, pieces };
 }
 
 function scaled(scale: Scale, factor: number): Scale {
@@ -47,31 +47,49 @@ function wholeCard(content: CardContent, size: CardSize, scale: Scale): Block {
       scale.gap * 0.4,
       content.records.map((record) => recordLine(record, scale)),
     ),
-    factStrip(content.facts, scale),
+    hasSideFacts(content) ? undefined : factStrip(content.facts, scale),
     foot(content, scale),
   ]);
 }
 
 function body(content: CardContent, size: CardSize, scale: Scale): Block | undefined {
-  if (content.kind === 'result') return content.figure && figure(content.figure, scale.figure, TEXT_WIDTH);
+  if (content.kind === 'result') return markOf(content, scale);
   if (content.kind === 'team') return scoreAndScorers(content, size, scale);
-  if (content.kind === 'podium' && fitsOnSteps(content.rows)) return podiumSteps(content.rows, scale);
+  const steps = content.kind === 'podium' && podiumSteps(content.rows, scale);
+if (steps) return steps;
   return column(scale.gap * 0.6, [
-    table(content.rows, scale.row, TEXT_WIDTH),
+    table(content.rows, scale.row * (content.rows.length > 4 ? 1 : 1.2), TEXT_WIDTH),
     text(content.moreRows, { face: 'label', paint: 'muted', size: SMALL_PRINT, width: TEXT_WIDTH }),
   ]);
 }
 
+/** A sprint's or a jump's short mark leaves room for its wind beside it. */
+const hasSideFacts = ({ kind, figure: mark, facts }: CardContent): boolean =>
+  kind === 'result' &&
+  !!mark &&
+  mark.value.length <= 5 &&
+  facts.length <= 2 &&
+  facts.every(({ about }) => about !== 'name');
+
+function markOf(content: CardContent, scale: Scale): Block | undefined {
+  if (!content.figure) return undefined;
+  const facts = factColumn(hasSideFacts(content) ? content.facts : [], scale);
+  const gap = facts.width && scale.gap * 1.5;
+  return row(gap, [figure(content.figure, scale.figure, TEXT_WIDTH - facts.width - gap), facts], 1);
+}
+
 function scoreAndScorers(content: CardContent, size: CardSize, scale: Scale): Block {
-  const beside = size.scorersBesideFigure && content.rows.length > 0;
-  const scoreWidth = beside ? TEXT_WIDTH * 0.42 : TEXT_WIDTH;
-  const score = content.figure && figure(content.figure, scale.figure * 0.85, scoreWidth);
-  const width = beside && score ? TEXT_WIDTH - score.width - scale.gap * 1.5 : TEXT_WIDTH;
+  const beside = size.scorersBesideFigure && (content.figure?.value.length ?? 0) <= 3;
+  const scoreWidth = beside ? TEXT_WIDTH * 0.46 : TEXT_WIDTH;
+  const score =
+    content.figure &&
+    (beside ? figureOverUnit : figure)(content.figure, scale.figure * (beside ? 1.15 : 0.85), scoreWidth);
+  const width = beside && score ? TEXT_WIDTH - score.width - scale.gap * 2 : TEXT_WIDTH;
   const scorers = column(scale.gap * 0.5, [
     text(content.rowsLabel, { face: 'label', paint: 'muted', size: SMALL_PRINT, width }),
-    table(content.rows, scale.row * 0.68, width),
+    table(content.rows, scale.row * (beside ? 0.76 : 0.68), width),
   ]);
-  return beside ? row(scale.gap * 1.5, [score, scorers]) : column(scale.gap * 1.25, [score, scorers]);
+  return beside ? row(scale.gap * 2, [score, scorers]) : column(scale.gap * 1.25, [score, scorers]);
 }
 
 /** The meet and its date, then how far the figures can be trusted. */
@@ -100,7 +118,7 @@ function foot({ meetName, date, status, brand }: CardContent, scale: Scale): Blo
 
   return column(scale.gap * 0.75, [
     shape('bar', TEXT_WIDTH, 2, 'ink', 0.3),
-    column(scale.gap * 0.6, [atEnds(meet, day), atEnds(standing, signature)]),
+    column(scale.gap * 0.75, [atEnds(meet, day), atEnds(standing, signature)]),
   ]);
 }
 

@@ -18,8 +18,11 @@ export interface CardSize {
   /** Clear of text. A story's ends lie under the controls of the app that shows it. */
   clearTop: number;
   clearBottom: number;
-  /** The least height left to the artwork or photo, at the left edge. */
-  picture: number;
+  /** The height left to the artwork, or to a photo, at the left edge. Only a crowded card leaves less. */
+  artwork: number;
+  photo: number;
+  /** A photo fills this much of the card from the top, and has faded away by the end of it. */
+  photoArea: { width: number; height: number };
   /** The most rows in a table, and in a list of a team's scorers. */
   rows: number;
   scorers: number;
@@ -33,7 +36,9 @@ export const CARD_SIZES: Record<SizeName, CardSize> = {
     height: 1920,
     clearTop: 250,
     clearBottom: 262,
-    picture: 430,
+    artwork: 430,
+    photo: 820,
+    photoArea: { width: CARD_WIDTH, height: 1400 },
     rows: 8,
     scorers: 5,
     scorersBesideFigure: false,
@@ -54,10 +59,12 @@ export const CARD_SIZES: Record<SizeName, CardSize> = {
     height: 1350,
     clearTop: 48,
     clearBottom: 64,
-    picture: 290,
+    artwork: 290,
+    photo: 600,
+    photoArea: { width: CARD_WIDTH, height: 1080 },
     rows: 6,
-    scorers: 3,
-    scorersBesideFigure: false,
+    scorers: 5,
+    scorersBesideFigure: true,
     scale: {
       ribbon: 50,
       lead: 88,
@@ -75,9 +82,11 @@ export const CARD_SIZES: Record<SizeName, CardSize> = {
     height: 1080,
     clearTop: 40,
     clearBottom: 56,
-    picture: 200,
+    artwork: 200,
+    photo: 440,
+    photoArea: { width: CARD_WIDTH, height: 830 },
     rows: 5,
-    scorers: 3,
+    scorers: 4,
     scorersBesideFigure: true,
     scale: {
       ribbon: 46,

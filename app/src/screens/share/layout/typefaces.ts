@@ -5,7 +5,7 @@ export type Face = 'display' | 'label';
 
 export const CAP_HEIGHT = 0.7;
 /** The space added after each letter, in ems. */
-export const TRACKING: Record<Face, number> = { display: 0, label: 0.06 };
+export const TRACKING: Record<Face, number> = { display: 0.012, label: 0.06 };
 
 const widths = (groups: Record<number, string>): Map<string, number> =>
   new Map(
@@ -18,13 +18,13 @@ const widths = (groups: Record<number, string>): Map<string, number> =>
 const WIDTHS: Record<Face, Map<string, number>> = {
   display: widths({
     19: "'", 20: ' ', 21: '’‘', 22: ',', 23: 'I.·', 24: ';', 29: '1:!', 33: '-', 34: '()', 36: '*', 38: '"“”–',
-    40: '×', 41: 'Z7', 42: 'F', 43: 'EL+_', 44: '235689/', 45: 'JS0h?', 46: 'CGPQÞ', 47: 'BDHORTU', 48: 'XY',
+    40: '×', 41: 'Z7', 42: 'Fs', 43: 'EL+_', 44: '235689/', 45: 'JS0h?', 46: 'CGPQÞ', 47: 'BDHORTU', 48: 'XY',
     49: 'KVĐÐ', 50: 'A4', 51: 'NØŁ', 55: 'M', 58: '—', 61: '&#', 62: 'w', 67: 'm', 68: 'Œ', 69: 'W', 72: '…',
     74: '@%', 76: 'Æ',
   }),
   label: widths({
     16: "'", 17: '’‘', 20: ' ,', 22: '.;·', 23: 'I', 26: ':', 27: '!', 28: '1()', 31: '"', 32: '“”', 33: '-',
-    37: '*', 38: '–', 39: '/×', 40: '7', 41: 'Z_', 42: 'FL?', 43: '23569', 44: 'ES8h+', 45: 'J0',
+    37: '*', 38: '–', 39: '/×', 40: '7s', 41: 'Z_', 42: 'FL?', 43: '23569', 44: 'ES8h+', 45: 'J0',
     46: 'ACPQTXY4Þ', 47: 'BGORŁ', 48: 'DHKUV', 51: 'NĐÐ', 54: 'M', 59: '&', 60: 'w—Ø', 61: '#', 67: 'Wm',
     68: '…', 69: 'Œ', 74: 'Æ', 76: '@', 78: '%',
   }),
@@ -40,6 +40,7 @@ export const needsSystemFont = (text: string): boolean =>
 function systemWidth(letter: string): number {
   if (/[ .,·'I]/.test(letter)) return 0.4;
   if (/[MWÆŒЖМФШЩЫЮЉЊΜΦΨ…—@%]|\p{So}/u.test(letter)) return 1.35;
+  if (/[\u0600-\u06ff]/.test(letter)) return 0.7;
   return letter < '\u0900' ? 0.85 : 1.05;
 }
 
