@@ -20,6 +20,7 @@ export { SectionHeading } from './SectionHeading';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';
 export { EmptyState, ErrorState, LoadingState } from './States';
+export { StatCells, type Stat } from './StatCells';
 export { SubTabs } from './SubTabs';
 export { SwitchRow } from './SwitchRow';
 export { Text, type TextProps, type Tone } from './Text';

@@ -33,3 +33,12 @@ export function ordinal(n: number, t: TFunction): string {
 /** "2.33 points", or "2.33 pts" where room is short. */
 export const pointsText = (points: number, t: TFunction, form: 'points' | 'pts' = 'points'): string =>
   t(`common.${form}`, { count: points, points: formatPoints(points) });
+
+/** Stands for a figure that is not known. */
+export const MISSING = '–';
+
+/** Labelled figures as a screen reader says them, without the missing ones. */
+export const spokenStats = (stats: { label: string; value: string; detail?: string }[]): string =>
+  sentence(
+    ...stats.map(({ label, value, detail }) => value !== MISSING && [label, value, detail].join(' ').trim()),
+  );

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { firstMileOf, mvpReport, placesGained, topSeven } from '../src';
+import { firstMileOf, legPaces, mvpReport, placesGained, splitMiles, topSeven } from '../src';
 import { column, raceOf, resultsOf, viewOf } from './build-meet';
 
 const scores = (order, settings) =>
@@ -76,7 +76,12 @@ test('a missing split shows no change, and a disqualified runner holds no split 
       ['S/D', 'DQ', mile('5:00')],
     ],
   });
-  expect(results.rows.map((row) => placesGained(row, firstMileOf(results)))).toEqual([1, null, -2, null]);
+  expect(results.rows.map((row) => placesGained(row, firstMileOf(splitMiles(results))))).toEqual([
+    1,
+    null,
+    -2,
+    null,
+  ]);
 });
 
 test('runners still on the course follow the finishers, furthest along first', () => {
@@ -100,4 +105,18 @@ test('in a meet of races alone, place points feed only the MVP Report', () => {
   const view = viewOf([raceOf('AAAAA')]);
   expect(view.standings.men).toEqual([]);
   expect(mvpReport(view).map((row) => row.trackPoints)).toEqual([10, 8, 6]);
+});
+
+test('a mixed or unscored race has no team table', () => {
+  expect(resultsOf(raceOf('AAAAA', { gender: 'mixed' })).teams).toEqual([]);
+  expect(resultsOf(raceOf('AAAAA', { scoring: false })).teams).toEqual([]);
+});
+
+test('pace is taken over each stretch, across a missed split', () => {
+  const splits = [
+    { mile: 1, elapsedText: '5:00' },
+    { mile: 3, elapsedText: '15:40' },
+  ];
+  const [row] = resultsOf({ kind: 'xc', rows: [['S/A', '18:10', { splits }]] }).rows;
+  expect(legPaces(row, 3.5).map((leg) => leg.secondsPerMile)).toEqual([300, 320, 300]);
 });

@@ -1,4 +1,4 @@
-import { findById } from '@tfr/rules';
+import { findById, partsOf } from '@tfr/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Screen } from '../../components';
@@ -6,7 +6,9 @@ import { useEventMeetId } from '../../hooks/useEventMeetId';
 import { useMeet } from '../../hooks/useMeet';
 import type { ScreenPropsOf } from '../../navigation/types';
 import { eventTitle } from '../../utils/wording';
+import { RaceResults } from '../cross-country/RaceResults';
 import { MeetPending } from '../meet/MeetPending';
+import { MultiStandings } from '../multi/MultiStandings';
 import { EventPager } from './EventPager';
 import { EventStatusStrip } from './EventStatusStrip';
 import { TrackFieldResults } from './TrackFieldResults';
@@ -31,6 +33,8 @@ export function EventResultsScreen({ route, navigation }: ScreenPropsOf<'EventRe
   }
 
   const { meetId } = event;
+  const hasParts = partsOf(event, view.events).length > 0;
+  const Body = event.kind === 'xc' ? RaceResults : hasParts ? MultiStandings : TrackFieldResults;
   const hasPlaces = view.results[eventId]?.rows.some((row) => row.place !== null);
   // A link to an event does not name its meet, so Meet Home could not be put beneath it.
   const goBack = (): void => {
@@ -64,7 +68,7 @@ export function EventResultsScreen({ route, navigation }: ScreenPropsOf<'EventRe
         </>
       }
     >
-      <TrackFieldResults key={eventId} view={view} event={event} />
+      <Body key={eventId} view={view} event={event} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { formatWind, markLabel, type RecordBreak, type ResultRow, type Roster } from '@tfr/rules';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, RankingRow, Text } from '../../components';
@@ -9,18 +9,25 @@ import { AttemptSeries } from './AttemptSeries';
 import { competitorWording, placeWording } from './competitorWording';
 
 // No prop is the event or the meet, which are new with every mark: a row redraws only when it has changed.
-interface ResultLineProps {
+export interface ResultLineProps {
   row: ResultRow;
   roster: Roster;
   breaks: RecordBreak[];
   medal: boolean;
+  /** In a multi's part, the points shown are those of the combined-events table. */
+  isPart?: boolean;
   /** Its heat or lane, in words. */
   position?: string;
   onPress?: (row: ResultRow) => void;
+  /** Under the mark, in place of wind and points. */
+  figureDetail?: ReactNode;
+  /** Further figures beneath the name, and the words for them. */
+  children?: ReactNode;
+  spoken?: string;
 }
 
 export const ResultLine = memo(function ResultLine(props: ResultLineProps): ReactElement {
-  const { row, roster, breaks, medal, position, onPress } = props;
+  const { row, roster, breaks, medal, isPart, position, figureDetail, children, spoken, onPress } = props;
   const { t } = useTranslation();
   const { name, school, grade, colour, runners } = competitorWording(row, roster);
   const wind = row.wind !== undefined && formatWind(row.wind);
@@ -31,6 +38,8 @@ export const ResultLine = memo(function ResultLine(props: ResultLineProps): Reac
   );
   const hasBadges = records.length > 0 || exhibition;
 
+  const earned = isPart ? (row.multiPoints ?? 0) : row.points;
+
   const label = sentence(
     placeWording(row, t),
     name,
@@ -38,15 +47,16 @@ export const ResultLine = memo(function ResultLine(props: ResultLineProps): Reac
     row.status === 'ok' || row.status === 'pending' ? row.markText : t(`results.spokenStatus.${row.status}`),
     wind && t('results.wind', { wind }),
     row.windAided && t('results.windAided'),
-    row.points > 0 && pointsText(row.points, t),
+    earned > 0 && pointsText(earned, t),
+    spoken,
     ...records,
     exhibition,
     position,
     ...remarks,
   );
-  const points = row.points > 0 && (
+  const points = earned > 0 && (
     <Text variant="caption" weight={600} tone="accentText" tabular>
-      {pointsText(row.points, t, 'pts')}
+      {pointsText(earned, t, 'pts')}
     </Text>
   );
 
@@ -61,19 +71,21 @@ export const ResultLine = memo(function ResultLine(props: ResultLineProps): Reac
       detail={dotted(school, grade, position)}
       figure={markLabel(row)}
       figureDetail={
-        (wind || points) && (
+        figureDetail ||
+        ((wind || points) && (
           <>
             {wind}
             {wind && points && ' · '}
             {points}
           </>
-        )
+        ))
       }
       footer={!!row.attempts?.length && <AttemptSeries attempts={row.attempts} best={row.markText} />}
       onPress={onPress && (() => onPress(row))}
     >
-      {(hasBadges || remarks.length > 0) && (
+      {(hasBadges || remarks.length > 0 || children) && (
         <>
+          {children}
           {hasBadges && (
             <View style={styles.badges}>
               {records.map((record, index) => (

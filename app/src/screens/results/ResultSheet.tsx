@@ -7,7 +7,7 @@ import {
   type MeetView,
   type ResultRow,
 } from '@tfr/rules';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, Sheet, Text } from '../../components';
 import { useAppNavigation, type RouteName, type RouteParams } from '../../navigation/types';
@@ -20,10 +20,12 @@ interface ResultSheetProps {
   event: MeetEvent;
   row: ResultRow;
   onClose: () => void;
+  /** More about the result, beneath it. */
+  children?: ReactNode;
 }
 
 /** Where a reader can go from one result. */
-export function ResultSheet({ view, event, row, onClose }: ResultSheetProps): ReactElement {
+export function ResultSheet({ view, event, row, onClose, children }: ResultSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { meetId, gender, division } = event;
@@ -47,7 +49,9 @@ export function ResultSheet({ view, event, row, onClose }: ResultSheetProps): Re
         roster={view}
         breaks={recordsBrokenBy(view, row.id)}
         medal={awardsMedals(event)}
+        isPart={event.kind === 'multi_part'}
       />
+      {children}
       {!!award && <Text tone="secondary">{award}</Text>}
       {standing && (
         <ListRow

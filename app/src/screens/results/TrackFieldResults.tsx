@@ -11,8 +11,9 @@ import {
 } from '@tfr/rules';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, List, SectionHeading, Segmented } from '../../components';
-import { dotted } from '../../utils/wording';
+import { EmptyState, List, ListRow, SectionHeading, Segmented } from '../../components';
+import { dotted, eventTitle } from '../../utils/wording';
+import { useOpenEvent } from '../meet/useOpenEvent';
 import { useRoster } from '../meet/useRoster';
 import { Arrival, useSettledIds } from './Arrival';
 import { EntryLine } from './EntryLine';
@@ -36,6 +37,8 @@ export function TrackFieldResults({ view, event }: { view: MeetView; event: Meet
   const [openId, setOpenId] = useState<string>();
   const open = useCallback((row: ResultRow) => setOpenId(row.id), []);
   const openRow = findById(rows, openId);
+  const multi = findById(view.events, event.parentMultiId);
+  const openEvent = useOpenEvent();
 
   const words = measureOf(event) === 'distance' ? 'flight' : 'heat';
   const inHeats = useMemo(() => hasHeats([...rows, ...entries]), [rows, entries]);
@@ -78,6 +81,7 @@ export function TrackFieldResults({ view, event }: { view: MeetView; event: Meet
               roster={roster}
               breaks={recordsBrokenBy(view, item.row.id)}
               medal={awardsMedals(event)}
+              isPart={!!multi}
               position={namesHeat ? heatText(item.row.heat) : laneText(item.row.lane)}
               onPress={open}
             />
@@ -99,6 +103,14 @@ export function TrackFieldResults({ view, event }: { view: MeetView; event: Meet
         renderItem={renderItem}
         header={
           <>
+            {multi && (
+              <ListRow
+                icon="podium-outline"
+                title={eventTitle(multi, t)}
+                detail={t('multi.overall')}
+                onPress={() => openEvent(multi)}
+              />
+            )}
             <StandingRecords view={view} event={event} />
             {inHeats && (
               <Segmented label={t('results.order')} options={orders} value={byHeat} onChange={setByHeat} />

@@ -1,7 +1,8 @@
-import { GENDERS, type Gender, type MeetView } from '@tfr/rules';
+import { GENDERS, isCrossCountryMeet, type Gender, type MeetView } from '@tfr/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Segmented } from '../../components';
+import { RaceTable } from '../cross-country/RaceTable';
 import { PointsTable } from './PointsTable';
 
 /** The choice of men or women, over a table that depends on the kind of meet. */
@@ -18,5 +19,6 @@ export function TeamScoresTab({ view }: { view: MeetView }): ReactElement {
       onChange={setGender}
     />
   );
-  return <PointsTable view={view} gender={gender} toggle={toggle} />;
+  const Table = isCrossCountryMeet(view.events) ? RaceTable : PointsTable;
+  return <Table view={view} gender={gender} toggle={toggle} />;
 }

@@ -4,7 +4,7 @@ import { changedFields, diffList, patchList, unlessEmpty } from './list-patch';
 import type { MeetPatch, MeetSnapshot } from './messages';
 import { diffResults, patchResults } from './results-patch';
 
-const NO_RESULTS: rules.EventResults = { rows: [] };
+const { NO_RESULTS } = rules;
 const idOf = ({ id }: { id: string }): string => id;
 const standingKey = ({ schoolId, division }: rules.Standing): string => `${schoolId}/${division ?? ''}`;
 

@@ -39,6 +39,7 @@ export function deriveEvent(
 
   rows.sort(resultOrder);
   if (event.kind !== 'xc') return { rows };
+  if (!isScoring(event)) return { rows, teams: [] };
   return { rows, teams: scoreRace(rows, event.distanceMiles, settings.xcTieBreak, roster) };
 }
 

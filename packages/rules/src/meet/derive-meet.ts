@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 import type { Day, EnteredMeet, EnteredRow, Entry, MeetEvent, ScoringSettings } from '../model/entered';
 import { byId, recordOrder, scheduleOrder, schoolOrder, sessionOrder, startListOrder } from '../model/order';
-import type { EventResults, MeetView } from '../model/view';
+import { NO_RESULTS, type EventResults, type MeetView } from '../model/view';
 import { partsOf } from '../multi/parts';
 import { multiTotals } from '../multi/totals';
 import { schoolsWithRows, teamStandings } from '../points/standings';
@@ -77,7 +77,7 @@ function deriveResults(
     const totals = (): EnteredRow[] =>
       multiTotals(
         multi,
-        parts.map((part) => ({ part, results: results[part.id] ?? { rows: [] } })),
+        parts.map((part) => ({ part, results: results[part.id] ?? NO_RESULTS })),
       );
     results[multi.id] =
       (partsUnchanged && earlier(multi)) || derive(multi, parts.length ? totals() : undefined);

@@ -86,6 +86,8 @@ export interface EventResults {
   teams?: XcTeam[];
 }
 
+export const NO_RESULTS: EventResults = { rows: [] };
+
 export interface Standing {
   schoolId: string;
   place: number | null;

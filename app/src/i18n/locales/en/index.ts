@@ -7,3 +7,6 @@ export { meet } from './meet';
 export { results } from './results';
 export { scores } from './scores';
 export { settings } from './settings';
+export { multi } from './multi';
+export { race } from './race';
+export { schoolFilter } from './schoolFilter';

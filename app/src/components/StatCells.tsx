@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+import { Text } from './Text';
+
+export interface Stat {
+  label: string;
+  value: string;
+  detail?: string;
+  /** Sets the detail in the accent colour. */
+  notable?: boolean;
+}
+
+interface StatCellsProps {
+  stats: Stat[];
+  cellWidth?: number;
+  /** Larger figures, spread over the whole width. */
+  spread?: boolean;
+}
+
+/** Small labelled figures side by side, which run onto further lines when there is no room. */
+export function StatCells({ stats, cellWidth = 56, spread = false }: StatCellsProps): ReactElement {
+  return (
+    <View style={styles.cells}>
+      {stats.map(({ label, value, detail, notable }, index) => (
+        <View key={index} style={{ minWidth: cellWidth, flexGrow: spread ? 1 : 0 }}>
+          <Text variant="caption" tone="muted">
+            {label}
+          </Text>
+          <Text variant={spread ? 'label' : 'caption'} weight={600} tabular>
+            {value}
+          </Text>
+          {!!detail && (
+            <Text variant="caption" tone={notable ? 'accentText' : 'secondary'} tabular>
+              {detail}
+            </Text>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ cells: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm } });

@@ -1,0 +1,92 @@
+import { awardsMedals, findById, firstMileOf, recordsBrokenBy, splitMiles, type ResultRow } from '@tfr/rules';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, List, SectionHeading } from '../../components';
+import { useRoster } from '../meet/useRoster';
+import { Arrival, useSettledIds } from '../results/Arrival';
+import { EntryLine } from '../results/EntryLine';
+import { ResultSheet } from '../results/ResultSheet';
+import type { PanelProps } from './panel';
+import { raceItems, type RaceItem } from './raceItems';
+import { splitName } from './raceWording';
+import { RunnerLine } from './RunnerLine';
+import { RunnerStory } from './RunnerStory';
+
+/** Finishers, then runners still on the course by their last split, then the rest of the start list. */
+export function RunnersPanel({ view, race, results, schoolId, header }: PanelProps): ReactElement {
+  const { t } = useTranslation();
+  const roster = useRoster(view);
+  const entries = race.status === 'official' ? undefined : view.entries[race.id];
+  const items = useMemo(
+    () => raceItems(results.rows, entries ?? [], schoolId, roster),
+    [results, entries, schoolId, roster],
+  );
+  // The same list from one mark to the next, so that rows that did not change need not redraw.
+  const milesKey = JSON.stringify(splitMiles(results));
+  const miles = useMemo(() => JSON.parse(milesKey) as number[], [milesKey]);
+  const firstMile = firstMileOf(miles);
+  const settled = useSettledIds(results.rows);
+  const [openId, setOpenId] = useState<string>();
+  const open = useCallback((row: ResultRow) => setOpenId(row.id), []);
+  const openRow = findById(results.rows, openId);
+
+  function renderItem({ item }: { item: RaceItem }): ReactElement {
+    switch (item.type) {
+      case 'finishers':
+        return (
+          <SectionHeading
+            title={t('race.finishers', { count: item.count })}
+            detail={firstMile ? t('race.change.key', { split: splitName(firstMile, t) }) : undefined}
+          />
+        );
+      case 'onCourse':
+        return <SectionHeading title={t('race.onCourse')} detail={String(item.count)} />;
+      case 'waiting':
+        return (
+          <SectionHeading
+            title={t(results.rows.length ? 'results.toCome' : 'results.startList')}
+            detail={t('results.entrants', { count: item.count })}
+          />
+        );
+      case 'entry':
+        return <EntryLine entry={item.entry} roster={roster} position="" />;
+      case 'result':
+        return (
+          <Arrival id={item.row.id} settled={settled}>
+            <RunnerLine
+              row={item.row}
+              roster={roster}
+              miles={miles}
+              breaks={recordsBrokenBy(view, item.row.id)}
+              medal={awardsMedals(race)}
+              onPress={open}
+            />
+          </Arrival>
+        );
+    }
+  }
+
+  return (
+    <>
+      <List
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={renderItem}
+        header={header}
+        empty={
+          <EmptyState
+            icon="stopwatch-outline"
+            title={t('common.noResults')}
+            message={t('meet.results.emptyHint')}
+          />
+        }
+      />
+      {openRow && (
+        <ResultSheet view={view} event={race} row={openRow} onClose={() => setOpenId(undefined)}>
+          <RunnerStory row={openRow} distanceMiles={race.distanceMiles} />
+        </ResultSheet>
+      )}
+    </>
+  );
+}

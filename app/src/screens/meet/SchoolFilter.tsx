@@ -1,0 +1,83 @@
+import { findById, plainWords, type School } from '@tfr/rules';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip, EmptyState, Icon, List, ListRow, SchoolMark, Sheet, TextField } from '../../components';
+import { spacing } from '../../theme';
+
+const SEARCHABLE_FROM = 10;
+
+interface SchoolFilterProps {
+  schools: School[];
+  /** Undefined for every school. */
+  value: string | undefined;
+  onChange: (schoolId: string | undefined) => void;
+}
+
+/** A chip that narrows a list to one school. */
+export function SchoolFilter({ schools, value, onChange }: SchoolFilterProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const name = findById(schools, value)?.name ?? t('schoolFilter.all');
+  const choose = (schoolId: string | undefined): void => {
+    setOpen(false);
+    onChange(schoolId);
+  };
+  return (
+    <>
+      <Chip
+        role="button"
+        aria-checked={undefined}
+        aria-label={t('schoolFilter.label', { name })}
+        icon="school-outline"
+        label={name}
+        selected={value !== undefined}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet visible={isOpen} scroll={false} title={t('schoolFilter.title')} onClose={() => setOpen(false)}>
+        <SchoolChoices schools={schools} value={value} onChange={choose} />
+      </Sheet>
+    </>
+  );
+}
+
+function SchoolChoices({ schools, value, onChange }: SchoolFilterProps): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const typed = plainWords(query);
+  const matches = schools.filter((school) => {
+    const words = plainWords(`${school.name} ${school.abbrev}`);
+    return typed.every((start) => words.some((word) => word.startsWith(start)));
+  });
+  const row = (school?: School): ReactElement => (
+    <ListRow
+      title={school?.name ?? t('schoolFilter.all')}
+      leading={school && <SchoolMark colour={school.colour} />}
+      trailing={school?.id === value && <Icon name="checkmark" tone="accentText" />}
+      onPress={() => onChange(school?.id)}
+    />
+  );
+  return (
+    <>
+      {schools.length >= SEARCHABLE_FROM && (
+        <View style={styles.search}>
+          <TextField
+            label={t('schoolFilter.find')}
+            value={query}
+            onChangeText={setQuery}
+            autoCorrect={false}
+          />
+        </View>
+      )}
+      <List
+        data={matches}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => row(item)}
+        header={row()}
+        empty={<EmptyState icon="search-outline" title={t('schoolFilter.none')} />}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.md } });

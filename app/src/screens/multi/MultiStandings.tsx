@@ -1,0 +1,107 @@
+import {
+  awardsMedals,
+  findById,
+  markLabel,
+  NO_RESULTS,
+  partsOf,
+  recordsBrokenBy,
+  type MeetEvent,
+  type MeetView,
+  type ResultRow,
+} from '@tfr/rules';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip, EmptyState, List, SectionHeading, StatCells, type Stat } from '../../components';
+import { spacing } from '../../theme';
+import { pointsText, spokenStats } from '../../utils/wording';
+import { useOpenEvent } from '../meet/useOpenEvent';
+import { ResultLine } from '../results/ResultLine';
+import { ResultSheet } from '../results/ResultSheet';
+import { StandingRecords } from '../results/StandingRecords';
+import { partName } from './partName';
+
+/** The overall table as it stands after the latest part, with each athlete's mark and points in every part. */
+export function MultiStandings({ view, event }: { view: MeetView; event: MeetEvent }): ReactElement {
+  const { t } = useTranslation();
+  const openEvent = useOpenEvent();
+  const [openId, setOpenId] = useState<string>();
+  const { rows } = view.results[event.id] ?? NO_RESULTS;
+  const openRow = findById(rows, openId);
+  const parts = partsOf(event, view.events);
+  const done = parts.filter((part) => part.status === 'official').length;
+  const underWay = parts.find((part) => part.status === 'in_progress' || part.status === 'unofficial');
+
+  const statsOf = ({ athleteId }: ResultRow): Stat[] =>
+    parts.flatMap((part) => {
+      const row = view.results[part.id]?.rows.find((each) => each.athleteId === athleteId);
+      if (!row) return [];
+      const points = row.multiPoints === null ? '' : pointsText(row.multiPoints, t, 'pts');
+      const notable = recordsBrokenBy(view, row.id).length > 0;
+      const detail = notable ? t('multi.record', { points }) : points;
+      return [{ label: partName(part), value: markLabel(row), detail, notable }];
+    });
+
+  function renderItem({ item }: { item: ResultRow }): ReactElement {
+    const stats = statsOf(item);
+    return (
+      <ResultLine
+        row={item}
+        roster={view}
+        breaks={recordsBrokenBy(view, item.id)}
+        medal={awardsMedals(event)}
+        spoken={spokenStats(stats)}
+        onPress={({ id }) => setOpenId(id)}
+      >
+        <StatCells stats={stats} cellWidth={84} />
+      </ResultLine>
+    );
+  }
+
+  return (
+    <>
+      <List
+        data={rows}
+        keyExtractor={({ id }) => id}
+        renderItem={renderItem}
+        header={
+          <>
+            <StandingRecords view={view} event={event} />
+            <ScrollView
+              horizontal
+              role="group"
+              aria-label={t('multi.parts')}
+              showsHorizontalScrollIndicator={false}
+              contentContainerStyle={styles.parts}
+            >
+              {parts.map((part) => (
+                <Chip
+                  key={part.id}
+                  label={partName(part)}
+                  icon={part.status === 'official' ? 'checkmark' : undefined}
+                  onPress={() => openEvent(part)}
+                />
+              ))}
+            </ScrollView>
+            <SectionHeading
+              title={t('multi.after', { done, count: parts.length })}
+              detail={underWay && t('multi.underWay', { name: partName(underWay) })}
+            />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="stopwatch-outline"
+            title={t('common.noResults')}
+            message={t('meet.results.emptyHint')}
+          />
+        }
+      />
+      {openRow && (
+        <ResultSheet view={view} event={event} row={openRow} onClose={() => setOpenId(undefined)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ parts: { gap: spacing.sm } });
