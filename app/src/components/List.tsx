@@ -18,6 +18,7 @@ export interface ListProps<Item> extends FlashListProps<Item> {
 /** A virtualised list in the page's column and gutter, which ends clear of the tab bar. */
 export function List<Item>({
   renderItem,
+  keyExtractor,
   header,
   footer,
   empty,
@@ -29,9 +30,16 @@ export function List<Item>({
     (info) => <View style={[styles.cell, { paddingBottom: gap }]}>{renderItem(info)}</View>,
     [renderItem, gap],
   );
+  // FlashList holds the first visible key still as rows come and go. With the first row's key fixed, a reader at
+  // the top stays there and sees a new leader, and a filter in the header does not scroll itself away.
+  const keyOf = useCallback(
+    (item: Item, index: number) => (index === 0 ? 'top' : (keyExtractor?.(item, index) ?? String(index))),
+    [keyExtractor],
+  );
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      keyExtractor={keyOf}
       renderItem={renderCell}
       ListHeaderComponent={
         <View style={[styles.cell, styles.header, !!header && { paddingBottom: gap }]}>{header}</View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, useTheme } from '../theme';
+import { radius, useSchoolColour, useTheme } from '../theme';
 
 interface MeterProps {
   /** From 0 to 1. */
@@ -12,7 +12,7 @@ interface MeterProps {
 /** A bar that pictures a figure which is also written beside it. */
 export function Meter({ share, colour, height = 6 }: MeterProps): ReactElement {
   const { colors } = useTheme();
-  const fill = { backgroundColor: colour ?? colors.accent, borderColor: colors.markEdge };
+  const fill = { backgroundColor: useSchoolColour(colour ?? colors.accent) };
   return (
     <View style={[styles.track, { height, backgroundColor: colors.sunken }]}>
       {share > 0 && <View style={[styles.fill, fill, { width: `${share * 100}%` }]} />}
@@ -22,5 +22,5 @@ export function Meter({ share, colour, height = 6 }: MeterProps): ReactElement {
 
 const styles = StyleSheet.create({
   track: { borderRadius: radius.pill },
-  fill: { flex: 1, minWidth: 4, borderRadius: radius.pill, borderWidth: 0.5 },
+  fill: { flex: 1, minWidth: 4, borderRadius: radius.pill },
 });

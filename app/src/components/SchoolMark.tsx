@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, useTheme } from '../theme';
+import { radius, useSchoolColour } from '../theme';
 
 interface SchoolMarkProps {
   colour: string;
@@ -9,12 +9,10 @@ interface SchoolMarkProps {
 }
 
 export function SchoolMark({ colour, shape = 'disc' }: SchoolMarkProps): ReactElement {
-  const { colors } = useTheme();
-  // The edge keeps a white or navy school visible on a surface of the same shade.
-  return <View style={[styles[shape], { backgroundColor: colour, borderColor: colors.markEdge }]} />;
+  return <View style={[styles[shape], { backgroundColor: useSchoolColour(colour) }]} />;
 }
 
 const styles = StyleSheet.create({
-  bar: { width: 4, minHeight: 24, alignSelf: 'stretch', borderRadius: radius.pill, borderWidth: 0.5 },
-  disc: { width: 10, height: 10, borderRadius: radius.pill, borderWidth: 0.5 },
+  bar: { width: 4, minHeight: 24, alignSelf: 'stretch', borderRadius: radius.pill },
+  disc: { width: 10, height: 10, borderRadius: radius.pill },
 });

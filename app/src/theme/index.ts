@@ -4,3 +4,4 @@ export * from './palette';
 export * from './typography';
 export * from './useTheme';
 export * from './useReducedMotion';
+export * from './useSchoolColour';

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   attempt: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xs,
     paddingVertical: 3,
     borderRadius: 6,
   },
