@@ -10,3 +10,4 @@ export { settings } from './settings';
 export { multi } from './multi';
 export { race } from './race';
 export { schoolFilter } from './schoolFilter';
+export { entry } from './entry';
