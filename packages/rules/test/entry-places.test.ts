@@ -42,6 +42,12 @@ describe('disqualifying', () => {
     expect(placesFollowing(highJump, rows, rows[2], null)).toMatchObject([{ id: 'B', place: 2 }]);
   });
 
+  it('makes room again for a derived place, given the one it held', () => {
+    const rows = sheet(['DQ'], ['1.75', 1], ['1.75', 2]);
+    const moved = placesFollowing(highJump, rows, rows[0], { ...rows[0], markText: '1.80' }, 1);
+    expect(moved.map(({ place }) => place)).toEqual([2, 3]);
+  });
+
   it('ends a tie of two, and brings it back', () => {
     const rows = sheet(['1.80', 1, true], ['1.80', 1, true], ['1.70', 3]);
     const without = withMark(rows, 0, 'DQ');

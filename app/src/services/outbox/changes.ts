@@ -12,7 +12,13 @@ export function essentials(row: TypedRow): TypedRow {
 
 /** Whether two rows say the same, whatever their ids. */
 export const saysTheSame = (a: TypedRow | null, b: TypedRow | null): boolean =>
-  a && b ? dequal(essentials({ ...a, id: '' }), essentials({ ...b, id: '' })) : a === b;
+  a && b ? changedFields(a, b).length === 0 : a === b;
+
+export function changedFields(before: TypedRow, after: TypedRow): (keyof TypedRow)[] {
+  const [was, is] = [essentials(before), essentials(after)];
+  const fields = Object.keys({ ...was, ...is }) as (keyof TypedRow)[];
+  return fields.filter((field) => field !== 'id' && !dequal(was[field], is[field]));
+}
 
 /** `onto`, with only those fields changed that the timer changed. */
 export function replay(
@@ -20,10 +26,11 @@ export function replay(
   onto: TypedRow | null,
 ): TypedRow | null {
   if (!after || !onto) return after;
-  const [was, is] = [essentials(before ?? { id: '', markText: '' }), essentials(after)];
-  const fields = Object.keys({ ...was, ...is }) as (keyof TypedRow)[];
-  const edits = fields.filter((field) => !dequal(was[field], is[field])).map((field) => [field, is[field]]);
-  return essentials({ ...onto, ...Object.fromEntries(edits), id: onto.id });
+  const edits = changedFields(before ?? { id: '', markText: '' }, after).map((field) => [
+    field,
+    after[field],
+  ]);
+  return essentials({ ...onto, ...Object.fromEntries(edits) });
 }
 
 export const sharesARow = (a: Pick<Save, 'changes'>, b: Pick<Save, 'changes'>): boolean => {

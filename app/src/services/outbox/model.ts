@@ -24,7 +24,8 @@ export type Stop =
   | { kind: 'clash'; theirs: Record<string, TypedRow | null>; version: number };
 
 export interface Newcomers {
-  schools: School[];
+  /** The server gives each its abbreviation and colour. */
+  schools: Pick<School, 'id' | 'name'>[];
   athletes: Athlete[];
 }
 

@@ -20,13 +20,14 @@ export const shiftedPlaces = (rows: EnteredRow[], from: number, by: 1 | -1): Ent
 
 /**
  * The other rows that change when `before` becomes `after` (null when it is deleted). Those behind a row that
- * loses its place move up, and move down again when it is reinstated.
+ * loses its place move up, and move down again when it is reinstated at `formerPlace`.
  */
 export function placesFollowing(
   event: MeetEvent,
   rows: EnteredRow[],
   before: EnteredRow,
   after: EnteredRow | null,
+  formerPlace = before.place,
 ): EnteredRow[] {
   const mayPlace = (row: EnteredRow | null): boolean =>
     row !== null && readRows(event, [row]).every(canPlace);
@@ -34,7 +35,7 @@ export function placesFollowing(
 
   const held = placesHeld(event, rows);
   const others = rows.filter((row) => row.id !== before.id);
-  const place = mayPlace(before) ? held.get(before.id) : before.place;
+  const place = mayPlace(before) ? held.get(before.id) : formerPlace;
   if (place === undefined) return [];
   const level = others.filter((row) => held.get(row.id) === place);
   const tiedWith = level.filter((row) => row.place === place);
@@ -43,7 +44,7 @@ export function placesFollowing(
     const leftAlone = level.length === 1 ? tiedWith.map((row) => ({ ...row, tied: undefined })) : [];
     return [...leftAlone, ...shiftedPlaces(others, place + 1, -1)];
   }
-  if (level.length === 0 || after?.place !== place) return [];
+  if (level.length === 0 || !after || after.place !== before.place) return [];
   if (!after.tied) return shiftedPlaces(others, place, 1);
   return [...tiedWith.map((row) => ({ ...row, tied: true })), ...shiftedPlaces(others, place + 1, 1)];
 }

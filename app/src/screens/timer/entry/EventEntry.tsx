@@ -1,0 +1,114 @@
+import type { MeetSnapshot } from '@tfr/contract/feed';
+import { partsOf, type MeetEvent } from '@tfr/rules';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { IconButton, Screen } from '../../../components';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
+import type { Outbox } from '../../../services/outbox/outbox';
+import { column, spacing } from '../../../theme';
+import { eventTitle } from '../../../utils/wording';
+import { ChutePanel } from './chute/ChutePanel';
+import { DeskContext } from './desk/context';
+import { Cursor } from './desk/cursor';
+import { Desk } from './desk/desk';
+import { DetailsSheet } from './details/DetailsSheet';
+import { EntryFooter } from './EntryFooter';
+import { AthleteFinder } from './finder/AthleteFinder';
+import { RelayFinder } from './finder/RelayFinder';
+import { HistorySheet } from './history/HistorySheet';
+import { LineList } from './lines/LineList';
+import { MultiOverview } from './MultiOverview';
+import { PublishSheet } from './publish/PublishSheet';
+import { SheetHeader } from './SheetHeader';
+
+interface EventEntryProps {
+  outbox: Outbox;
+  snapshot: MeetSnapshot;
+  event: MeetEvent;
+  refetch: () => Promise<void>;
+  onOpenEvent: (eventId: string) => void;
+}
+
+export function EventEntry({ outbox, snapshot, event, refetch, onOpenEvent }: EventEntryProps): ReactElement {
+  const { t } = useTranslation();
+  const [context] = useState(() => ({ desk: new Desk(outbox, snapshot, event), cursor: new Cursor() }));
+  const { desk, cursor } = context;
+  useLayoutEffect(() => desk.follow(snapshot, event), [desk, snapshot, event]);
+  const sheet = useStore(outbox.store, (state) => desk.sheetOf(state, snapshot, event));
+  const detailed = sheet.lineByKey.get(useStore(cursor.store, ({ detailsOf }) => detailsOf ?? ''));
+  const [shown, show] = useState<'publish' | 'history'>();
+  const close = (): void => show(undefined);
+
+  const parts = partsOf(event, snapshot.events);
+  const position = snapshot.events.indexOf(event);
+  const [previous, next] = [snapshot.events[position - 1], snapshot.events[position + 1]];
+  const Adder = event.kind === 'xc' ? ChutePanel : event.relay ? RelayFinder : AthleteFinder;
+  const actions = (
+    <>
+      <IconButton icon="time-outline" label={t('entry.history.title')} onPress={() => show('history')} />
+      <IconButton
+        icon="chevron-back"
+        label={t('entry.previous')}
+        disabled={!previous}
+        onPress={() => previous && onOpenEvent(previous.id)}
+      />
+      <IconButton
+        icon="chevron-forward"
+        label={t('entry.next')}
+        disabled={!next}
+        onPress={() => next && onOpenEvent(next.id)}
+      />
+    </>
+  );
+
+  return (
+    <DeskContext value={context}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Screen
+          title={eventTitle(event, t)}
+          subtitle={snapshot.meet.name}
+          actions={actions}
+          banner={<ConnectionBanner />}
+        >
+          {parts.length === 0 && event.status !== 'official' && (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.adder}
+              contentContainerStyle={styles.adderContent}
+            >
+              <Adder sheet={sheet} />
+            </ScrollView>
+          )}
+          {parts.length ? (
+            <MultiOverview sheet={sheet} parts={parts} onOpen={onOpenEvent} />
+          ) : (
+            <LineList sheet={sheet} header={<SheetHeader sheet={sheet} />} />
+          )}
+          <EntryFooter sheet={sheet} onPublish={() => show('publish')} />
+        </Screen>
+      </KeyboardAvoidingView>
+      {detailed && (
+        <DetailsSheet
+          key={detailed.key}
+          line={detailed}
+          sheet={sheet}
+          onClose={() => cursor.showDetails(undefined)}
+        />
+      )}
+      {shown === 'publish' && (
+        <PublishSheet sheet={sheet} snapshot={snapshot} refetch={refetch} onClose={close} />
+      )}
+      {shown === 'history' && (
+        <HistorySheet sheet={sheet} timeZone={snapshot.meet.timeZone} onClose={close} />
+      )}
+    </DeskContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  adder: { flexGrow: 0 },
+  adderContent: { ...column, gap: spacing.xs, padding: spacing.md, paddingBottom: spacing.xs },
+});

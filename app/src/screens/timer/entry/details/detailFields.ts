@@ -1,0 +1,78 @@
+// A row's details as the text of a form, and back.
+import { formatWind, type EnteredRow } from '@tfr/rules';
+import { readKeyedSplit, readKeyedWind } from '@tfr/rules/entry';
+import type { TFunction } from 'i18next';
+import { readWholeNumber } from '../wholeNumber';
+import { doubtAbout } from '../wording';
+
+export type DetailTexts = Record<string, string>;
+
+const LEAST = { place: 1, heat: 1, lane: 1, multiPoints: 0 } as const;
+const WHOLE_NUMBERS = Object.keys(LEAST) as (keyof typeof LEAST)[];
+
+// To react-hook-form, a point in a name is a path.
+export const splitField = (mile: number): string => `split${String(mile).replace('.', '_')}`;
+
+export function textsOf(row: EnteredRow, miles: number[]): DetailTexts {
+  const elapsedAt = (mile: number): string =>
+    row.splits?.find((split) => split.mile === mile)?.elapsedText ?? '';
+  return {
+    ...Object.fromEntries(WHOLE_NUMBERS.map((field) => [field, `${row[field] ?? ''}`])),
+    ...Object.fromEntries(miles.map((mile) => [splitField(mile), elapsedAt(mile)])),
+    wind: row.wind === undefined ? '' : formatWind(row.wind),
+    note: row.note ?? '',
+    nonScoring: row.nonScoring ? 'yes' : '',
+    athleteId: row.athleteId ?? '',
+    letter: row.relay?.letter ?? '',
+    runners: row.relay?.athleteIds.join(' ') ?? '',
+  };
+}
+
+export const idsIn = (runners = ''): string[] => runners.split(' ').filter(Boolean);
+
+export interface ReadDetails {
+  fields: Partial<EnteredRow>;
+  errors: Record<string, string>;
+}
+
+/** `edited` holds only the texts that the timer changed, so that every other field stays as it is. */
+export function readDetails(
+  edited: DetailTexts,
+  row: EnteredRow,
+  miles: number[],
+  t: TFunction,
+): ReadDetails {
+  const { wind, note, nonScoring, athleteId, letter, runners } = edited;
+  const { fields, errors } = readSplits(edited, row, miles, t);
+
+  for (const field of WHOLE_NUMBERS.filter((name) => name in edited)) {
+    const value = readWholeNumber(edited[field] ?? '', LEAST[field]);
+    if (value === null) errors[field] = t('entry.details.wholeNumber');
+    else fields[field] = value;
+  }
+  if (wind !== undefined) {
+    fields.wind = readKeyedWind(wind);
+    if (wind.trim() && fields.wind === undefined) errors.wind = t('entry.wind.unreadable');
+  }
+  if (note !== undefined) fields.note = note.trim();
+  if (nonScoring !== undefined) fields.nonScoring = !!nonScoring;
+  if (athleteId) fields.athleteId = athleteId;
+  if (row.relay && (letter ?? runners) !== undefined) {
+    const athleteIds = runners === undefined ? row.relay.athleteIds : idsIn(runners);
+    fields.relay = { ...row.relay, letter: (letter ?? row.relay.letter).trim().toUpperCase(), athleteIds };
+    if (!/^[A-Z]$/.test(fields.relay.letter)) errors.letter = t('entry.details.oneLetter');
+  }
+  return { fields, errors };
+}
+
+function readSplits(edited: DetailTexts, row: EnteredRow, miles: number[], t: TFunction): ReadDetails {
+  const editedMiles = miles.filter((mile) => splitField(mile) in edited);
+  const splits = row.splits?.filter(({ mile }) => !editedMiles.includes(mile)) ?? [];
+  const errors: ReadDetails['errors'] = {};
+  for (const mile of editedMiles) {
+    const reading = readKeyedSplit(edited[splitField(mile)] ?? '', mile);
+    if (reading.kind !== 'read') errors[splitField(mile)] = doubtAbout(reading, 'time', t) ?? '';
+    else if (reading.markText) splits.push({ mile, elapsedText: reading.markText });
+  }
+  return { fields: { splits: splits.sort((a, b) => a.mile - b.mile) }, errors };
+}

@@ -1,0 +1,68 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, List } from '../../../../components';
+import { useDesk } from '../desk/context';
+import { windIsPerHeat } from '../desk/edits';
+import type { EntrySheet, Line } from '../desk/entrySheet';
+import { windSlot } from '../desk/slots';
+import { HeatHeading } from './HeatHeading';
+import { LineRow } from './LineRow';
+
+type Item = Line | { key: string; heat: number | undefined };
+
+// Far enough that the next line is always drawn, and takes the focus before the next key arrives.
+const DRAW_DISTANCE = 500;
+
+function itemsOf(sheet: EntrySheet): Item[] {
+  const { event, lines } = sheet;
+  const hasHeadings = event.kind !== 'xc' && (windIsPerHeat(sheet) || lines.some(({ row }) => row.heat));
+  return lines.flatMap((line, index) => {
+    const { heat } = line.row;
+    const opensHeat = hasHeadings && (index === 0 || lines[index - 1]?.row.heat !== heat);
+    return opensHeat ? [{ key: windSlot(heat), heat }, line] : [line];
+  });
+}
+
+export function LineList({ sheet, header }: { sheet: EntrySheet; header: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const { desk, cursor } = useDesk();
+  const list = useRef<FlashListRef<Item>>(null);
+  const items = useMemo(() => itemsOf(sheet), [sheet]);
+
+  useEffect(() => {
+    const reveal = (key: string): void => {
+      const index = itemsOf(desk.sheet).findIndex((item) => item.key === key);
+      if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.25 });
+    };
+    // A frame later, a line that was just added is in the list.
+    return cursor.onMove((key) => requestAnimationFrame(() => reveal(key)));
+  }, [cursor, desk]);
+
+  const hint = sheet.event.kind === 'xc' ? 'chute' : sheet.event.relay ? 'relays' : 'athletes';
+  return (
+    <List
+      ref={list}
+      data={items}
+      drawDistance={DRAW_DISTANCE}
+      keyExtractor={({ key }) => key}
+      getItemType={(item) => ('row' in item ? 'line' : 'heat')}
+      // The keys stop a reused cell from carrying the focus over to another athlete.
+      renderItem={({ item }) =>
+        'row' in item ? (
+          <LineRow key={item.key} line={item} sheet={sheet} />
+        ) : (
+          <HeatHeading key={item.key} heat={item.heat} sheet={sheet} />
+        )
+      }
+      header={header}
+      empty={
+        <EmptyState
+          icon="stopwatch-outline"
+          title={t('entry.empty.title')}
+          message={t(`entry.empty.${hint}`)}
+        />
+      }
+    />
+  );
+}

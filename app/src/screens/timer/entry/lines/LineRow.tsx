@@ -1,0 +1,147 @@
+import { competitorName, findById, formatWind, measureOf, schoolIdOf } from '@tfr/rules';
+import { needsHandPoints } from '@tfr/rules/scoring';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
+import { useStore } from 'zustand';
+import { Notice, PlaceDisc, RowSurface, SchoolMark, Text } from '../../../../components';
+import { haptics } from '../../../../services/device/haptics';
+import { lineOf } from '../../../../services/outbox/changes';
+import { spacing } from '../../../../theme';
+import { dotted, pointsText, sentence } from '../../../../utils/wording';
+import { useCursorStop, useDesk, useDraft } from '../desk/context';
+import { windIsPerHeat } from '../desk/edits';
+import type { EntrySheet, Line } from '../desk/entrySheet';
+import { detailsSlot, pointsSlot } from '../desk/slots';
+import { KeypadField } from '../KeypadField';
+import { MarkQuestion } from '../MarkQuestion';
+import { extrasOf, whoIs } from '../wording';
+import { HandPoints } from './HandPoints';
+import { LineActions } from './LineActions';
+import { LineState } from './LineState';
+import { StopNotice } from './StopNotice';
+import { useMarkTyping } from './useMarkTyping';
+
+interface LineRowProps {
+  line: Line;
+  sheet: EntrySheet;
+}
+
+export const LineRow = memo(function LineRow({ line, sheet }: LineRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { desk, cursor } = useDesk();
+  const { key, row, result, unsent } = line;
+  const { event, roster } = sheet;
+  const typing = useMarkTyping(line);
+  const input = useCursorStop(key);
+  const hasUnsavedDetails = !!useDraft(detailsSlot(key));
+  const hasUnsavedPoints = !!useDraft(pointsSlot(key));
+  // Text that another device's Publish overtook stays editable, so that it can be sent or cleared.
+  const isOpen = event.status !== 'official' || !!typing.reading || hasUnsavedDetails || hasUnsavedPoints;
+  const isCurrent = useStore(cursor.store, (state) => state.line === key) && isOpen;
+  const [name, measure] = [competitorName(row, roster), measureOf(event)];
+  const asksPoints = event.kind === 'multi_part' && needsHandPoints(event);
+
+  const moveOn = (): void => {
+    const { lines } = desk.sheet;
+    cursor.moveOn(key, lines[lines.findIndex((each) => each.key === key) + 1]?.key);
+  };
+  const finish = (answer?: string): void => {
+    if (!typing.commit(answer)) return haptics.error();
+    const wantsPoints = asksPoints && desk.sheet.lineByKey.get(key)?.result?.status === 'ok';
+    if (wantsPoints) cursor.focus(pointsSlot(key));
+    else moveOn();
+  };
+  // After a mark, Tab goes on like Enter. From an untouched field it walks through the line's buttons.
+  const finishOnTab = (press: TextInputKeyPressEvent): void => {
+    const { key: pressed, shiftKey } = press.nativeEvent as { key: string; shiftKey?: boolean };
+    if (pressed !== 'Tab' || shiftKey || !typing.reading || typing.isAsking) return;
+    press.preventDefault();
+    finish();
+  };
+
+  const detail = dotted(row.lane !== undefined && t('entry.lane', { lane: row.lane }), whoIs(row, roster, t));
+  const extras = dotted(
+    result?.placeTyped && event.kind !== 'xc' && t('entry.line.placeTyped'),
+    row.wind !== undefined &&
+      !windIsPerHeat(sheet) &&
+      t('entry.wind.reading', { wind: formatWind(row.wind) }),
+    event.kind === 'multi_part' &&
+      typeof result?.multiPoints === 'number' &&
+      pointsText(result.multiPoints, t),
+    ...extrasOf(row, roster, t),
+  );
+  const stopped = unsent?.stop && unsent.changes[0] && lineOf(unsent.changes[0]) === key ? unsent : undefined;
+  const problem = typing.problem ?? line.placeProblem;
+  const place = result?.place ? t('entry.line.place', { place: result.place }) : undefined;
+
+  return (
+    <RowSurface highlighted={isCurrent} style={styles.surface}>
+      <View role="group" aria-label={sentence(name, place, result?.markText, detail)} style={styles.parts}>
+        <View style={styles.line}>
+          <PlaceDisc place={result?.place ?? null} tied={result?.tied} />
+          <SchoolMark colour={findById(roster.schools, schoolIdOf(row, roster))?.colour ?? ''} shape="bar" />
+          <View style={styles.names}>
+            <Text variant="label">{name}</Text>
+            {!!detail && (
+              <Text variant="caption" tone="secondary">
+                {detail}
+              </Text>
+            )}
+            <LineState
+              line={line}
+              measure={measure}
+              reading={typing.reading}
+              hasText={hasUnsavedDetails || hasUnsavedPoints}
+            />
+          </View>
+          {isOpen ? (
+            <KeypadField
+              ref={input}
+              hideLabel
+              label={t('entry.mark.label', { name })}
+              placeholder={t(`entry.mark.${measure}`)}
+              value={typing.text}
+              onChangeText={typing.type}
+              // A phone's keyboard would cover the line's buttons.
+              onFocus={() => cursor.arriveAt(key, Platform.OS !== 'web')}
+              onBlur={() => typing.commit()}
+              onSubmitEditing={() => finish()}
+              onKeyPress={finishOnTab}
+              containerStyle={styles.mark}
+              style={styles.digits}
+            />
+          ) : (
+            <Text variant="figure">{result?.markText}</Text>
+          )}
+        </View>
+        {!!extras && (
+          <Text variant="caption" tone="secondary" tabular style={styles.extras}>
+            {extras}
+          </Text>
+        )}
+        {typing.isAsking && typing.reading && (
+          <MarkQuestion reading={typing.reading} measure={measure} onAnswer={finish} />
+        )}
+        {!!problem && <Notice tint="error" message={problem} />}
+        {isOpen && ((asksPoints && result?.status === 'ok') || hasUnsavedPoints) && (
+          <HandPoints line={line} name={name} onDone={moveOn} />
+        )}
+        {stopped && <StopNotice save={stopped} roster={roster} />}
+        {(isCurrent || hasUnsavedDetails) && (
+          <LineActions line={line} event={event} hasUnsavedDetails={hasUnsavedDetails} onNext={finish} />
+        )}
+      </View>
+    </RowSurface>
+  );
+});
+
+const styles = StyleSheet.create({
+  surface: { padding: spacing.sm },
+  parts: { gap: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  names: { flex: 1, gap: 2 },
+  mark: { width: '36%', maxWidth: 180 },
+  digits: { fontSize: 18, textAlign: 'right', paddingHorizontal: spacing.sm },
+  extras: { paddingLeft: 52 },
+});
