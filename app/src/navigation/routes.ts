@@ -42,7 +42,12 @@ export const routes: { [Name in RouteName]: Route<Name> } = {
   SignIn: { path: 'sign-in', screen: lazyComponent('SignInScreen'), fullScreen: true, parent: 'Settings' },
   MyMeets: { path: 'timer', fullScreen: true, parent: 'Settings' },
   MeetSetup: { path: 'timer/meets/:meetId', fullScreen: true, parent: 'MyMeets' },
-  ResultEntry: { path: 'timer/meets/:meetId/events/:eventId', fullScreen: true, parent: 'MeetSetup' },
+  ResultEntry: {
+    path: 'timer/meets/:meetId/events/:eventId',
+    screen: lazyComponent('ResultEntryScreen'),
+    fullScreen: true,
+    parent: 'MeetSetup',
+  },
   Import: { path: 'timer/meets/:meetId/import', fullScreen: true, parent: 'MeetSetup' },
 };
 

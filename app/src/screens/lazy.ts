@@ -3,3 +3,4 @@
 export { SignInScreen } from './timer/sign-in/SignInScreen';
 export { ShareScreen } from './share/ShareScreen';
 export { MeetLink } from './meet/MeetLink';
+export { ResultEntryScreen } from './timer/entry/ResultEntryScreen';
