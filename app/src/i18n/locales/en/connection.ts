@@ -10,9 +10,9 @@ export const connection = {
   signIn: {
     title: 'Sign In',
     heading: 'For meet timers',
-    lead: 'Set up meets and post results. Spectators need no account.',
+    lead: 'Set up meets and post results.\nSpectators need no account.',
     expiredHeading: 'Sign in to carry on',
-    expiredLead: 'Your sign-in has ended. What you typed is still here.',
+    expiredLead: 'Your sign-in has ended.\nWhat you typed is still here.',
     email: 'E-mail',
     password: 'Password',
     showPassword: 'Show password',

@@ -22,11 +22,11 @@ import { errorMessage } from '../../../utils/errorMessage';
 
 function Welcome({ expired }: { expired: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { text, fill } = useTheme().colors.tints.success;
+  const { colors } = useTheme();
   return (
     <View style={styles.welcome}>
-      <View style={[styles.emblem, { backgroundColor: fill }]}>
-        <Icon name="stopwatch-outline" size={32} color={text} />
+      <View style={[styles.emblem, { backgroundColor: colors.accentText }]}>
+        <Icon name="stopwatch-outline" size={32} tone="onAccent" />
       </View>
       <Text role="heading" aria-level={2} variant="headline" style={styles.centred}>
         {t(expired ? 'connection.signIn.expiredHeading' : 'connection.signIn.heading')}
