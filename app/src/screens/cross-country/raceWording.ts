@@ -4,23 +4,30 @@ import type { Stat } from '../../components';
 import { MISSING, pointsText, sentence } from '../../utils/wording';
 import { placeWording } from '../results/competitorWording';
 
-/** "Mile 2" or "1.5 mi"; a mark that is no round part of a mile was set out in kilometres. */
+/** "Mile 2" or "1.5 mi", and "2.4 km" for a mark that was set out in kilometres. */
 export function splitName(mile: number, t: TFunction): string {
   if (Number.isInteger(mile)) return t('race.split.mile', { n: mile });
-  if (Math.round(mile * 1000) % 50 === 0) return t('race.split.miles', { n: mile });
-  return t('race.split.km', { n: Math.round((mile * METRES_PER_MILE) / 100) / 10 });
+  const metres = mile * METRES_PER_MILE;
+  const km = Math.round(metres / 100) / 10;
+  const isMetric = Math.abs(metres - km * 1000) < 2;
+  return isMetric ? t('race.split.km', { n: km }) : t('race.split.miles', { n: mile });
 }
 
 export function teamStats(team: XcTeam, t: TFunction): Stat[] {
-  const time = (seconds: number | null, precision?: number): string =>
-    seconds === null ? MISSING : formatTime(seconds, precision);
-  // A gap under a minute still reads as a time: 0:07, not 7.
-  const gap = team.gapSec !== null && team.gapSec < 60 ? `0:${team.gapSec < 10 ? '0' : ''}` : '';
+  const inWholeSeconds = Number.isInteger(team.teamTimeSec) && Number.isInteger(team.gapSec);
+  const time = (
+    seconds: number | null,
+    precision = inWholeSeconds && Number.isInteger(seconds) ? 0 : 2,
+  ): string => {
+    if (seconds === null) return MISSING;
+    // Under a minute it still reads as a time: 0:07, not 7.
+    return `${seconds < 10 ? '0:0' : seconds < 60 ? '0:' : ''}${formatTime(seconds, precision)}`;
+  };
   return [
     { label: t('race.teamTime'), value: time(team.teamTimeSec) },
     { label: t('race.average'), value: time(team.averageSec) },
     { label: t('race.averageMile'), value: time(team.averageMileSec, 1) },
-    { label: t('race.gap'), value: gap + time(team.gapSec) },
+    { label: t('race.gap'), value: time(team.gapSec) },
   ];
 }
 
