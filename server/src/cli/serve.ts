@@ -1,6 +1,5 @@
 import type { Command } from 'commander';
 import { readSettings } from '../settings';
-import { startServer } from '../start';
 
 const NO_TIMER = `No timer has an account yet. Make one with:
   npm run -s cli -- add-timer EMAIL
@@ -12,6 +11,8 @@ export function serveCommand(program: Command): void {
     .command('serve')
     .description('serve the API and the web app (settings: PORT, HOST, DATA_DIR, DATABASE_URL)')
     .action(async () => {
+      // Loaded here, so that the other commands start without Fastify.
+      const { startServer } = await import('../start');
       const server = await startServer({ ...readSettings(), logger: true });
       for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
       const hasTimer = await server.services.accounts.anyExist();

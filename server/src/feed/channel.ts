@@ -39,7 +39,6 @@ export class Channel {
   /** Sends what is waiting, then hangs up. */
   close(): void {
     this.flush();
-    clearTimeout(this.pause);
     for (const socket of this.listeners.keys()) socket.destroy();
   }
 

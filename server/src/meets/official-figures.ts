@@ -33,7 +33,7 @@ function figuresOf(view: MeetView, eventId: string): unknown {
       [row.id, row.schoolId, isTeam(row.schoolId, view)],
       [row.markText, row.markValue, row.place, row.teamPlace, row.points, row.multiPoints],
     ]),
-    teams: results.teams?.map(({ schoolId, place, score }) => [schoolId, place, score]),
+    teams: results.teams,
   };
 }
 

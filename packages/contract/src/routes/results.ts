@@ -50,7 +50,7 @@ export const resultRoutes = {
   'GET /events/:id/history': {
     summary: 'What changed in an event and when, newest first',
     access: 'timer',
-    query: z.object({ before: z.coerce.number<number>().optional() }),
+    query: z.object({ before: z.coerce.number<number>().int().optional() }),
     answer: z.object({ steps: z.array(historyStep), more: z.boolean() }),
   },
   'POST /events/:id/restore': {

@@ -51,8 +51,10 @@ export function copyOf(
 ): { meet: Meet; changes: Change[] } {
   const { status: _status, ...fields } = source.meet;
   const days = daysBetween(fields.startDate, startDate);
-  const ids = new Map<string, string>();
-  const idFor = (old: string): string => ids.get(old) ?? ids.set(old, newId()).get(old) ?? old;
+  const meet = { ...fields, id, name, startDate, endDate: addDays(fields.endDate, days) };
+  checkDates(meet);
+  const ids = new Map([...source.sessions, ...source.events].map((item) => [item.id, newId()]));
+  const idFor = (old: string): string => ids.get(old) ?? old;
 
   const changes = putSetup({
     sessions: source.sessions.map((session) => ({
@@ -74,10 +76,11 @@ export function copyOf(
       holder: record.holder.slice(0, LIMITS.nameLength),
     })),
   });
-  return { meet: { ...fields, id, name, startDate, endDate: addDays(fields.endDate, days) }, changes };
+  return { meet, changes };
 }
 
 function checkDates({ startDate, endDate }: Meet): void {
+  if (startDate < '1900' || startDate >= '2200') throw invalid('startDate', 'The year must be 1900 to 2199');
   if (endDate < startDate) throw invalid('endDate', 'A meet cannot end before it starts');
   if (daysBetween(startDate, endDate) >= LIMITS.daysPerMeet) {
     throw invalid('endDate', `A meet lasts at most ${LIMITS.daysPerMeet} days`);

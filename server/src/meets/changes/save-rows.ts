@@ -98,14 +98,12 @@ function asStored(inputs: RowInput[], held: StoredRow[], newId: () => string): S
 function typedFields(row: Omit<StoredRow, 'id' | 'seq'>): Omit<StoredRow, 'id' | 'seq' | 'imported'> {
   const { athleteId, relay, markText, place, wind, heat, lane, heatPlace, multiPoints } = row;
   return definedFields({
-    ...{ athleteId, relay, markText, place, heat, lane, heatPlace, multiPoints },
-    // JSON has no negative zero, so -0.0 would differ from itself once stored.
-    wind: wind === 0 ? 0 : wind,
+    ...{ athleteId, relay, markText, place, wind, heat, lane, heatPlace, multiPoints },
     tied: row.tied || undefined,
     exhibition: row.exhibition || undefined,
     nonScoring: row.nonScoring || undefined,
     note: row.note || undefined,
-    attempts: row.attempts?.length ? JSON.parse(JSON.stringify(row.attempts)) : undefined,
+    attempts: row.attempts?.length ? row.attempts.map(definedFields) : undefined,
     splits: row.splits?.length ? row.splits.toSorted((a, b) => a.mile - b.mile) : undefined,
   });
 }
