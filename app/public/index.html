@@ -25,6 +25,11 @@
       * {
         overflow-anchor: none;
       }
+      /* A covered screen keeps its layout. Under display: none, its list would measure nothing and lose its place. */
+      [aria-hidden='true']:has([role='main']) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

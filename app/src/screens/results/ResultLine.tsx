@@ -36,6 +36,7 @@ export const ResultLine = memo(function ResultLine(props: ResultLineProps): Reac
   const remarks = [runners, row.ineligible && t(`results.ineligible.${row.ineligible}`), row.note].filter(
     Boolean,
   );
+  const series = row.attempts?.map(({ mark, tries }) => (tries ? `${mark} ${tries}` : mark)).join(', ');
   const hasBadges = records.length > 0 || exhibition;
 
   const earned = isPart ? (row.multiPoints ?? 0) : row.points;
@@ -53,6 +54,7 @@ export const ResultLine = memo(function ResultLine(props: ResultLineProps): Reac
     exhibition,
     position,
     ...remarks,
+    series && t('results.attempts', { series }),
   );
   const points = earned > 0 && (
     <Text variant="caption" weight={600} tone="accentText" tabular>

@@ -17,6 +17,7 @@ export const results = {
   entrants_one: '{{count}} entered',
   entrants_other: '{{count}} entered',
   wind: 'Wind {{wind}}',
+  attempts: 'Attempts: {{series}}',
   windAided: 'wind-aided',
   tiedFor: 'Tied for {{place}}',
   exhibition: 'Exhibition',
