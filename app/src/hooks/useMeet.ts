@@ -1,8 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { MeetSnapshot } from '@tfr/contract/feed';
-import { useCallback, useContext, useEffect } from 'react';
-import { snapshotKey } from '../services/api/queryClient';
+import { useCallback, useContext, useEffect, useReducer } from 'react';
+import { queryClient, snapshotKey } from '../services/api/queryClient';
 import { serverAddress } from '../services/api/serverAddress';
 import { meetLinks, refetchMeet, watchMeet } from '../services/feed/openMeets';
 
@@ -14,8 +14,10 @@ export interface MeetData {
 }
 
 /** A stack keeps its earlier screens mounted, so it is focus that holds a feed open. */
-function useFeedWhileOnScreen(meetId: string | undefined): void {
+function useFeedWhileOnScreen(meetId: string | undefined): () => boolean {
   const navigation = useContext(NavigationContext);
+  const isOnScreen = useCallback(() => navigation?.isFocused() ?? true, [navigation]);
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
     if (!meetId) return undefined;
     let release: (() => void) | undefined;
@@ -24,19 +26,30 @@ function useFeedWhileOnScreen(meetId: string | undefined): void {
       release?.();
       release = undefined;
     };
-    if (navigation?.isFocused() ?? true) hold();
-    const stops = [navigation?.addListener('focus', hold), navigation?.addListener('blur', letGo), letGo];
+    if (isOnScreen()) hold();
+    const stops = [
+      navigation?.addListener('focus', () => {
+        hold();
+        redraw();
+      }),
+      navigation?.addListener('blur', letGo),
+      letGo,
+    ];
     return () => stops.forEach((stop) => stop?.());
-  }, [meetId, navigation]);
+  }, [meetId, navigation, isOnScreen]);
+  return isOnScreen;
 }
 
 /** The whole meet, kept current by its feed and stored for offline use. */
 export function useMeet(meetId: string | undefined): MeetData {
-  useFeedWhileOnScreen(meetId);
+  const isOnScreen = useFeedWhileOnScreen(meetId);
   const address = serverAddress((state) => state.address);
+  const queryKey = snapshotKey(address, meetId);
   const { data } = useQuery<MeetSnapshot | null>({
-    queryKey: snapshotKey(address, meetId),
+    queryKey,
     queryFn: skipToken,
+    // A covered screen catches up when it returns, not with every mark. It still hears of a withdrawn draft.
+    notifyOnChangeProps: () => (isOnScreen() || !queryClient.getQueryData(queryKey) ? ['data'] : []),
   });
   const error = meetLinks(({ byMeet }) => byMeet[meetId ?? '']?.error ?? null);
   const refetch = useCallback(() => refetchMeet(meetId ?? ''), [meetId]);
