@@ -5,6 +5,7 @@ import { EventResultsScreen } from '../screens/results/EventResultsScreen';
 import { TeamScoreDetailScreen } from '../screens/scores/TeamScoreDetailScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { lazyComponent } from './lazyComponent';
+import { setupRoutes } from './setupRoutes';
 import type { RouteName, ScreenPropsOf } from './types';
 
 interface Route<Name extends RouteName> {
@@ -40,8 +41,7 @@ export const routes: { [Name in RouteName]: Route<Name> } = {
 
   Settings: { path: 'settings', screen: SettingsScreen, fullScreen: true },
   SignIn: { path: 'sign-in', screen: lazyComponent('SignInScreen'), fullScreen: true, parent: 'Settings' },
-  MyMeets: { path: 'timer', fullScreen: true, parent: 'Settings' },
-  MeetSetup: { path: 'timer/meets/:meetId', fullScreen: true, parent: 'MyMeets' },
+  ...setupRoutes,
   ResultEntry: {
     path: 'timer/meets/:meetId/events/:eventId',
     screen: lazyComponent('ResultEntryScreen'),

@@ -3,6 +3,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { Gender, MvpOptions } from '@tfr/rules';
 
 export type MeetTab = 'schedule' | 'results' | 'scores' | 'reports';
+export type SetupTab = 'events' | 'schools' | 'athletes' | 'scoring';
 export type ShareCardKind = 'result' | 'team' | 'standings' | 'podium' | 'mvp';
 
 type InMeet = { meetId: string };
@@ -43,8 +44,24 @@ export type RouteParams = {
 
   Settings: undefined;
   SignIn: undefined;
-  MyMeets: undefined;
-  MeetSetup: InMeet;
+  MyMeets: { done?: 'password' } | undefined;
+  ChangePassword: undefined;
+  NewMeet: undefined;
+  CopyMeet: InMeet;
+  MeetSetup: InMeet & { tab?: SetupTab };
+  MeetDetails: InMeet;
+  Template: InMeet;
+  SessionForm: InMeet & { sessionId?: string };
+  Reorder: InMeet & { sessionId: string };
+  EventForm: InMeet & { eventId?: string; sessionId?: string };
+  PushBack: InMeet & { eventId: string };
+  Entries: InMeet & { eventId: string };
+  FillFinal: InMeet & { eventId: string };
+  SchoolForm: InMeet & { schoolId?: string };
+  AthleteForm: InMeet & { athleteId?: string; schoolId?: string };
+  Paste: InMeet & { kind: 'schools' | 'athletes' };
+  Scoring: InMeet;
+  RecordForm: InMeet & { recordId?: string };
   ResultEntry: InMeet & { eventId: string };
   Import: InMeet;
 };

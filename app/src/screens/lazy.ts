@@ -4,3 +4,5 @@ export { SignInScreen } from './timer/sign-in/SignInScreen';
 export { ShareScreen } from './share/ShareScreen';
 export { MeetLink } from './meet/MeetLink';
 export { ResultEntryScreen } from './timer/entry/ResultEntryScreen';
+export * from './timer/meets';
+export * from './timer/setup';

@@ -1,5 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { advance, earlierRounds, nextPosition, preferredLanes, seedPositions } from '../src/programme';
+import {
+  advance,
+  earlierRounds,
+  nextPosition,
+  preferredLanes,
+  seedPositions,
+  usualRule,
+} from '../src/programme';
 import { deriveEvent } from '../src/scoring';
 
 const prelim = { name: '100m', kind: 'track', round: 'prelim', gender: 'men', division: null };
@@ -77,6 +84,11 @@ describe('advancing to a final', () => {
     const jump = { ...prelim, name: 'Long Jump', kind: 'field' };
     const rows = run(['a 1 6.10', 'b 2 21-04.25', 'c 2 5.90'], jump);
     expect(through(advance(jump, rows, { perHeat: 0, byMark: 2 }))).toEqual(['bq', 'aq']);
+  });
+
+  it('proposes a rule that fills the lanes', () => {
+    const rules = [1, 2, 3, 4, 8, 9].map((heats) => Object.values(usualRule(heats, 8)).join('+'));
+    expect(rules).toEqual(['0+8', '3+2', '2+2', '1+4', '1+0', '0+8']);
   });
 
   it('finds the earlier rounds of the same event, however they are spelt', () => {

@@ -23,7 +23,7 @@ const beginsAWord = (words: string[], typed: string): boolean => words.some((wor
 export const hasBib = (athlete: Athlete, typed: string): boolean =>
   athlete.bib !== null && plainBib(athlete.bib) === plainBib(typed);
 
-const suits = (athlete: Athlete, gender: EventGender): boolean =>
+export const suits = (athlete: Athlete, gender: EventGender): boolean =>
   gender === 'mixed' || athlete.gender === 'mixed' || athlete.gender === gender;
 
 /** By bib, or by the first letters of a name and school. The likeliest comes first. */

@@ -45,6 +45,13 @@ export function earlierRounds(event: MeetEvent, events: MeetEvent[]): MeetEvent[
   return rounds.flatMap((round) => sameEvent.filter((other) => other.round === round));
 }
 
+/** As many by place as leaves two spots by time, and at least each heat's winner where they fit. */
+export function usualRule(heats: number, spots: number): AdvancementRule {
+  if (heats < 2 || heats > spots) return { perHeat: 0, byMark: spots };
+  const perHeat = Math.max(1, Math.floor((spots - 2) / heats));
+  return { perHeat, byMark: spots - perHeat * heats };
+}
+
 const heatOf = (row: ResultRow): number => row.heat ?? 1;
 const byPlace = (a: ResultRow, b: ResultRow): number => nullsLast(a.place, b.place);
 const exactTime = (row: ResultRow): number | null => markOf(row.typedMark ?? row.markText, 'time').exact;

@@ -1,6 +1,15 @@
-import type { Entry } from '../model/entered';
+import { disciplineOf } from '../marks/discipline';
+import type { Entry, MeetEvent } from '../model/entered';
 
 export type Position = Required<Pick<Entry, 'heat' | 'lane'>>;
+
+export const USUAL_LANES = 8;
+
+/** Sprints, hurdles and relays up to the 4x400m start in lanes. */
+export function startsInLanes(event: Pick<MeetEvent, 'name' | 'kind' | 'relay'>): boolean {
+  const { metres = Infinity } = disciplineOf(event);
+  return event.kind !== 'xc' && metres <= (event.relay ? 1600 : 400);
+}
 
 /** From the middle of the track outwards: 4, 5, 3, 6, 2, 7, 1, 8. */
 export function preferredLanes(laneCount: number): number[] {

@@ -6,7 +6,7 @@ export const form = {
   noMatches: 'Nothing matches',
   noMatchesHint: 'Check the spelling, or type fewer letters.',
   deleteTitle: '{{act}}?',
-  confirm: { title: 'This changes results', goAhead: 'Go ahead' },
+  confirm: { title: 'Check before you go on', goAhead: 'Go ahead' },
   leave: {
     title: 'Discard your changes?',
     message: 'What you typed here has not been saved.',

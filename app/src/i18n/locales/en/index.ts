@@ -11,3 +11,5 @@ export { multi } from './multi';
 export { race } from './race';
 export { schoolFilter } from './schoolFilter';
 export { entry } from './entry';
+export { myMeets } from './myMeets';
+export { setup } from './setup';

@@ -27,7 +27,7 @@ interface FormScreenProps<Typed extends FieldValues, Parsed> {
   /** Where to go once saved, if not back. */
   onSaved?: () => void;
   /** Offers to save and stay, for typing in one thing after another. */
-  onNext?: (saved: Parsed) => void;
+  onNext?: () => void;
   removal?: Removal;
   children: ReactNode;
 }
@@ -46,13 +46,14 @@ export function FormScreen<Typed extends FieldValues, Parsed>(
     (query) =>
       save(values, query).catch((refusal: unknown) => {
         for (const { path, message } of (refusal instanceof ApiError && refusal.answer.errors) || []) {
-          if (path in form.getValues()) form.setError(path as FieldPath<Typed>, { message });
+          const field = path.split('.').find((step) => step in form.getValues());
+          if (field) form.setError(field as FieldPath<Typed>, { message });
         }
         throw refusal;
       });
   const submit = (): void => void form.handleSubmit((values) => editor.finish(writing(values), onSaved))();
   const submitAndStay = (): void =>
-    void form.handleSubmit(async (values) => (await editor.run(writing(values))) && onNext?.(values))();
+    void form.handleSubmit(async (values) => (await editor.run(writing(values))) && onNext?.())();
 
   return (
     <EditorScreen

@@ -6,12 +6,14 @@ import type { z } from 'zod';
 
 type Batch = Required<Pick<BodyOf<'POST /meets/:id/setup'>, 'schools' | 'athletes'>>;
 
+type PastedField = 'name' | 'abbrev' | 'first' | 'last' | 'grade' | 'bib';
+
 export type Outcome = 'new' | 'changed' | 'known';
 
 export type PasteProblem = { line: number } & (
   | { cause: 'no_school' | 'no_gender' }
   | { cause: 'unreadable'; message: string }
-  | { cause: 'invalid'; field: string; message: string }
+  | { cause: 'invalid'; field: PastedField; message: string }
 );
 
 export interface PastedLine {
@@ -47,7 +49,12 @@ const emptyPlan = (unreadable: { line: number; message: string }[]): PastePlan =
 function passes(schema: z.ZodType, value: unknown, line: number, plan: PastePlan): boolean {
   const [issue] = schema.safeParse(value).error?.issues ?? [];
   if (issue)
-    plan.problems.push({ line, cause: 'invalid', field: String(issue.path[0]), message: issue.message });
+    plan.problems.push({
+      line,
+      cause: 'invalid',
+      field: issue.path[0] as PastedField,
+      message: issue.message,
+    });
   return !issue;
 }
 

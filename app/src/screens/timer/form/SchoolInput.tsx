@@ -1,30 +1,29 @@
+import { findById, type School } from '@tfr/rules';
+import { findSchools } from '@tfr/rules/entry';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Icon, List, ListRow, Sheet, type Option } from '../../../components';
+import { Icon, List, ListRow, SchoolMark, Sheet } from '../../../components';
 import { useField, type FieldProps } from './field';
 import { FieldFrame } from './FieldFrame';
 import { PickerBox } from './PickerBox';
-import { NoMatches, SearchBox, useMatches } from './search';
+import { NoMatches, SearchBox } from './search';
 
-interface PickerInputProps<Typed extends FieldValues, Parsed> extends FieldProps<Typed, Parsed> {
-  options: readonly Option<string>[];
+interface SchoolInputProps<Typed extends FieldValues, Parsed> extends FieldProps<Typed, Parsed> {
+  schools: School[];
 }
 
 const WORTH_SEARCHING = 8;
-const labelOf = (option: Option<string>): string => option.label;
 
-/** One of a list that may be long, such as a meet's schools. */
-export function PickerInput<Typed extends FieldValues, Parsed>(
-  props: PickerInputProps<Typed, Parsed>,
+export function SchoolInput<Typed extends FieldValues, Parsed>(
+  props: SchoolInputProps<Typed, Parsed>,
 ): ReactElement {
-  const { label, hint, options } = props;
+  const { label, hint, schools } = props;
   const { t } = useTranslation();
   const { value, onChange, error } = useField<string, Typed, Parsed>(props);
   const [open, setOpen] = useState(false);
   const [query, setQuery] = useState('');
-  const matches = useMatches(options, query, labelOf);
-  const text = options.find((option) => option.value === value)?.label ?? t('form.choose');
+  const text = findById(schools, value)?.name ?? t('form.choose');
 
   const close = (): void => {
     setOpen(false);
@@ -35,21 +34,22 @@ export function PickerInput<Typed extends FieldValues, Parsed>(
       <PickerBox label={label} text={text} icon="chevron-down" onPress={() => setOpen(true)} />
       <Sheet visible={open} title={label} scroll={false} onClose={close}>
         <List
-          data={matches}
-          keyExtractor={(option) => option.value}
+          data={open ? findSchools(query, schools) : []}
+          keyExtractor={(school) => school.id}
           header={
-            options.length > WORTH_SEARCHING && (
+            schools.length > WORTH_SEARCHING && (
               <SearchBox label={t('form.search')} value={query} onChangeText={setQuery} />
             )
           }
           empty={<NoMatches />}
           renderItem={({ item }) => (
             <ListRow
-              title={item.label}
-              highlighted={item.value === value}
-              trailing={item.value === value && <Icon name="checkmark" tone="accentText" />}
+              title={item.name}
+              leading={<SchoolMark colour={item.colour} />}
+              highlighted={item.id === value}
+              trailing={item.id === value && <Icon name="checkmark" tone="accentText" />}
               onPress={() => {
-                onChange(item.value);
+                onChange(item.id);
                 close();
               }}
             />

@@ -1,0 +1,3 @@
+export { ChangePasswordScreen } from './ChangePasswordScreen';
+export { CopyMeetScreen } from './CopyMeetScreen';
+export { MyMeetsScreen } from './MyMeetsScreen';

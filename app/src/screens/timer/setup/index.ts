@@ -1,0 +1,15 @@
+export { EntriesScreen } from './entries/EntriesScreen';
+export { FillFinalScreen } from './entries/FillFinalScreen';
+export { MeetSetupScreen } from './hub/MeetSetupScreen';
+export { MeetDetailsScreen } from './meet/MeetDetailsScreen';
+export { NewMeetScreen } from './meet/NewMeetScreen';
+export { PasteScreen } from './paste/PasteScreen';
+export { AthleteFormScreen } from './roster/AthleteFormScreen';
+export { SchoolFormScreen } from './roster/SchoolFormScreen';
+export { EventFormScreen } from './schedule/EventFormScreen';
+export { PushBackScreen } from './schedule/PushBackScreen';
+export { ReorderScreen } from './schedule/ReorderScreen';
+export { SessionFormScreen } from './schedule/SessionFormScreen';
+export { TemplateScreen } from './schedule/TemplateScreen';
+export { RecordFormScreen } from './scoring/RecordFormScreen';
+export { ScoringScreen } from './scoring/ScoringScreen';

@@ -1,0 +1,29 @@
+import { ascending, groupBy, oncePer, type Athlete, type Roster, type School } from '@tfr/rules';
+import { findAthletes, findSchools, type FindingHints } from '@tfr/rules/entry';
+
+/** A school's heading, or an athlete. */
+export type RosterItem = { school: School; athletes: Athlete[] } | { athlete: Athlete };
+
+export const rosterKey = (item: RosterItem): string => ('school' in item ? item.school.id : item.athlete.id);
+export const rosterType = (item: RosterItem): string => ('school' in item ? 'school' : 'athlete');
+
+export const athletesBySchool = oncePer((athletes: Athlete[]) =>
+  groupBy(
+    [...athletes].sort((a, b) => ascending(a.last, b.last) || ascending(a.first, b.first)),
+    (athlete) => athlete.schoolId,
+  ),
+);
+
+/** The athletes that a name or bib finds, then each school that it finds, whole: with no query, every school. */
+export function listAthletes(query: string, roster: Roster, hints: FindingHints): RosterItem[] {
+  const schools = findSchools(query, roster.schools);
+  const listedWhole = new Set(schools.map(({ id }) => id));
+  const found = findAthletes(query, roster, hints).filter(({ schoolId }) => !listedWhole.has(schoolId));
+  return [
+    ...found.map((athlete) => ({ athlete })),
+    ...schools.flatMap((school) => {
+      const athletes = athletesBySchool(roster.athletes).get(school.id) ?? [];
+      return athletes.length ? [{ school, athletes }, ...athletes.map((athlete) => ({ athlete }))] : [];
+    }),
+  ];
+}
