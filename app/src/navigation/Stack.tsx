@@ -3,12 +3,17 @@ import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useReducedMotion } from '../theme';
 import { routes } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
+import { StillWhileCovered } from './StillWhileCovered';
 import type { RouteName } from './types';
 
 const { Navigator, Screen } = createNativeStackNavigator();
 
 const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
   <ScreenBoundary>{children}</ScreenBoundary>
+);
+
+const leafLayout = (props: { children: ReactNode }): ReactElement => (
+  <StillWhileCovered>{screenLayout(props)}</StillWhileCovered>
 );
 
 interface StackProps {
@@ -23,7 +28,7 @@ export function Stack({ base, names }: StackProps): ReactElement {
     <Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false, animation }}>
       {base && <Screen {...base} />}
       {names.map((name) => (
-        <Screen key={name} name={name} component={routes[name].screen as ComponentType} />
+        <Screen key={name} name={name} layout={leafLayout} component={routes[name].screen as ComponentType} />
       ))}
     </Navigator>
   );
