@@ -1,14 +1,17 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { i18n } from './i18n';
 import { AppNavigation } from './navigation/AppNavigation';
 import { DataProvider } from './providers/DataProvider';
-import { useFontsReady, useTheme } from './theme';
+import { setSystemTheme } from './services/device/systemTheme';
+import { useFontsReady, useTheme, useThemeChoice } from './theme';
 
 export function App(): ReactElement | null {
   const { isDark } = useTheme();
+  const themeChoice = useThemeChoice((state) => state.choice);
+  useEffect(() => setSystemTheme(themeChoice), [themeChoice]);
   if (!useFontsReady()) return null;
   return (
     <I18nextProvider i18n={i18n}>

@@ -39,6 +39,8 @@ export function List<Item>({
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      // The phones' default. The web's is twice this, which slows the opening of every list.
+      drawDistance={250}
       keyExtractor={keyOf}
       renderItem={renderCell}
       ListHeaderComponent={

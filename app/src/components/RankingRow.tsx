@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { PlaceDisc, type PlaceDiscProps } from './PlaceDisc';
 import { RowSurface, type RowSurfaceProps } from './RowSurface';
 import { SchoolMark } from './SchoolMark';
 import { Text } from './Text';
+
+/** Past this text size, a name and a figure no longer fit side by side. */
+const STACK_ABOVE_SCALE = 1.4;
 
 interface RankingLineProps extends PlaceDiscProps {
   title: string;
@@ -25,25 +28,28 @@ export function RankingLine({
   figureDetail,
   ...disc
 }: RankingLineProps): ReactElement {
+  const stacked = PixelRatio.getFontScale() > STACK_ABOVE_SCALE;
   return (
     <View style={styles.line}>
       <PlaceDisc {...disc} />
       {!!colour && <SchoolMark colour={colour} shape="bar" />}
-      <View style={styles.names}>
-        <Text variant="label">{title}</Text>
-        {!!detail && (
-          <Text variant="caption" tone="secondary">
-            {detail}
-          </Text>
-        )}
-      </View>
-      <View style={styles.figures}>
-        {!!figure && <Text variant="figure">{figure}</Text>}
-        {!!figureDetail && (
-          <Text variant="caption" tone="muted" tabular>
-            {figureDetail}
-          </Text>
-        )}
+      <View style={stacked ? styles.stacked : styles.sideBySide}>
+        <View style={[styles.names, !stacked && styles.fill]}>
+          <Text variant="label">{title}</Text>
+          {!!detail && (
+            <Text variant="caption" tone="secondary">
+              {detail}
+            </Text>
+          )}
+        </View>
+        <View style={!stacked && styles.figures}>
+          {!!figure && <Text variant="figure">{figure}</Text>}
+          {!!figureDetail && (
+            <Text variant="caption" tone="muted" tabular>
+              {figureDetail}
+            </Text>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -77,7 +83,10 @@ export function RankingRow({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  names: { flex: 1, gap: 2 },
+  sideBySide: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stacked: { flex: 1, gap: spacing.xs },
+  fill: { flex: 1 },
+  names: { gap: 2 },
   figures: { alignItems: 'flex-end', maxWidth: '50%' },
   beneath: { gap: spacing.xs, paddingLeft: 40 },
   pastBar: { paddingLeft: 52 },

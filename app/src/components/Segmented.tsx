@@ -47,6 +47,8 @@ const styles = StyleSheet.create({
   segment: { flex: 1, padding: spacing.xs },
   thumb: {
     flexGrow: 1,
+    flexWrap: 'wrap',
+    alignContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -54,5 +56,5 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radius.sm,
   },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { maxWidth: '100%', textAlign: 'center' },
 });

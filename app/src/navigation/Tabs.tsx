@@ -42,6 +42,7 @@ export function Tabs(): ReactElement {
         headerShown: false,
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.muted,
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
         tabBarBackground: () => <BarBackground />,

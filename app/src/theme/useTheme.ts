@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 import { persistedStore } from '../services/storage/persistedStore';
 import { palettes, type Colors } from './palette';
 
@@ -19,8 +20,14 @@ export interface Theme {
 const LIGHT: Theme = { colors: palettes.light, isDark: false };
 const DARK: Theme = { colors: palettes.dark, isDark: true };
 
-export function useTheme(): Theme {
-  const choice = useThemeChoice((state) => state.choice);
-  const system = useColorScheme();
-  return (choice === 'system' ? system : choice) === 'dark' ? DARK : LIGHT;
+function currentTheme(): Theme {
+  const { choice } = useThemeChoice.getState();
+  return (choice === 'system' ? Appearance.getColorScheme() : choice) === 'dark' ? DARK : LIGHT;
 }
+
+/** One store for all: every piece of text asks, and `useColorScheme` would give each a listener of its own. */
+export const useTheme = create<Theme>(currentTheme);
+
+const refresh = (): void => useTheme.setState(currentTheme(), true);
+useThemeChoice.subscribe(refresh);
+Appearance.addChangeListener(refresh);

@@ -1,9 +1,10 @@
 import { GENDERS, type Gender, type MeetView } from '@tfr/rules';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, List, SectionHeading, Segmented } from '../../components';
 import { EventCard } from './EventCard';
 import { resultGroups } from './resultGroups';
+import { useMeetChoice } from './useMeetChoice';
 import { useOpenEvent } from './useOpenEvent';
 import { useRoster } from './useRoster';
 
@@ -11,7 +12,7 @@ export function ResultsTab({ view }: { view: MeetView }): ReactElement {
   const { t } = useTranslation();
   const roster = useRoster(view);
   const openEvent = useOpenEvent();
-  const [gender, setGender] = useState<Gender>();
+  const [gender, setGender] = useMeetChoice<Gender>(view.meet.id, 'results gender');
   const items = useMemo(() => resultGroups(view.events, gender), [view.events, gender]);
   const options = [undefined, ...GENDERS].map((value) => ({
     value,

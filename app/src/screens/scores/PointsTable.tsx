@@ -1,20 +1,19 @@
 import {
   divisionsIn,
   findById,
-  formatPoints,
   isScoring,
   scoringProgress,
   type Gender,
   type MeetView,
   type Standing,
 } from '@tfr/rules';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, EmptyState, List, Meter, RankingRow, RowSurface } from '../../components';
+import { Chip, ChipRow, EmptyState, List, RowSurface } from '../../components';
 import { useAppNavigation } from '../../navigation/types';
-import { pointsText, sentence } from '../../utils/wording';
-import { placeWording } from '../results/competitorWording';
+import { useMeetChoice } from '../meet/useMeetChoice';
 import { isComplete, ScoringProgressBar } from './ScoringProgressBar';
+import { StandingLine } from './StandingLine';
 import { gapWording, sharesPlace, teamTable } from './teamTable';
 
 interface PointsTableProps {
@@ -28,35 +27,28 @@ interface PointsTableProps {
 export function PointsTable({ view, gender, toggle }: PointsTableProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { standings, meet } = view;
+  const { meet } = view;
   const divisions = divisionsIn(view.events.filter((event) => event.gender === gender && isScoring(event)));
-  const [chosen, setDivision] = useState<string | null>(null);
+  const [chosen = null, setDivision] = useMeetChoice<string | null>(meet.id, 'scores division');
   const division = divisions.includes(chosen) ? chosen : (divisions[0] ?? null);
   const progress = scoringProgress(view, { gender, division });
-  const table = useMemo(() => teamTable({ standings }, gender, division), [standings, gender, division]);
+  const table = teamTable(view, gender, division);
   const mostPoints = table[0]?.points ?? 0;
   const scope = { meetId: meet.id, gender, division: division ?? undefined };
   const isUnscored = progress.scoringEvents === 0 && view.events.length > 0;
 
-  function renderItem({ item }: { item: Standing }): ReactElement {
-    const { name = '', colour } = findById(view.schools, item.schoolId) ?? {};
-    const tied = sharesPlace(item, table);
-    const gap = gapWording(item, table, t);
-    return (
-      <RankingRow
-        label={sentence(placeWording({ place: item.place, tied }, t), name, pointsText(item.points, t), gap)}
-        place={item.place}
-        tied={tied}
-        medal={isComplete(progress)}
-        title={name}
-        detail={gap}
-        figure={formatPoints(item.points)}
-        onPress={() => navigation.navigate('TeamScoreDetail', { ...scope, schoolId: item.schoolId })}
-      >
-        {item.points > 0 && <Meter share={item.points / mostPoints} colour={colour} />}
-      </RankingRow>
-    );
-  }
+  const renderItem = ({ item }: { item: Standing }): ReactElement => (
+    <StandingLine
+      {...item}
+      meetId={meet.id}
+      gender={gender}
+      school={findById(view.schools, item.schoolId)}
+      tied={sharesPlace(item, table)}
+      medal={isComplete(progress)}
+      gap={gapWording(item, table, t)}
+      mostPoints={mostPoints}
+    />
+  );
 
   const share = mostPoints > 0 && (
     <Chip

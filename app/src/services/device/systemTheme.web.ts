@@ -1,0 +1,3 @@
+export function setSystemTheme(choice: 'system' | 'light' | 'dark'): void {
+  document.documentElement.style.colorScheme = choice === 'system' ? '' : choice;
+}
