@@ -62,10 +62,13 @@ describe('the feed', () => {
     expect(server.requests.map(({ call }) => call)).toEqual(['GET /meets/a/snapshot', 'GET /meets/a/stream']);
   });
 
-  test('outlasts a short absence from the screen, but not a long one', async () => {
+  test('outlasts a short absence from the screen, which redraws only on return, but not a long one', async () => {
     const listeners = {};
-    const navigation = { isFocused: () => true, addListener: (name, call) => void (listeners[name] = call) };
-    await mount(
+    const navigation = {
+      isFocused: jest.fn(() => true),
+      addListener: (name, call) => void (listeners[name] = call),
+    };
+    const { result } = await mount(
       () => useMeet('a'),
       ({ children }) => (
         <NavigationContext value={navigation}>
@@ -74,9 +77,14 @@ describe('the feed', () => {
       ),
     );
     server.streams[0].send({ type: 'current', version: V0 });
+    navigation.isFocused.mockReturnValue(false);
     act(listeners.blur);
+    server.streams[0].send(renaming(V0, 'Renamed'));
     await pass(5_000);
+    expect(result.current.snapshot.version).toBe(V0);
+    navigation.isFocused.mockReturnValue(true);
     act(listeners.focus);
+    expect(result.current.snapshot.version).toBe(V0 + 1);
     await pass(10_000);
     expect(server.openStreams()).toEqual([server.streams[0]]);
     act(listeners.blur);
@@ -94,8 +102,9 @@ describe('the feed', () => {
   });
 
   test('rests in the background, and catches up on return', async () => {
+    AppState.addEventListener.mockClear();
     await mount(() => useMeet('a'));
-    const [, onAppState] = AppState.addEventListener.mock.calls.at(-1);
+    const onAppState = (state) => AppState.addEventListener.mock.calls.forEach(([, tell]) => tell(state));
     onAppState('background');
     await pass(120_000);
     expect([server.openStreams().length, server.requests.length]).toEqual([0, 2]);

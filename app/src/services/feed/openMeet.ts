@@ -18,6 +18,7 @@ export type MeetLink = Omit<SyncReport, 'snapshot'>;
 /** Joins one meet's sync to the server, the query cache and the device's storage, for one viewer. */
 export class OpenMeet {
   snapshot: MeetSnapshot | undefined;
+  private updatedAt: number | null = null;
   private readonly viewerId = session.getState().lastTimer?.id;
   private readonly sync: Promise<MeetSync>;
   private closed = false;
@@ -87,13 +88,16 @@ export class OpenMeet {
     const key = snapshotKey(this.address, this.meetId);
     if (snapshot && link.updatedAt !== null) {
       queryClient.setQueryData(key, snapshot, { updatedAt: link.updatedAt });
-      void this.keep({ data: snapshot, updatedAt: link.updatedAt });
+      if (snapshot !== this.snapshot || link.updatedAt !== this.updatedAt) {
+        void this.keep({ data: snapshot, updatedAt: link.updatedAt });
+      }
     } else if (this.snapshot) {
       queryClient.setQueryData(key, null);
       this.keep.cancel();
       void forgetMeet(this.address, this.meetId);
     }
     this.snapshot = snapshot;
+    this.updatedAt = link.updatedAt;
     this.onLink(link);
   }
 }

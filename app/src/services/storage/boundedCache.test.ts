@@ -53,11 +53,15 @@ test('the oldest entries give way, by size and by number', async () => {
   expect(await keysOf(cache)).toEqual([...'jihgf']);
 });
 
-test('a value too large to keep evicts nothing', async () => {
+test('a value too large to keep evicts nothing, and is not tried again at once', async () => {
   const { cache } = device();
   await cache.write({ key: 'a' }, [text(100)]);
   await cache.write({ key: 'b' }, [text(20_000)]);
   expect(await keysOf(cache)).toEqual(['a']);
+
+  const toJSON = jest.fn();
+  await cache.write({ key: 'b' }, [{ toJSON }]);
+  expect(toJSON).not.toHaveBeenCalled();
 });
 
 test('a full device costs old entries, and never another key', async () => {

@@ -40,6 +40,8 @@ const ROOT = 'cache/';
 const PREFIX = `${ROOT}1/`;
 const INDEX = `${PREFIX}index`;
 const SLICE_MS = 8;
+/** A value that found no room is not encoded again with every mark. */
+const NO_ROOM_PAUSE_MS = 60_000;
 
 const toAscii = (json: string): string =>
   json.replace(/[\u0080-\uffff]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
@@ -51,6 +53,7 @@ const toAscii = (json: string): string =>
  */
 export class BoundedCache {
   private readonly stored = new WeakMap<object, Part>();
+  private readonly pausedUntil = new Map<string, number>();
   private queue: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -81,11 +84,10 @@ export class BoundedCache {
 
   write(label: Label, values: object[]): Promise<void> {
     return this.inTurn(async () => {
+      if (Date.now() < (this.pausedUntil.get(label.key) ?? 0)) return;
       const { parts, newRows } = await this.encode(values);
       const others = (await this.index()).filter(({ key }) => key !== label.key);
       const entries = this.thatFit([{ ...label, parts }, ...others]);
-      // Too large by itself. Its earlier copy, which says how old it is, is better than none.
-      if (entries.length === 0) return;
       // The device may be fuller than our own limit allows for.
       for (let count = entries.length; count > 0; count = Math.floor(count / 2)) {
         try {
@@ -94,7 +96,9 @@ export class BoundedCache {
           this.onFailure(error);
         }
       }
-      await this.commit([]);
+      this.pausedUntil.set(label.key, Date.now() + NO_ROOM_PAUSE_MS);
+      // A failed write leaves stray rows. One too large to try leaves its earlier copy, which says how old it is.
+      if (entries.length > 0) await this.commit([]);
     });
   }
 

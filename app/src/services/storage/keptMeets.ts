@@ -1,19 +1,47 @@
 import type { MeetSnapshot } from '@tfr/contract/feed';
-import { oncePer } from '@tfr/rules';
+import { oncePer, type Athlete, type ResultRow } from '@tfr/rules';
 import { offlineCache, type Kept } from './offlineCache';
 
-type Rest = Omit<MeetSnapshot, 'athletes' | 'entries' | 'results'>;
-/** Split where a mark leaves most parts alone. */
+/** The meet without its long lists: athletes, and each event's rows. */
+type Outline = Omit<MeetSnapshot, 'entries'>;
+/** A mark changes the first two and its own event's pieces, so the rest is not written again. */
 type Parts = [
-  stamp: { updatedAt: number; eventIds: string[] },
-  rest: Rest,
-  athletes: MeetSnapshot['athletes'],
+  stamp: { updatedAt: number; pieceCounts: number[] },
+  outline: Outline,
   entries: MeetSnapshot['entries'],
-  ...results: MeetSnapshot['results'][string][],
+  ...pieces: object[][],
 ];
 
+/** Few enough to encode without holding up a frame. */
+const PIECE_LENGTH = 400;
+const piecesByList = new WeakMap<object[], object[][]>();
+
+function piecesOf(list: object[]): object[][] {
+  const pieces =
+    piecesByList.get(list) ??
+    Array.from({ length: Math.ceil(list.length / PIECE_LENGTH) }, (_, at) =>
+      list.slice(at * PIECE_LENGTH, (at + 1) * PIECE_LENGTH),
+    );
+  piecesByList.set(list, pieces);
+  return pieces;
+}
+
+function joined<T extends object>(pieces: object[][]): T[] {
+  const list = pieces.flat();
+  piecesByList.set(list, pieces);
+  return list as T[];
+}
+
+const withRows = (results: Outline['results'], nextRows: () => ResultRow[]): Outline['results'] =>
+  Object.fromEntries(Object.entries(results).map(([id, event]) => [id, { ...event, rows: nextRows() }]));
+
+const outlineOf = oncePer(({ entries, ...meet }: MeetSnapshot): Outline => ({
+  ...meet,
+  athletes: [],
+  results: withRows(meet.results, () => []),
+}));
+
 const keyOf = (address: string, meetId: string): string => `${address} meet ${meetId}`;
-const restOf = oncePer(({ athletes, entries, results, ...rest }: MeetSnapshot): Rest => rest);
 
 /** A draft is kept for `viewerId` alone. */
 export async function keepMeet(
@@ -23,16 +51,11 @@ export async function keepMeet(
 ): Promise<void> {
   const { id, published } = data.meet;
   if (!published && !viewerId) return;
-  const eventIds = Object.keys(data.results);
-  const parts: Parts = [
-    { updatedAt, eventIds },
-    restOf(data),
-    data.athletes,
-    data.entries,
-    ...Object.values(data.results),
-  ];
+  const lists = [data.athletes, ...Object.values(data.results).map(({ rows }) => rows)].map(piecesOf);
+  const stamp = { updatedAt, pieceCounts: lists.map(({ length }) => length) };
+  const parts: Parts = [stamp, outlineOf(data), data.entries, ...lists.flat()];
   const ownerId = published ? undefined : viewerId;
-  await offlineCache.write({ key: keyOf(address, id), ownerId, aliases: eventIds }, parts);
+  await offlineCache.write({ key: keyOf(address, id), ownerId, aliases: Object.keys(data.results) }, parts);
 }
 
 export async function keptMeet(
@@ -42,9 +65,11 @@ export async function keptMeet(
 ): Promise<Kept<MeetSnapshot> | undefined> {
   const parts = (await offlineCache.read(keyOf(address, meetId), viewerId)) as Parts | undefined;
   if (!parts) return undefined;
-  const [{ updatedAt, eventIds }, rest, athletes, entries, ...byEvent] = parts;
-  const results = Object.fromEntries(eventIds.map((id, at) => [id, byEvent[at] ?? { rows: [] }]));
-  return { data: { ...rest, athletes, entries, results }, updatedAt };
+  const [{ updatedAt, pieceCounts }, outline, entries, ...pieces] = parts;
+  const counts = pieceCounts.values();
+  const nextList = <T extends object>(): T[] => joined(pieces.splice(0, counts.next().value ?? 0));
+  const athletes = nextList<Athlete>();
+  return { data: { ...outline, entries, athletes, results: withRows(outline.results, nextList) }, updatedAt };
 }
 
 export const forgetMeet = (address: string, meetId: string): Promise<void> =>
