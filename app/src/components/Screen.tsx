@@ -20,8 +20,6 @@ export interface ScreenProps {
   actions?: ReactNode;
   /** Joined to the header, under the title: facts about the page, or its SubTabs. */
   headerExtension?: ReactNode;
-  /** Under the header, in place of the connection banner. */
-  banner?: ReactNode;
   /** Usually one List or ScrollBody. */
   children?: ReactNode;
 }
@@ -30,7 +28,7 @@ const TOP_LEFT = { x: 0, y: 0 };
 const BOTTOM_RIGHT = { x: 1, y: 1 };
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { title, subtitle, root = false, onBack, actions, headerExtension, banner, children } = props;
+  const { title, subtitle, root = false, onBack, actions, headerExtension, children } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
@@ -79,7 +77,7 @@ export function Screen(props: ScreenProps): ReactElement {
         </View>
         {headerExtension}
       </View>
-      {banner ?? <ConnectionBanner />}
+      <ConnectionBanner />
       <View role="main" style={styles.fill}>
         {children}
       </View>

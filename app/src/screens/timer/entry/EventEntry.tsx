@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton, Screen } from '../../../components';
-import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import type { Outbox } from '../../../services/outbox/outbox';
 import { column, spacing } from '../../../theme';
 import { eventTitle } from '../../../utils/wording';
@@ -66,12 +65,7 @@ export function EventEntry({ outbox, snapshot, event, refetch, onOpenEvent }: Ev
   return (
     <DeskContext value={context}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Screen
-          title={eventTitle(event, t)}
-          subtitle={snapshot.meet.name}
-          actions={actions}
-          banner={<ConnectionBanner />}
-        >
+        <Screen title={eventTitle(event, t)} subtitle={snapshot.meet.name} actions={actions}>
           {parts.length === 0 && event.status !== 'official' && (
             <ScrollView
               keyboardShouldPersistTaps="handled"
