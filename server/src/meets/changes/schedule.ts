@@ -1,7 +1,8 @@
-import { scheduleOrder, type Instant, type MeetEvent } from '@tfr/rules';
+import { daysBetween, findById, scheduleOrder, type Instant, type MeetEvent, type Session } from '@tfr/rules';
+import { addVenueDays } from '@tfr/rules/venue-time';
 import { invalid } from '../../refusal';
 import { existing, type Change } from '../change';
-import { put, type StoredMeet } from '../edits';
+import { put, type Edit, type StoredMeet } from '../edits';
 import { movedTo } from './events';
 
 const programmeOf = ({ events }: StoredMeet, sessionId: string): MeetEvent[] =>
@@ -40,3 +41,13 @@ export const delayFrom =
       ),
     );
   };
+
+/** A session that moves to another day takes its events along, at the same times on the venue's clock. */
+export function followSession({ id, day }: Session, stored: StoredMeet): Edit[] {
+  const { meet, sessions } = stored;
+  const days = daysBetween(findById(sessions, id)?.day ?? day, day);
+  if (days === 0) return [];
+  return programmeOf(stored, id).map((event) =>
+    put('events', movedTo(event, addVenueDays(event.scheduledAt, days, meet.timeZone), meet)),
+  );
+}

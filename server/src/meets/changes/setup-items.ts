@@ -3,9 +3,10 @@ import { findById, type Athlete, type Meet, type RecordStandard, type Session } 
 import { athleteName, isUnreadable, measureOfDiscipline, readDiscipline, readMark } from '@tfr/rules';
 import { refuseFaults } from '../../refusal';
 import { existing, type Change, type ChangeContext } from '../change';
-import { applyEdits, put, type Items, type MeetList, type StoredMeet } from '../edits';
+import { applyEdits, put, type Edit, type Items, type MeetList, type StoredMeet } from '../edits';
 import { buildEvents, checkEvent } from './events';
 import { repeatedIds } from './repeated-ids';
+import { followSession } from './schedule';
 import { buildSchools } from './schools';
 
 export type SetupBatch = ParsedBody<'POST /meets/:id/setup'>;
@@ -17,11 +18,17 @@ interface ItemRules<Kind extends MeetList> {
   build?: (inputs: (SetupInput<Kind> & { id: string })[], stored: StoredMeet) => Items[Kind][];
   /** `next` is the meet with the whole request applied. */
   check?: (item: Items[Kind], next: StoredMeet, before: StoredMeet) => Problem[];
+  /** Edits to other items that follow from this one's. */
+  alongWith?: (item: Items[Kind], before: StoredMeet) => Edit[];
   nameOf: (item: Items[Kind]) => string;
 }
 
 const RULES: { [Kind in MeetList]: ItemRules<Kind> } = {
-  sessions: { check: (session, { meet }) => checkSession(session, meet), nameOf: ({ name }) => name },
+  sessions: {
+    check: (session, { meet }) => checkSession(session, meet),
+    alongWith: followSession,
+    nameOf: ({ name }) => name,
+  },
   events: { build: buildEvents, check: checkEvent, nameOf: ({ name }) => name },
   schools: { build: buildSchools, nameOf: ({ name }) => name },
   athletes: { check: checkAthlete, nameOf: athleteName },
@@ -50,12 +57,12 @@ const putItems =
     pathOf: (index: number) => string,
   ): Change =>
   (stored: StoredMeet, { newId }: ChangeContext) => {
-    const { build, check, nameOf }: ItemRules<Kind> = RULES[kind];
+    const { build, check, alongWith, nameOf }: ItemRules<Kind> = RULES[kind];
     const named = inputs.map((input) => ({ ...input, id: input.id ?? newId() }));
     refuseFaults(repeatedIds(named, kind));
 
     const items = build?.(named, stored) ?? (named as Items[Kind][]);
-    const edits = items.map((item) => put(kind, item));
+    const edits = items.flatMap((item) => [put(kind, item), ...(alongWith?.(item, stored) ?? [])]);
     const next = applyEdits(stored, edits);
     refuseFaults(
       items.flatMap((item, index) =>
