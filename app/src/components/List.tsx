@@ -15,6 +15,9 @@ export interface ListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
+/** A screenful at once. By default the first rows are drawn two at a time, with a layout pass for each pair. */
+const FIRST_DRAW = { initialDrawBatchSize: 10 };
+
 /** A virtualised list in the page's column and gutter, which ends clear of the tab bar. */
 export function List<Item>({
   renderItem,
@@ -41,6 +44,7 @@ export function List<Item>({
       keyboardShouldPersistTaps="handled"
       // The phones' default. The web's is twice this, which slows the opening of every list.
       drawDistance={250}
+      overrideProps={FIRST_DRAW}
       keyExtractor={keyOf}
       renderItem={renderCell}
       ListHeaderComponent={

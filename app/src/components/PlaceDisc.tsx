@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { i18n } from '../i18n';
 import { fixedColors, radius } from '../theme';
 import { Text } from './Text';
 
@@ -12,13 +12,12 @@ export interface PlaceDiscProps {
 }
 
 export function PlaceDisc({ place, tied = false, medal = false }: PlaceDiscProps): ReactElement {
-  const { t } = useTranslation();
   const metal = medal && place ? fixedColors.medals[place - 1] : undefined;
   return (
     <View style={styles.column}>
       <View style={[styles.disc, metal && { backgroundColor: metal }]}>
         <Text weight={700} tone="secondary" tabular style={metal && styles.onMetal}>
-          {place && tied ? t('common.tiedPlace', { place }) : (place ?? '–')}
+          {place && tied ? i18n.t('common.tiedPlace', { place }) : (place ?? '–')}
         </Text>
       </View>
     </View>
