@@ -189,3 +189,29 @@ test('Sign In explains a refusal, and the session outlives a reload', async ({ p
   await page.reload();
   await expect(page.getByRole('heading', { name: 'My Meets' })).toBeVisible();
 });
+
+test('a draft waits behind Sign In for its own timer, and for no other', async ({ page, timer, server }) => {
+  const { meet } = generateChampionship({ rows: 100 });
+  await timer.api('POST /meets', { body: meet });
+  await signIn(page, timer);
+  await page.goto(`/timer/meets/${meet.id}`);
+  await expect(shown(page, meet.name)).toBeVisible();
+
+  async function expireThenSignIn({ email, password }) {
+    // A new password ends every token.
+    await server.services.accounts.setPassword(timer.email, timer.password);
+    server.faults.dropFeeds().lift();
+    await expect(shown(page, 'Sign in to carry on')).toBeVisible();
+    await expect(shown(page, meet.name)).toBeHidden();
+    await page.getByLabel('E-mail').fill(email);
+    await page.getByLabel('Password', { exact: true }).fill(password);
+    await page.keyboard.press('Enter');
+    await expect(page.getByLabel('E-mail')).toBeHidden();
+  }
+
+  await expireThenSignIn(timer);
+  await expect(shown(page, meet.name)).toBeVisible();
+  await expireThenSignIn(await server.newTimer());
+  await expect(page.getByText(meet.name)).toHaveCount(0);
+  await page.waitForFunction((name) => !JSON.stringify(localStorage).includes(name), meet.name);
+});
