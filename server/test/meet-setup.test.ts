@@ -186,6 +186,15 @@ describe('the schedule', () => {
     expect(await times()).toEqual(['Men 100m 15:00', 'B 15:10', 'C 15:20', 'D 15:30']);
   });
 
+  it("moves a session's events with it to another day, once", async () => {
+    const move = () => api('PUT /sessions/:id', { id: meet.sessionId, body: { day: '2127-05-17' } });
+    expect(await move()).toEqual(await move());
+    expect((await meet.results()).event).toMatchObject({
+      scheduledAt: '2127-05-17T15:00:00.000Z',
+      movedFrom: '2127-05-16T15:00:00.000Z',
+    });
+  });
+
   it('reorders a draft with no trace of a move, also where times are equal', async () => {
     meet = await createSmallMeet(api, { draft: true });
     const same = { scheduledAt: '2127-05-16T16:00:00Z', order: 0 };

@@ -94,14 +94,14 @@ export function applyEdits(stored: StoredMeet, edits: Edit[]): StoredMeet {
       }
       Object.assign(next, { [kind]: lists });
     } else {
-      Object.assign(next, { [kind]: editList(stored[kind], ofKind) });
+      Object.assign(next, { [kind]: editList<Item>(stored[kind], ofKind) });
     }
   }
   return next;
 }
 
-function editList(items: Item[], edits: Edit[]): Item[] {
-  const pending = new Map<string, Item | null>(edits.map(({ id, value }) => [id, value]));
+export function editList<T extends Item>(items: T[], edits: Edit[]): T[] {
+  const pending = new Map(edits.map(({ id, value }) => [id, value as T | null]));
   const edited = items.map((item) => {
     const value = pending.get(item.id);
     if (value === undefined) return item;

@@ -4,7 +4,7 @@ import { checkPlaces, checkRow, withFirstMark } from '@tfr/rules/scoring';
 import { dequal } from 'dequal';
 import { conflict, invalid, notFound, refuseFaults, type Fault } from '../../refusal';
 import { existing, type Change } from '../change';
-import { applyEdits, dropFrom, put, putIn, type Edit, type StoredMeet, type StoredRow } from '../edits';
+import { dropFrom, editList, put, putIn, type Edit, type StoredMeet, type StoredRow } from '../edits';
 import { checkCompetitor } from './competitors';
 import { repeatedIds } from './repeated-ids';
 import { refuseClashes, rowFault, type ChangedRow } from './row-clashes';
@@ -47,7 +47,7 @@ export const saveRows =
       ...[...rows, ...makeRoom(bystanders, inserted)].map((row) => putIn('rows', eventId, row)),
       ...deleted.map(({ row }) => dropFrom('rows', eventId, row.id)),
     ];
-    const next = applyEdits(stored, edits).rows[eventId] ?? [];
+    const next = editList(held, edits);
     refuseClashes(stored, event, { changed, deleted, next }, itemVersions.rows[eventId]);
     refuseFaults(placeFaults(stored, event, changed, next));
     return changed.length ? [...edits, ...started(stored, event, now)] : edits;
@@ -159,5 +159,7 @@ function placeFaults(
 
 function started(stored: StoredMeet, event: MeetEvent, now: string): Edit[] {
   const multi = findById(stored.events, event.parentMultiId);
-  return [event, ...(multi ? [multi] : [])].map((each) => put('events', withFirstMark(each, now)));
+  return [event, ...(multi ? [multi] : [])]
+    .filter(({ status }) => status === 'scheduled')
+    .map((each) => put('events', withFirstMark(each, now)));
 }
