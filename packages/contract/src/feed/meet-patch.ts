@@ -32,7 +32,9 @@ export function diffMeet(before: MeetSnapshot, after: MeetSnapshot): MeetPatch {
     athletes: diffList(before.athletes, after.athletes, idOf),
     records: diffList(before.records, after.records, idOf),
     entries: unlessEmpty(
-      perEvent(after.events, (id) => diffList(before.entries[id] ?? [], after.entries[id] ?? [], idOf)),
+      perEvent(before.entries === after.entries ? [] : after.events, (id) =>
+        diffList(before.entries[id] ?? [], after.entries[id] ?? [], idOf),
+      ),
     ),
     results: unlessEmpty(
       perEvent(after.events, (id) =>

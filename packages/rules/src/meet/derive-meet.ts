@@ -18,6 +18,8 @@ export interface DerivedMeet {
 const NO_ROWS: EnteredRow[] = [];
 const NO_ENTRIES: Entry[] = [];
 
+const isPart = (event: MeetEvent): boolean => event.parentMultiId !== null;
+
 const sorter = <T extends object>(order: (a: T, b: T) => number): ((items: T[]) => T[]) =>
   oncePer((items: T[]) => [...items].sort(order));
 const sortedSessions = sorter(sessionOrder);
@@ -34,15 +36,13 @@ const sortedAthletes = sorter<EnteredMeet['athletes'][number]>(byId);
 export function deriveMeet(entered: EnteredMeet, today: Day, previous?: DerivedMeet): DerivedMeet {
   const reusable = previous && scoresAlike(previous.entered, entered) ? previous : undefined;
   const events = sortedEvents(entered.events);
-  const entries: MeetView['entries'] = {};
-  for (const { id } of events) entries[id] = sortedEntries(entered.entries[id] ?? NO_ENTRIES);
 
   const base = {
     sessions: sortedSessions(entered.sessions),
     events,
     schools: sortedSchools(entered.schools),
     athletes: sortedAthletes(entered.athletes),
-    entries,
+    entries: deriveEntries(entered, events, previous),
     results: deriveResults(entered, events, reusable),
   };
   const meet = { ...entered.meet, status: meetStatus(entered.meet, meetProgress(base), today) };
@@ -51,6 +51,19 @@ export function deriveMeet(entered: EnteredMeet, today: Day, previous?: DerivedM
       ? reusable.view
       : { standings: teamStandings(base), ...applyRecords(sortedRecords(entered.records), base) };
   return { entered, view: { meet, ...base, standings, records, recordBreaks } };
+}
+
+function deriveEntries(
+  entered: EnteredMeet,
+  events: MeetEvent[],
+  previous?: DerivedMeet,
+): MeetView['entries'] {
+  const unchanged =
+    previous?.entered.entries === entered.entries &&
+    previous.view.events.length === events.length &&
+    previous.view.events.every(({ id }, index) => id === events[index]?.id);
+  if (unchanged) return previous.view.entries;
+  return Object.fromEntries(events.map(({ id }) => [id, sortedEntries(entered.entries[id] ?? NO_ENTRIES)]));
 }
 
 function deriveResults(
@@ -70,10 +83,10 @@ function deriveResults(
 
   for (const event of events) if (event.kind !== 'multi') results[event.id] = earlier(event) ?? derive(event);
 
+  const [allParts, earlierParts] = [events.filter(isPart), previous?.view.events.filter(isPart) ?? []];
   for (const multi of events.filter((event) => event.kind === 'multi')) {
-    const parts = partsOf(multi, events);
-    const partsUnchanged =
-      parts.every(earlier) && partsOf(multi, previous?.view.events ?? []).length === parts.length;
+    const parts = partsOf(multi, allParts);
+    const partsUnchanged = parts.every(earlier) && partsOf(multi, earlierParts).length === parts.length;
     const totals = (): EnteredRow[] =>
       multiTotals(
         multi,
