@@ -31,7 +31,8 @@ export class MeetSetupPage {
   choose = (name: string) => this.tap(this.page.getByRole('radio', { name, exact: true }));
   tick = (name: string) => this.tap(this.page.getByRole('checkbox', { name }));
   tab = (name: string) => this.tap(this.page.getByRole('tab', { name }));
-  confirm = (name: string) => this.tap(this.page.getByRole('dialog').getByRole('button', { name, exact: true }));
+  confirm = (name: string | RegExp) =>
+    this.tap(this.page.getByRole('dialog').getByRole('button', { name, exact: true }));
 
   async type(label: string, text: string) {
     this.taps++;

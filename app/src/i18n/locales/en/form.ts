@@ -1,5 +1,6 @@
 export const form = {
   addAnother: 'Save and add next',
+  savedAddNext: '{{count}} saved. Add the next, or go back.',
   choose: 'Choose…',
   search: 'Search',
   clearSearch: 'Clear the search',

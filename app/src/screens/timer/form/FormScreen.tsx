@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, ConfirmDialog, ScrollBody } from '../../../components';
+import { Button, ConfirmDialog, Notice, ScrollBody } from '../../../components';
 import { EditorScreen } from './EditorScreen';
 import { SubmitContext } from './field';
 import { useEditor } from './useEditor';
@@ -40,6 +40,8 @@ export function FormScreen<Typed extends FieldValues, Parsed>(
   const { isDirty, errors } = useFormState({ control: form.control });
   const editor = useEditor(isDirty);
   const [removing, setRemoving] = useState(false);
+  // Each further thing gets its fields afresh, with the cursor in the first.
+  const [round, setRound] = useState(0);
 
   const writing =
     (values: Parsed): Write =>
@@ -53,7 +55,11 @@ export function FormScreen<Typed extends FieldValues, Parsed>(
       });
   const submit = (): void => void form.handleSubmit((values) => editor.finish(writing(values), onSaved))();
   const submitAndStay = (): void =>
-    void form.handleSubmit(async (values) => (await editor.run(writing(values))) && onNext?.())();
+    void form.handleSubmit(async (values) => {
+      if (!(await editor.run(writing(values)))) return;
+      onNext?.();
+      setRound(round + 1);
+    })();
 
   return (
     <EditorScreen
@@ -75,7 +81,10 @@ export function FormScreen<Typed extends FieldValues, Parsed>(
       }
     >
       <ScrollBody automaticallyAdjustKeyboardInsets={false}>
-        <SubmitContext value={onNext ? submitAndStay : submit}>{children}</SubmitContext>
+        {round > 0 && <Notice tint="success" message={t('form.savedAddNext', { count: round })} />}
+        <SubmitContext key={round} value={onNext ? submitAndStay : submit}>
+          {children}
+        </SubmitContext>
         {removal && (
           <Button
             variant="danger"

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { MeetSummary } from '@tfr/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +43,12 @@ function MeetRow({ meet, onMenu }: { meet: MeetSummary; onMenu: () => void }): R
 function MyMeets({ passwordChanged }: { passwordChanged: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data, error, refetch } = useApiQuery('GET /timer/meets', {}, { offline: true });
+  // Read again on every return, since a first mark or a published event changes a meet's status.
+  const { data, error, refetch } = useApiQuery(
+    'GET /timer/meets',
+    {},
+    { offline: true, enabled: useIsFocused(), staleTime: 0 },
+  );
   const [menu, setMenu] = useState<Menu>();
   const [asked, setAsked] = useState<MeetAct>();
   const create = { label: t('setup.meet.new'), onPress: () => navigation.navigate('NewMeet') };

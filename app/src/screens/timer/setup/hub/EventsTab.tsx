@@ -84,9 +84,16 @@ export function EventsTab({ view }: { view: MeetView }): ReactElement {
     onPress: () => navigate('SessionForm', { meetId }),
   };
 
-  const header = sessions.length > 0 && (
+  const firstStep = sessions[0]
+    ? {
+        label: t('setup.event.add'),
+        onPress: () => navigate('EventForm', { meetId, sessionId: sessions[0]?.id }),
+      }
+    : { label: t('setup.template.choose'), onPress: template.onPress };
+
+  const header = (
     <>
-      {!meet.published && (
+      {!meet.published && sessions.length > 0 && (
         <Notice tint="warning" icon="eye-off" message={t('setup.draft')}>
           <Button label={t('myMeets.publish.label')} onPress={() => setPublishing(true)} />
         </Notice>
@@ -125,22 +132,6 @@ export function EventsTab({ view }: { view: MeetView }): ReactElement {
         getItemType={(item) => ('events' in item ? 'session' : 'event')}
         maintainVisibleContentPosition={{ disabled: true }}
         header={header}
-        empty={
-          <View style={styles.empty}>
-            <EmptyState
-              icon="calendar-outline"
-              title={t('setup.noEvents')}
-              message={t('setup.noEventsHint')}
-              action={template}
-            />
-            <Button
-              variant="plain"
-              label={addSession.label}
-              onPress={addSession.onPress}
-              style={styles.second}
-            />
-          </View>
-        }
         renderItem={({ item }) =>
           'events' in item ? (
             <SectionHeading
@@ -168,15 +159,12 @@ export function EventsTab({ view }: { view: MeetView }): ReactElement {
           )
         }
         footer={
-          sessions[0] &&
           events.length === 0 && (
             <EmptyState
               icon="calendar-outline"
               title={t('setup.noEvents')}
-              action={{
-                label: t('setup.event.add'),
-                onPress: () => navigate('EventForm', { meetId, sessionId: sessions[0]?.id }),
-              }}
+              message={t('setup.noEventsHint')}
+              action={firstStep}
             />
           )
         }
@@ -188,7 +176,5 @@ export function EventsTab({ view }: { view: MeetView }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  empty: { alignItems: 'center' },
-  second: { marginTop: -48 },
   sessionButtons: { flexDirection: 'row', marginRight: -3 },
 });

@@ -38,7 +38,13 @@ function AthleteForm({ snapshot, athleteId, schoolId }: MeetScreenProps<'Athlete
     >
       <Card>
         <FieldRow>
-          <TextInput control={control} name="first" label={t('setup.athlete.first')} autoCapitalize="words" />
+          <TextInput
+            control={control}
+            name="first"
+            autoFocus={!athlete}
+            label={t('setup.athlete.first')}
+            autoCapitalize="words"
+          />
           <TextInput control={control} name="last" label={t('setup.athlete.last')} autoCapitalize="words" />
         </FieldRow>
         <FieldRow>

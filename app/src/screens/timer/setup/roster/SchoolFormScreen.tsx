@@ -48,7 +48,13 @@ function SchoolForm({ snapshot, schoolId }: MeetScreenProps<'SchoolForm'>): Reac
       }
     >
       <Card>
-        <TextInput control={control} name="name" label={t('setup.school.name')} autoCapitalize="words" />
+        <TextInput
+          control={control}
+          name="name"
+          autoFocus={!school}
+          label={t('setup.school.name')}
+          autoCapitalize="words"
+        />
         <TextInput
           control={control}
           name="abbrev"

@@ -37,6 +37,7 @@ export function EventFields({ form, view, isNew }: EventFieldsProps): ReactEleme
         <TextInput
           control={control}
           name="name"
+          autoFocus={isNew}
           label={t('setup.event.name')}
           placeholder={t('setup.event.nameExample')}
           autoCapitalize="words"

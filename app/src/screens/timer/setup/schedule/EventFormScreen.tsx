@@ -1,6 +1,6 @@
 import { findById, type MeetEvent } from '@tfr/rules';
 import { sessionInstant, venueClock } from '@tfr/rules/venue-time';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, useZodForm } from '../../form';
 import { meetScreen, useAsOpened, type MeetScreenProps } from '../meetScreen';
@@ -30,7 +30,6 @@ function EventForm({ snapshot, eventId, sessionId = '' }: MeetScreenProps<'Event
     : { ...BLANK, sessionId, time: nextFreeTime(snapshot, sessionId) };
   const form = useZodForm(eventForm, opened);
   const saving = useSaving('events', meet.id, event);
-  const [added, setAdded] = useState(0);
 
   function startOf({ time, sessionId: chosen }: TypedEvent): string {
     if (event && time === opened.time && chosen === event.sessionId) return event.scheduledAt;
@@ -68,7 +67,6 @@ function EventForm({ snapshot, eventId, sessionId = '' }: MeetScreenProps<'Event
           division,
           time: timeAfter(startOf(saved), meet.timeZone),
         });
-        setAdded(added + 1);
       })}
       removal={
         event && {
@@ -78,7 +76,7 @@ function EventForm({ snapshot, eventId, sessionId = '' }: MeetScreenProps<'Event
         }
       }
     >
-      <EventFields key={added} form={form} view={snapshot} isNew={!event} />
+      <EventFields form={form} view={snapshot} isNew={!event} />
     </FormScreen>
   );
 }

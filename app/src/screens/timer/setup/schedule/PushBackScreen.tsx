@@ -11,7 +11,7 @@ import { ChoiceInput, FormScreen, NumberInput, useZodForm } from '../../form';
 import { meetScreen, named, useAsOpened, type MeetScreenProps } from '../meetScreen';
 import { optionsOf } from '../options';
 
-const USUAL_DELAYS = [5, 10, 15, 30, 60];
+const USUAL_DELAYS = [5, 10, 15, 30];
 const DIRECTIONS = ['later', 'earlier'] as const;
 
 const delayForm = z.object({

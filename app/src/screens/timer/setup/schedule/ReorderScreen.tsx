@@ -1,27 +1,40 @@
+import { measureOf, type MeetEvent } from '@tfr/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton, List, Notice, RowSurface, Text, Touchable } from '../../../../components';
+import { IconButton, List, Notice, RowSurface, Segmented, Text, Touchable } from '../../../../components';
 import { useApiMutation } from '../../../../hooks/useApiMutation';
 import { spacing } from '../../../../theme';
 import { formatVenueTime } from '../../../../utils/dates';
 import { eventTitle } from '../../../../utils/wording';
 import { EditorScreen, useEditor } from '../../form';
 import { meetScreen, named, useAsOpened, type MeetScreenProps } from '../meetScreen';
+import { optionsOf } from '../options';
+
+const AREAS = ['track', 'field'] as const;
+type Area = (typeof AREAS)[number];
+
+/** Races and field events run side by side, so moving one of either leaves the other's times alone. */
+const areaOf = (event: MeetEvent): Area | undefined =>
+  event.kind === 'multi' ? undefined : measureOf(event) === 'time' ? 'track' : 'field';
 
 function Reorder({ snapshot, sessionId }: MeetScreenProps<'Reorder'>): ReactElement {
   const { t } = useTranslation();
   const opened = useAsOpened(snapshot.events.filter((event) => event.sessionId === sessionId));
   const [events, setEvents] = useState(opened);
   const [lifted, setLifted] = useState<number>();
+  const areas = AREAS.filter((option) => opened.some((event) => areaOf(event) === option));
+  const [area, setArea] = useState(areas[0]);
+  const isShown = (event: MeetEvent): boolean => areaOf(event) === area;
+  const [shown, slots] = [events.filter(isShown), opened.filter(isShown)];
   const changed = events.some((event, index) => event !== opened[index]);
   const editor = useEditor(changed);
   const reorder = useApiMutation('POST /sessions/:id/reorder');
 
   function move(from: number, to: number): void {
-    const moved = [...events];
+    const moved = [...shown];
     moved.splice(to, 0, ...moved.splice(from, 1));
-    setEvents(moved);
+    setEvents(events.map((event) => (isShown(event) && moved.shift()) || event));
     setLifted(undefined);
   }
 
@@ -39,10 +52,25 @@ function Reorder({ snapshot, sessionId }: MeetScreenProps<'Reorder'>): ReactElem
       }
     >
       <List
-        data={events}
+        data={shown}
         keyExtractor={(event) => event.id}
         maintainVisibleContentPosition={{ disabled: true }}
-        header={<Notice message={t('setup.reorder.hint')} />}
+        header={
+          <>
+            {areas.length > 1 && (
+              <Segmented
+                label={t('setup.reorder.which')}
+                options={optionsOf(areas, (option) => t(`setup.event.kinds.${option}`))}
+                value={area}
+                onChange={(chosen) => {
+                  setArea(chosen);
+                  setLifted(undefined);
+                }}
+              />
+            )}
+            <Notice message={t('setup.reorder.hint')} />
+          </>
+        }
         renderItem={({ item, index }) => {
           const name = eventTitle(item, t);
           return (
@@ -55,7 +83,7 @@ function Reorder({ snapshot, sessionId }: MeetScreenProps<'Reorder'>): ReactElem
                 <Text variant="caption" weight={600} tone="secondary" tabular>
                   {index === lifted
                     ? t('setup.reorder.lifted')
-                    : formatVenueTime((opened[index] ?? item).scheduledAt, snapshot.meet.timeZone)}
+                    : formatVenueTime((slots[index] ?? item).scheduledAt, snapshot.meet.timeZone)}
                 </Text>
                 <Text variant="label">{name}</Text>
               </Touchable>
@@ -70,7 +98,7 @@ function Reorder({ snapshot, sessionId }: MeetScreenProps<'Reorder'>): ReactElem
                 icon="arrow-down"
                 tone="accentText"
                 label={t('setup.reorder.down', { name })}
-                disabled={index === events.length - 1}
+                disabled={index === shown.length - 1}
                 onPress={() => move(index, index + 1)}
               />
             </RowSurface>

@@ -36,6 +36,7 @@ function SessionForm({ snapshot, sessionId }: MeetScreenProps<'SessionForm'>): R
         <TextInput
           control={form.control}
           name="name"
+          autoFocus={!session}
           label={t('setup.session.name')}
           placeholder={t('setup.session.nameExample')}
         />

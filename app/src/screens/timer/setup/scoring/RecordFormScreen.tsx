@@ -74,6 +74,7 @@ function RecordForm({ snapshot, recordId }: MeetScreenProps<'RecordForm'>): Reac
         <TextInput
           control={control}
           name="eventName"
+          autoFocus={!record}
           label={t('setup.event.name')}
           placeholder={t('setup.event.nameExample')}
         />
