@@ -142,7 +142,9 @@ test('a pasted roster shows its bad lines and makes no twins; athletes are enter
   await desk.press('Add an athlete to Cedar');
   for (const name of ['Ivy', 'Jo']) {
     await expect(desk.box('First name')).toBeFocused();
-    await page.keyboard.type(`${name}\tKerr\n`);
+    await page.keyboard.type(name);
+    await page.keyboard.press('Tab');
+    await page.keyboard.type('Kerr\n');
     await expect(desk.box('First name')).toHaveValue('');
   }
   await expectAccessible(page);

@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { MeetSummary } from '@tfr/contract';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -43,12 +42,9 @@ function MeetRow({ meet, onMenu }: { meet: MeetSummary; onMenu: () => void }): R
 function MyMeets({ passwordChanged }: { passwordChanged: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  // Read again on every return, since a first mark or a published event changes a meet's status.
-  const { data, error, refetch } = useApiQuery(
-    'GET /timer/meets',
-    {},
-    { offline: true, enabled: useIsFocused(), staleTime: 0 },
-  );
+  const { data, error, refetch } = useApiQuery('GET /timer/meets', {}, { offline: true });
+  // A first mark changes a meet's status while this list is covered.
+  useEffect(() => navigation.addListener('focus', () => void refetch()), [navigation, refetch]);
   const [menu, setMenu] = useState<Menu>();
   const [asked, setAsked] = useState<MeetAct>();
   const create = { label: t('setup.meet.new'), onPress: () => navigation.navigate('NewMeet') };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ListRow, Sheet, type IconName } from '../../../components';
 
 export interface Action {
@@ -15,6 +15,13 @@ export interface Menu {
 }
 
 export function ActionSheet({ menu, onClose }: { menu?: Menu; onClose: () => void }): ReactElement {
+  // An action waits until the sheet is gone: a screen that another has covered is not drawn again.
+  const chosen = useRef<Action>(undefined);
+  useEffect(() => {
+    if (menu) return;
+    chosen.current?.onPress();
+    chosen.current = undefined;
+  }, [menu]);
   return (
     <Sheet visible={!!menu} title={menu?.title ?? ''} onClose={onClose}>
       {menu?.actions.map(
@@ -26,8 +33,8 @@ export function ActionSheet({ menu, onClose }: { menu?: Menu; onClose: () => voi
               detail={action.detail}
               icon={action.icon}
               onPress={() => {
+                chosen.current = action;
                 onClose();
-                action.onPress();
               }}
             />
           ),
