@@ -61,11 +61,21 @@ class AtomicSqliteAdapter extends SqliteAdapter {
 
 function sqlite(file: string): Dialect {
   const database = new Sqlite(file);
-  database.pragma('journal_mode = WAL');
+  switchToWal(database);
   // WAL's default lets a power cut take back an acknowledged save.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   return Object.assign(new SqliteDialect({ database }), { createAdapter: () => new AtomicSqliteAdapter() });
+}
+
+/** When two processes open a new file at once, SQLite turns one away without the usual wait. */
+function switchToWal(database: Sqlite.Database, retries = 3): void {
+  try {
+    database.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (!retries || !(error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY')) throw error;
+    switchToWal(database, retries - 1);
+  }
 }
 
 function postgres(connectionString: string): Dialect {
