@@ -1,5 +1,6 @@
 import { PixelRatio, Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
+import type { OutgoingFile } from './outgoingFile';
 
 export interface PixelSize {
   width: number;
@@ -9,8 +10,11 @@ export interface PixelSize {
 /** Lay a view out at this many points for each pixel of its image, and the capture needs no rescaling. */
 export const pointsPerPixel = (): number => 1 / PixelRatio.get();
 
-/** Draws the view into a PNG of exactly this size, and gives its uri. */
-export async function captureView(view: View, { width, height }: PixelSize): Promise<string> {
+/** Draws the view into a PNG of exactly this size. */
+export async function captureView(
+  view: View,
+  { width, height }: PixelSize,
+): Promise<OutgoingFile['content']> {
   // iOS takes the size in points and answers with a bare path; Android takes pixels and gives a uri.
   const ratio = Platform.OS === 'ios' ? PixelRatio.get() : 1;
   const file = await captureRef(view, {
@@ -19,5 +23,5 @@ export async function captureView(view: View, { width, height }: PixelSize): Pro
     width: width / ratio,
     height: height / ratio,
   });
-  return Platform.OS === 'ios' ? `file://${file}` : file;
+  return { uri: Platform.OS === 'ios' ? `file://${file}` : file };
 }

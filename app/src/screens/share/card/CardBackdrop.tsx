@@ -70,16 +70,16 @@ export function CardBackdrop({ size, pictureBottom, palette, picture }: CardBack
         <G>
           <Circle {...farBend} {...rim} fill={palette.track} />
           {FAR_LANES.map((offset) => (
-              <Circle
-                key={offset}
-                {...farBend}
-                r={farBend.r - offset}
-                fill="none"
-                stroke={palette.laneLine}
-                strokeWidth={5}
-                opacity={0.85}
-              />
-            ))}
+            <Circle
+              key={offset}
+              {...farBend}
+              r={farBend.r - offset}
+              fill="none"
+              stroke={palette.laneLine}
+              strokeWidth={5}
+              opacity={0.85}
+            />
+          ))}
         </G>
       )}
     </G>

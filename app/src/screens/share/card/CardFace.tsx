@@ -22,8 +22,8 @@ export const CardFace = memo(function CardFace(props: CardFaceProps): ReactEleme
   const { layout, size, palette, picture, unit } = props;
   const paints = { ...palette, ...cardFills };
   // On a phone, Svg drops the fraction of a point from its size.
-const [width, height] = [Math.ceil(size.width * unit), Math.ceil(size.height * unit)];
-return (
+  const [width, height] = [Math.ceil(size.width * unit), Math.ceil(size.height * unit)];
+  return (
     <View style={StyleSheet.absoluteFill} aria-hidden>
       <Svg width={width} height={height} viewBox={`0 0 ${width / unit} ${height / unit}`}>
         <CardBackdrop size={size} pictureBottom={layout.pictureBottom} palette={palette} picture={picture} />

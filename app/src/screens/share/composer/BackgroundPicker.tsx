@@ -39,7 +39,11 @@ export function BackgroundPicker({ palettes, onChoosePhoto }: BackgroundPickerPr
               { backgroundColor: palettes[choice].track, borderColor: palettes[choice].accent },
             ]}
           />
-          {choice === 'school' && <Icon name="school" size={18} color={palettes.school.ink} />}
+          {choice === 'school' && (
+            <View style={styles.schoolSign}>
+              <Icon name="school" size={14} color={palettes.school.ink} />
+            </View>
+          )}
         </Swatch>
       ))}
       <Swatch
@@ -79,7 +83,8 @@ function Swatch({ label, selected, fill, onPress, children }: SwatchProps): Reac
 
 const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 const styles = StyleSheet.create({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginHorizontal: -6 },
+  schoolSign: { position: 'absolute', right: 2, bottom: 1 },
   ring: { ...centred, borderWidth: 2, borderRadius: radius.md },
   swatch: { ...centred, width: 36, height: 36, borderRadius: radius.sm, borderWidth: 1, overflow: 'hidden' },
   bend: {

@@ -29,6 +29,7 @@ export function CardPreview(card: ShareCardProps): ReactElement {
             movePhoto({ x: changeX / scale, y: changeY / scale }, size.photoArea),
           ),
         Gesture.Pinch()
+          .withTestId('photo-pinch')
           .enabled(hasPhoto)
           .runOnJS(true)
           .onChange(({ scaleChange }) => movePhoto({ zoom: scaleChange }, size.photoArea)),

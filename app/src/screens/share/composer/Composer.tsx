@@ -110,6 +110,6 @@ const styles = StyleSheet.create({
   stage: { flex: 1, padding: spacing.md },
   bottomPanel: { maxHeight: '56%', borderTopWidth: 1 },
   sidePanel: { width: 380, maxWidth: '56%', borderLeftWidth: 1 },
-  choices: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  choices: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.md },
   actions: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 });

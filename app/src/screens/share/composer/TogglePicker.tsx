@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components';
+import { Icon, Text, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
 import type { CardContent } from '../content/cardContent';
 import { TOGGLE_NAMES, toggleApplies } from '../content/toggles';
@@ -12,20 +12,22 @@ export function TogglePicker({ content }: { content: CardContent }): ReactElemen
   const { t } = useTranslation();
   const toggles = useCardDraft((draft) => draft.toggles);
   return (
-    <View role="group" aria-label={t('share.toggles')} style={styles.chips}>
+    <View role="group" aria-label={t('share.toggles')} style={styles.toggles}>
       {TOGGLE_NAMES.map((name) => {
         const applies = toggleApplies(content, name);
         const on = applies && toggles[name];
         return (
-          <Chip
+          <Touchable
             key={name}
-            label={t(`share.toggle.${name}`)}
-            icon={on ? 'checkmark' : 'add'}
-            selected={on}
+            role="checkbox"
+            aria-checked={on}
             disabled={!applies}
             onPress={() => useCardDraft.setState({ toggles: { ...toggles, [name]: !on } })}
-            style={styles.chip}
-          />
+            style={styles.toggle}
+          >
+            <Icon name={on ? 'checkbox' : 'square-outline'} size={22} tone={on ? 'accentText' : 'muted'} />
+            <Text weight={500}>{t(`share.toggle.${name}`)}</Text>
+          </Touchable>
         );
       })}
     </View>
@@ -33,6 +35,12 @@ export function TogglePicker({ content }: { content: CardContent }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  chip: { flexGrow: 1, minWidth: '30%' },
+  toggles: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.xs },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minWidth: '33.3%',
+    paddingRight: spacing.xs,
+  },
 });

@@ -43,10 +43,8 @@ export function useCardActions(
     setBusy(action);
     setOutcome(undefined);
     try {
-      const uri = await captureView(card.current, { width, height });
-      setOutcome(
-        await DELIVERIES[action]({ title, extension: 'png', mimeType: 'image/png', content: { uri } }),
-      );
+      const content = await captureView(card.current, { width, height });
+      setOutcome(await DELIVERIES[action]({ title, extension: 'png', mimeType: 'image/png', content }));
     } catch (error) {
       logger.error('The card was not made', error);
       setOutcome('failed');

@@ -23,7 +23,7 @@ const placed = (teams: PlacedTeam[]): PlacedTeam[] => teams.filter(({ place }) =
 /** The table that was asked for, or the one that the event counts towards. */
 export function teamTable({ view, request, t }: CardSource): TeamTable | undefined {
   const event = findById(view.events, request.eventId);
-  if (event?.kind === 'xc' && !request.gender) {
+  if (event?.kind === 'xc') {
     const teams = (view.results[event.id]?.teams ?? []).map((team) => ({ ...team, points: team.score ?? 0 }));
     return { title: eventTitle(event, t), teams: placed(teams), race: event, filter: {} };
   }

@@ -1,7 +1,7 @@
 // A card is laid out as blocks of pieces, each at a fixed position. The renderer only draws them.
 import type { cardFills } from '../../../theme/cardColours';
 import { fitText, type TextRoom } from './fitText';
-import { CAP_HEIGHT, measure, reachOf, type Face } from './typefaces';
+import { CAP_HEIGHT, measure, needsSystemFont, reachOf, type Face } from './typefaces';
 
 export type Paint = 'ink' | 'muted' | 'accent' | 'onAccent' | keyof typeof cardFills;
 
@@ -31,10 +31,15 @@ export interface ShapePiece extends Box {
 export type Piece = TextPiece | ShapePiece;
 export type Align = 'left' | 'center' | 'right';
 
-export interface Block { width: number; height: number; pieces: Piece[]; }
+export interface Block {
+  width: number;
+  height: number;
+  pieces: Piece[];
+}
 
 /** Whether any of its text had to be cut short. */
-export const isCut = ({ pieces }: Block): boolean => pieces.some((piece) => piece.kind === 'text' && piece.text.endsWith('…'));
+export const isCut = ({ pieces }: Block): boolean =>
+  pieces.some((piece) => piece.kind === 'text' && piece.text.endsWith('…'));
 
 export const LEAN = 0.16;
 const SHARE_OF_SLACK: Record<Align, number> = { left: 0, center: 0.5, right: 1 };
@@ -57,7 +62,13 @@ export const moved = (block: Block, x: number, y: number): Block => ({
   pieces: block.pieces.map((piece) => ({ ...piece, x: piece.x + x, y: piece.y + y })),
 });
 
-export type Optional = Block | undefined;
+/** How far accents rise above the first line's capitals. The eye centres text without them. */
+export const accentRoom = ({ pieces: [first] }: Block): number =>
+  first?.kind === 'text' && !needsSystemFont(first.text)
+    ? (reachOf(first.text).above - CAP_HEIGHT) * first.size
+    : 0;
+
+type Optional = Block | undefined;
 const present = (blocks: Optional[]): Block[] =>
   blocks.filter((block): block is Block => block !== undefined && block.pieces.length > 0);
 

@@ -65,5 +65,9 @@ function factLine(facts: CardFact[], scale: Scale): Block {
     return cell(block, huddles ? Math.max(block.width, NARROWEST_FACT) : width, 'left');
   });
   const divider = shape('bar', 2, Math.max(0, ...cells.map(({ height }) => height)), 'ink', 0.25);
-  return row(gap, cells.flatMap((block, index) => (index ? [divider, block] : [block])), 0);
+  return row(
+    gap,
+    cells.flatMap((block, index) => (index ? [divider, block] : [block])),
+    0,
+  );
 }

@@ -15,7 +15,6 @@ export interface TextRoom {
 export interface FittedText {
   lines: string[];
   size: number;
-  
 }
 
 /** Two lines must be this much larger than one to be worth their height. */
@@ -27,7 +26,6 @@ export function fitText(text: string, { face, width, size, wrappedSize }: TextRo
   const setting = (lines: string[], largest: number): FittedText => ({
     lines,
     size: Math.floor(Math.min(Math.max(largest, SMALLEST_TEXT), width / widest(lines))),
-    
   });
   const oneLine = setting([text], size);
   const breaks = wrappedSize ? breaksOf(text) : [];

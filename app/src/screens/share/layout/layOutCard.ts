@@ -16,22 +16,23 @@ export interface CardLayout {
 const PICTURE_GAP = 56;
 const SMALL_PRINT = 26;
 const SHRINK = 0.97;
-/** Below this the small print would outgrow its rows, so the picture gives up room instead. */
-const TIGHTEST = 0.72;
+/** Below this, the picture gives up room before the text shrinks any more. */
+const TIGHT = 0.72;
+const TIGHTEST = 0.4;
 
 /** The text stands on the card's foot and grows upwards. What it does not need goes to the picture. */
 export function layOutCard(content: CardContent, size: CardSize, hasPhoto: boolean): CardLayout {
-  const bottom = size.height - size.clearBottom;
-  const room = bottom - (hasPhoto ? size.photo : size.artwork) - PICTURE_GAP;
-  let factor = 1;
-  let block = wholeCard(content, size, size.scale);
-  while (block.height > room && factor > TIGHTEST) {
-    factor *= SHRINK;
-    block = wholeCard(content, size, scaled(size.scale, factor));
+  for (let factor = 1; ; factor *= SHRINK) {
+    const block = wholeCard(content, size, scaled(size.scale, factor));
+    const top = size.height - size.clearBottom - block.height;
+    const { pieces } = moved(block, MARGIN, top);
+    const pictureBottom = top - PICTURE_GAP;
+
+    const leavesPicture = pictureBottom >= (hasPhoto ? size.photo : size.artwork);
+    const staysClear = pieces.every(({ y }) => y >= size.clearTop);
+    if ((staysClear && (leavesPicture || factor < TIGHT)) || factor < TIGHTEST)
+      return { pictureBottom, pieces };
   }
-  const top = bottom - block.height;
-  const { pieces } = moved(block, MARGIN, top);
-  return { pictureBottom: top - PICTURE_GAP, pieces };
 }
 
 function scaled(scale: Scale, factor: number): Scale {
@@ -56,7 +57,7 @@ function body(content: CardContent, size: CardSize, scale: Scale): Block | undef
   if (content.kind === 'result') return markOf(content, scale);
   if (content.kind === 'team') return scoreAndScorers(content, size, scale);
   const steps = content.kind === 'podium' && podiumSteps(content.rows, scale);
-if (steps) return steps;
+  if (steps) return steps;
   return column(scale.gap * 0.6, [
     table(content.rows, scale.row * (content.rows.length > 4 ? 1 : 1.2), TEXT_WIDTH),
     text(content.moreRows, { face: 'label', paint: 'muted', size: SMALL_PRINT, width: TEXT_WIDTH }),

@@ -15,7 +15,12 @@ const surnameOf = ({ parts, name }: CardRow): string => parts?.last ?? name;
 
 function names(entry: CardRow, width: number, surnameSize: number, scale: Scale): Block {
   const large = { face: 'display', paint: 'ink', align: 'center', width } as const;
-  const small = { ...large, face: 'label', size: scale.ribbon * 0.6, wrappedSize: scale.ribbon * 0.52 } as const;
+  const small = {
+    ...large,
+    face: 'label',
+    size: scale.ribbon * 0.6,
+    wrappedSize: scale.ribbon * 0.52,
+  } as const;
   const lines = [
     text(entry.record, { ...small, paint: 'accent' }),
     text(entry.parts?.first, { ...large, size: surnameSize * 0.62 }),
@@ -41,11 +46,20 @@ function riser({ place, value }: CardRow, width: number, scale: Scale): Block {
 export function podiumSteps(rows: CardRow[], scale: Scale): Block | undefined {
   if (rows.length < 2 || rows.length > MOST_STEPS) return undefined;
   const width = (TEXT_WIDTH - (rows.length - 1) * GAP) / rows.length;
-  const room = { face: 'display', width: width - 2 * GAP, size: scale.lead * 0.9, wrappedSize: scale.lead * 0.7 } as const;
+  const room = {
+    face: 'display',
+    width: width - 2 * GAP,
+    size: scale.lead * 0.9,
+    wrappedSize: scale.lead * 0.7,
+  } as const;
   // Nobody's name is set larger than a rival's.
   const surnameSize = Math.min(...rows.map((entry) => fitText(surnameOf(entry).toUpperCase(), room).size));
   const [first, second, ...rest] = rows.map((entry) =>
-    column(scale.gap * 0.7, [names(entry, room.width, surnameSize, scale), riser(entry, width, scale)], 'center'),
+    column(
+      scale.gap * 0.7,
+      [names(entry, room.width, surnameSize, scale), riser(entry, width, scale)],
+      'center',
+    ),
   );
 
   const winnerStandsAlone = rows[0]?.place?.number !== rows[1]?.place?.number;

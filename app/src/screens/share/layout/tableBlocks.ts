@@ -1,6 +1,6 @@
 // A ranking as a table of rows.
 import type { CardRow } from '../content/cardContent';
-import { cell, centredOn, column, layered, moved, row, shape, text, type Block } from './blocks';
+import { accentRoom, cell, centredOn, column, layered, moved, row, shape, text, type Block } from './blocks';
 import { placePaints } from './headBlocks';
 import { measure } from './typefaces';
 
@@ -15,11 +15,10 @@ function detailLine({ record, school, detail }: CardRow, size: number, width: nu
   return row(size * 0.8, [badge, text(school, { ...style, width: left }), figures], 1);
 }
 
-function placeSlab({ place }: CardRow, height: number): Block {
+function placeSlab({ place }: CardRow, width: number, height: number): Block {
   const { fill, ink } = placePaints(place);
-  const width = height * 1.05;
   const paint = place?.medal && place.number <= 3 ? ink : 'ink';
-  const numeral = text(place?.short, { face: 'display', paint, size: height * 0.62, width: width * 0.68 });
+  const numeral = text(place?.short, { face: 'display', paint, size: width * 0.6, width: width * 0.68 });
   return centredOn(
     paint === 'ink' ? shape('slab', width, height, 'ink', 0.1) : shape('slab', width, height, fill),
     numeral,
@@ -28,13 +27,13 @@ function placeSlab({ place }: CardRow, height: number): Block {
 
 export function table(rows: CardRow[], height: number, width: number): Block {
   const padding = height * 0.26;
+  const slabWidth = height * 1.05;
   const valueSize = height * 0.66;
   const widestValue = Math.max(0, ...rows.map(({ value = '' }) => measure(value, 'display') * valueSize));
   const valueWidth = Math.min(widestValue + 1, width * 0.3);
 
   const lines = rows.map((entry) => {
-    const slab = entry.place && placeSlab(entry, height);
-    const left = (slab ? slab.width - padding * 0.3 : padding * 0.3) + padding;
+    const left = (entry.place ? slabWidth - padding * 0.3 : padding * 0.3) + padding;
     const room = width - left - valueWidth - 2 * padding;
     const detail = detailLine(entry, height * 0.26, room);
     const sizes = detail.height
@@ -52,13 +51,14 @@ export function table(rows: CardRow[], height: number, width: number): Block {
       align: 'right',
       keepCase: true,
     });
+    // Text has a smallest size, so a tight row may have to grow around it.
+    const rowHeight = Math.max(height, names.height + height * 0.14);
     return layered(
-      shape('slab', width, height, 'ink', 0.07),
-      slab,
-      moved(cell(names, room, 'left', height), left, 0),
-      cell(value, width - padding * 1.2, 'right', height),
+      shape('slab', width, rowHeight, 'ink', 0.07),
+      entry.place && placeSlab(entry, slabWidth, rowHeight),
+      moved(cell(names, room, 'left', rowHeight), left, -accentRoom(names) / 2),
+      cell(value, width - padding * 1.2, 'right', rowHeight),
     );
   });
   return column(height * ROW_GAP, lines);
 }
-

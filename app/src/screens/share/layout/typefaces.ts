@@ -4,6 +4,7 @@ import { sum } from '@tfr/rules';
 export type Face = 'display' | 'label';
 
 export const CAP_HEIGHT = 0.7;
+const ACCENT_HEIGHT = 0.2;
 /** The space added after each letter, in ems. */
 export const TRACKING: Record<Face, number> = { display: 0.012, label: 0.06 };
 
@@ -55,8 +56,13 @@ export function measure(text: string, face: Face): number {
 export function reachOf(text: string): { above: number; below: number } {
   if (needsSystemFont(text)) return { above: 0.92, below: 0.2 };
   const marks = text.normalize('NFD');
+  const accents = /[\u0300-\u0315][\u0300-\u0315]/.test(marks)
+    ? 2
+    : /[\u0300-\u0315\u031b]/.test(marks)
+      ? 1
+      : 0;
   return {
-    above: /[\u0300-\u0315]/.test(marks) ? 0.92 : CAP_HEIGHT,
-    below: /[\u0316-\u0333]/.test(marks) ? 0.2 : 0,
+    above: CAP_HEIGHT + accents * ACCENT_HEIGHT,
+    below: /[\u0323-\u0333]/.test(marks) ? ACCENT_HEIGHT : 0,
   };
 }
