@@ -1,3 +1,4 @@
+import { readDiscipline } from '@tfr/rules';
 import { SEPARATORS, splitCells, withPlainLineEnds, type CellLine } from '../text/cells';
 import type { LineProblem } from '../text/problems';
 import { layoutOfHeadings, type Column, type Layout } from './columns';
@@ -50,14 +51,25 @@ export function findTable(typed: string, kind: TableKind): FoundTable {
   // Long reports repeat their headings on every page.
   const body = all.filter(({ line, cells }) => line > headingLine && cells.join() !== headingText);
   const layout = headings?.layout ?? guessLayout(body, kind);
-  return {
-    layout,
-    hasHeadings: Boolean(headings),
-    titles: all.filter(({ line }) => line < headingLine).map(({ cells }) => cells.filter(Boolean).join(' ')),
-    lines: body.map(({ line, cells }) => ({
-      line,
-      cell: (column) => layout[column]?.map((position) => cells[position]).find(Boolean) ?? '',
-    })),
-    problems,
-  };
+  const titles = all
+    .filter(({ line }) => line < headingLine)
+    .map(({ cells }) => cells.filter(Boolean).join(' '));
+
+  // With no Event column, a line that names an event holds for the rows below it.
+  const hasEventTitles = !layout.event && (kind === 'entries' || kind === 'results');
+  let eventTitle = hasEventTitles ? (titles.filter(namesEvent).at(-1) ?? '') : '';
+  const lines = body.flatMap(({ line, cells }): TableLine[] => {
+    const [alone = '', another] = cells.filter(Boolean);
+    if (hasEventTitles && !another && namesEvent(alone)) {
+      eventTitle = alone;
+      return [];
+    }
+    const event = eventTitle;
+    const cell = (column: Column): string =>
+      layout[column]?.map((position) => cells[position]).find(Boolean) ?? (column === 'event' ? event : '');
+    return [{ line, cell }];
+  });
+  return { layout, hasHeadings: Boolean(headings), titles, lines, problems };
 }
+
+const namesEvent = (text: string): boolean => readDiscipline(text).family !== 'unknown';

@@ -1,0 +1,59 @@
+// The lines under a row: relay runners, splits, a series of attempts, or bar heights and their tries.
+import type { Attempt, Measure } from '@tfr/rules';
+import type { FileRow } from '../model';
+import { checkedMark, markOrNone } from '../text/marks';
+import { readWind } from '../text/values';
+import type { Heading } from './heading';
+import type { TextLine } from './html';
+import { readRunners } from './row';
+
+const RUNNERS = /^\s*[1-8]\)/;
+const SPLIT = /(?<![\d:.,])([\d:.,]+) ?\([\d:.,]+\)/g;
+const TRIES = /^[XOP-]{1,3}R?$|^R$/i;
+const ATTEMPT = /^([^()]+?)(?:\(([+-]?[\d.,]+|NWI)?\))?$/;
+
+/** Adds the line to the row above it. False if it is no such line. */
+export function addDetails(row: FileRow, source: TextLine, measure: Measure, heading: Heading): boolean {
+  const text = source.text.trim();
+  if (row.relay && RUNNERS.test(text)) {
+    row.relay.runners.push(...readRunners(source, row.school, heading));
+    return true;
+  }
+  // A multi's row repeats its parts' marks and points, which the parts' own results give.
+  if (measure === 'points') return !/\p{Ll}{2}|\p{L}{5}/u.test(text);
+  return measure === 'time' ? addSplits(row, text) : addAttempts(row, text.replace(/ \(/g, '(').split(/\s+/));
+}
+
+function addSplits(row: FileRow, text: string): boolean {
+  const withLaps = [...text.matchAll(SPLIT)].map(([, elapsed = '']) => elapsed);
+  const times = withLaps.length ? withLaps : text.split(/\s+/);
+  if (!times.every((time) => /[:.,]/.test(time) && markOrNone(time, 'time')?.official)) return false;
+  (row.splits ??= []).push(...times.map((time) => checkedMark(time, 'time')));
+  return true;
+}
+
+function addAttempts(row: FileRow, words: string[]): boolean {
+  const untried = row.attempts?.filter(({ tries }) => tries === undefined) ?? [];
+  if (untried.length && words.every((word) => TRIES.test(word))) {
+    // Tries sit under their heights; a height with none under it was never attempted.
+    const tried = untried.slice(0, words.length).map((height, index) => ({
+      ...height,
+      tries: words[index]?.toUpperCase().replace(/^[P-]+$/, 'P'),
+    }));
+    row.attempts = [...(row.attempts ?? []).filter(({ tries }) => tries !== undefined), ...tried];
+    return true;
+  }
+  const attempts = words.map(readAttempt);
+  if (!attempts.every((attempt) => attempt !== undefined)) return false;
+  (row.attempts ??= []).push(...attempts);
+  return true;
+}
+
+function readAttempt(word: string): Attempt | undefined {
+  const [, text = '', reading] = ATTEMPT.exec(word) ?? [];
+  if (/^(pass|p+|-+)$/i.test(text)) return { mark: 'PASS' };
+  const mark = /^[fx]$/i.test(text) ? 'FOUL' : text && markOrNone(text, 'distance')?.text;
+  if (!mark) return undefined;
+  const wind = readWind(reading);
+  return wind === undefined ? { mark } : { mark, wind };
+}

@@ -1,0 +1,78 @@
+import { readDiscipline, type Round } from '@tfr/rules';
+import type { FileEvent, FileRow } from '../model';
+import { measureOfTitle } from '../text/marks';
+import { quoted, readEach, Unreadable, type LineProblem } from '../text/problems';
+import { readTitle } from '../text/titles';
+import { readWind, roundOf } from '../text/values';
+import { titleOf } from './blocks';
+import { addDetails } from './details';
+import { noHeading, readHeading } from './heading';
+import type { TextLine } from './html';
+import { readRow, ROW_START } from './row';
+
+// "Heptathlon: #4 Men High Jump Heptathlon"
+const PART_TITLE = /^([^:]*athlon[^:]*): *#(\d+) +(.+)/i;
+// "Finals", "Section  2  Wind: +1.1", "Heat 3 Preliminaries"
+const SUBHEADING =
+  /^[\s.]*(?:(?:section|heat|flight) +(\d+)\b *)?((?:semi-?|quarter-?)?finals?|preliminaries|prelims|semis)?[ .]*(?:wind: *(\S+).*)?(?:\(.*)?$/i;
+
+/** One title's results. They make several events where the rounds are printed together. */
+export function readEventBlock(
+  [title, ...lines]: TextLine[],
+  problems: LineProblem[],
+  isSchool: (name: string) => boolean,
+): FileEvent[] {
+  if (!title) return [];
+  const { number, name } = titleOf(title.text);
+  const [, multi, partOrder, partName = name] = PART_TITLE.exec(name) ?? [];
+  const titled = readTitle(partName);
+  const measure = measureOfTitle(partName);
+  let heading = noHeading(readDiscipline(partName).family === 'relay');
+  let section: { round?: Round; heat?: number; wind?: number } = {};
+  let row: FileRow | undefined;
+  let hasRows = false;
+  const events = new Map<Round, FileEvent>();
+
+  const currentEvent = (): FileEvent => {
+    const round = section.round ?? titled.round ?? heading.round ?? 'final';
+    const of = multi ?? titled.multi;
+    const event = events.get(round) ?? {
+      ...{ line: title.line, name: partName, number, round, placesAre: 'overall', rows: [] },
+      crossCountry: heading.hasPace || undefined,
+      part: of ? { of, order: Number(partOrder) || undefined } : undefined,
+    };
+    events.set(round, event);
+    return event;
+  };
+
+  readEach(lines, problems, (source) => {
+    const newHeading = readHeading(source.text);
+    const [, heat, round, wind] = SUBHEADING.exec(source.text) ?? [];
+    if (newHeading) {
+      heading = newHeading;
+      hasRows = false;
+    } else if (heat || round) {
+      section = {
+        round: roundOf(round ?? '') ?? section.round,
+        heat: Number(heat) || undefined,
+        wind: readWind(wind),
+      };
+    } else if (row && addDetails(row, source, measure, heading)) {
+      return;
+    } else if (
+      ROW_START.test(source.text) &&
+      (heading.figures || hasRows || /\d[.:-]\d\d/.test(source.text))
+    ) {
+      // If this row cannot be read, its runners and attempts must not go to the row above.
+      [row, hasRows] = [undefined, true];
+      row = readRow(source, measure, heading, isSchool);
+      row.heat ??= section.heat;
+      row.wind ??= section.wind;
+      currentEvent().rows.push(row);
+    } else if (hasRows) {
+      // Whatever comes before the first row is record lines and notices.
+      throw new Unreadable(`${quoted(source.text.trim())} is neither a result nor part of one`);
+    }
+  });
+  return [...events.values()];
+}

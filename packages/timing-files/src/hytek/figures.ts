@@ -1,0 +1,119 @@
+// The right-hand side of a row: the result with its decorations, and the columns after it.
+import type { Mark, Measure } from '@tfr/rules';
+import type { FileRow } from '../model';
+import { checkedMark, markOrNone } from '../text/marks';
+import { Unreadable } from '../text/problems';
+import { readWind } from '../text/values';
+import type { FigureColumn, Heading } from './heading';
+
+export interface Word {
+  text: string;
+  start: number;
+  end: number;
+}
+
+interface PrintedMark extends Word {
+  mark: Mark;
+  /** x: placed but no scorer. X: exhibition. J: placed by a tie-break. */
+  prefix: string;
+  plain: string;
+}
+
+export type Figures = Pick<
+  FileRow,
+  'mark' | 'wind' | 'heat' | 'points' | 'exhibition' | 'nonScoring' | 'note'
+>;
+
+const STATUS = 'DNS|DNF|DQ|FS|SCR|NT|NH|NM|ND|NS|FOUL|FAIL|PASS';
+const SHAPES: Record<Measure, string> = {
+  time: String.raw`\d+(?::\d\d){0,2}[.,]\d+h?|\d+(?::\d\d){1,2}h?`,
+  distance: String.raw`\d+-\d+(?:[.,]\d+)?|\d+[.,]\d+m?`,
+  points: String.raw`\d{2,5}`,
+};
+// After the mark come Q or q for advancing, and a record's tag, which may be any one character.
+const decorated = (shape: string): RegExp => new RegExp(`^([xXJ*]{0,3})(${shape}|${STATUS})[^\\d\\s]{0,3}$`);
+const PRINTED: Record<Measure, RegExp> = {
+  time: decorated(SHAPES.time),
+  distance: decorated(SHAPES.distance),
+  points: decorated(SHAPES.points),
+};
+const COLUMN_SHAPES: Record<FigureColumn, RegExp> = {
+  wind: /^([+-]?\d{1,2}[.,]\d|NWI)$/,
+  heat: /^\d{1,3}$/,
+  points: /^(\d{1,4}|\d{0,3}[.,]\d\d?)$/,
+};
+
+export const wordsOf = (text: string): Word[] =>
+  [...text.matchAll(/\S+/g)].map(({ 0: word, index }) => ({
+    text: word,
+    start: index,
+    end: index + word.length,
+  }));
+
+export function printedMark(word: Word | undefined, measure: Measure): PrintedMark | undefined {
+  const [, prefix = '', plain] = PRINTED[measure].exec(word?.text ?? '') ?? [];
+  const mark = plain ? markOrNone(plain, measure) : undefined;
+  return word && mark && plain ? { ...word, mark, prefix, plain } : undefined;
+}
+
+const isInFeet = ({ plain }: PrintedMark): boolean => plain.includes('-');
+
+/** Whether the second of two marks is the result, and not a conversion, a tie-break time or points. */
+function isResultAfter(first: PrintedMark, second: PrintedMark, { hasPace }: Heading): boolean {
+  const [earlier, later] = [first.mark.official, second.mark.official];
+  if (hasPace || later === null || earlier === null) return true;
+  if (/[.,]\d{3}$/.test(second.plain) && !/[.,]\d{3}$/.test(first.plain)) return false;
+  const ratio = later / earlier;
+  if (isInFeet(first) !== isInFeet(second)) return /[m-]/.test(second.plain) && Math.abs(ratio - 1) > 0.006;
+  return ratio > 0.6 && ratio < 4;
+}
+
+function findResult(
+  words: Word[],
+  measure: Measure,
+  heading: Heading,
+  resultEnd?: number,
+): PrintedMark | undefined {
+  const marks = words.slice(0, 4).flatMap((word) => printedMark(word, measure) ?? []);
+  const inColumn = resultEnd && marks.find(({ start, end }) => start < resultEnd && end >= resultEnd - 2);
+  if (inColumn) return inColumn;
+  const [first, second] = marks;
+  // A record's tag may stand alone between two marks, but a number may not.
+  const areNeighbours = !words.some(
+    ({ start, text }) => first && second && start > first.start && start < second.start && /\d/.test(text),
+  );
+  return first && second && heading.hasEarlierMark && areNeighbours && isResultAfter(first, second, heading)
+    ? second
+    : first;
+}
+
+/** `words` start at the row's first mark. */
+export function readFigures(words: Word[], measure: Measure, heading: Heading, resultEnd?: number): Figures {
+  const result = findResult(words, measure, heading, resultEnd);
+  if (!result) throw new Unreadable('The row has no mark that can be read');
+  const figures: Figures = {
+    mark: checkedMark(result.plain, measure),
+    exhibition: result.prefix.includes('X') || undefined,
+    nonScoring: result.prefix.includes('x') || undefined,
+  };
+
+  const rest = words.filter(({ start }) => start > result.start).map(({ text }) => text);
+  const isConversion = (text = ''): boolean => measure === 'distance' && /^(\d+-\d|\d+[.,]\d+m)/.test(text);
+  if (/^([A-Zq*#@$%!&])$/.test(rest[0] ?? '')) rest.shift();
+  if (isConversion(rest[0])) rest.shift();
+  for (const column of heading.figures ?? ['points' as const]) {
+    const [text = ''] = rest;
+    if (!COLUMN_SHAPES[column].test(text)) continue;
+    figures[column] = column === 'wind' ? readWind(text) : Number(text.replace(',', '.'));
+    rest.shift();
+  }
+
+  const finer = rest
+    .map((text) => text.replace(/[()]/g, ''))
+    .find((text) => /^[\d:]+[.,]\d{3,4}$/.test(text));
+  const official = result.mark.official;
+  if (finer && measure === 'time' && markOrNone(finer, 'time')?.official === official) {
+    figures.mark = checkedMark(finer, 'time');
+  }
+  return official === null && rest.length ? { ...figures, note: rest.join(' ') } : figures;
+}

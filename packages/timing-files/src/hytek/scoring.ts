@@ -1,0 +1,47 @@
+import { groupBy } from '@tfr/rules';
+import type { FileEvent, TeamTable } from '../model';
+import { readTitle, squashed } from '../text/titles';
+
+/** The team tables show which words of a title are a division that scores by itself. */
+export function setDivisions(events: FileEvent[], tables: TeamTable[]): void {
+  const trackTables = tables.filter(({ raceLine }) => !raceLine);
+  if (!trackTables.length) return;
+  const divisions = [...new Set(trackTables.flatMap(({ division }) => division ?? []))].sort(
+    (a, b) => b.length - a.length,
+  );
+  for (const event of events) {
+    const title = squashed(event.name);
+    const qualifier = squashed(readTitle(event.name).qualifier);
+    // A long title is cut short, and its division with it.
+    const cutShort = divisions.filter(
+      (division) => qualifier.length > 1 && squashed(division).startsWith(qualifier),
+    );
+    event.division =
+      divisions.find((division) => title.endsWith(squashed(division))) ??
+      divisions.find((division) => qualifier.includes(squashed(division))) ??
+      (cutShort.length === 1 ? cutShort[0] : undefined) ??
+      null;
+  }
+}
+
+const hasPoints = ({ rows, part }: FileEvent): boolean => !part && rows.some(({ points }) => points);
+
+/** An event with no points does not score, unless the report has a team table and hides the points behind it. */
+export function setScoring(events: FileEvent[], tables: TeamTable[]): void {
+  const hasTables = tables.some(({ raceLine }) => !raceLine);
+  for (const group of groupBy(events, ({ name, division }) =>
+    [readTitle(name).gender, division].join(),
+  ).values()) {
+    const { gender } = readTitle(group[0]?.name ?? '');
+    const isTabled = tables.some(
+      (table) =>
+        (table.gender ?? gender) === gender && (!table.division || table.division === group[0]?.division),
+    );
+    if (hasTables && isTabled && !group.some(hasPoints)) continue;
+    for (const event of group) {
+      // Where nobody has a place there are no points to print, and a race scores by its own rules.
+      const isTelling = event.rows.some(({ place }) => place) && !event.crossCountry && !event.part;
+      if (isTelling) event.scoring = hasPoints(event);
+    }
+  }
+}

@@ -1,0 +1,4 @@
+export { describeFile } from './describe';
+export * from './model';
+export { checkFileSize, readTimingFile, readTimingText } from './read-file';
+export type { LineProblem } from './text/problems';
