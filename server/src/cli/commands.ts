@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import { addTimerCommand } from './add-timer';
 import { demoCommand } from './demo';
+import { fileCommands } from './files';
 import { resetPasswordCommand } from './reset-password';
 import { serveCommand } from './serve';
 
@@ -9,4 +10,5 @@ export const commands: ((program: Command) => void)[] = [
   demoCommand,
   addTimerCommand,
   resetPasswordCommand,
+  fileCommands,
 ];

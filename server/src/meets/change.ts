@@ -26,6 +26,7 @@ export const ITEM_NAMES = {
   records: 'record standard',
   entries: 'entry',
   rows: 'result',
+  importNotes: 'import note',
 } as const;
 
 export function existing<Kind extends MeetList>(stored: StoredMeet, kind: Kind, id: string): Items[Kind] {

@@ -17,7 +17,14 @@ export interface StoredRow extends EnteredRow {
   imported?: unknown;
 }
 
+/** What an import asked to have remembered, such as the school that a spelling means. It is never published. */
+interface ImportNote {
+  id: string;
+  value: string;
+}
+
 export interface StoredMeet extends EnteredMeet {
+  importNotes: ImportNote[];
   rows: Record<string, StoredRow[]>;
 }
 
@@ -30,11 +37,12 @@ export interface Items {
   records: RecordStandard;
   entries: Entry;
   rows: StoredRow;
+  importNotes: ImportNote;
 }
 
 export type ItemKind = keyof Items;
 export type EventList = 'entries' | 'rows';
-export type MeetList = Exclude<ItemKind, EventList | 'meet'>;
+export type MeetList = Exclude<ItemKind, EventList | 'meet' | 'importNotes'>;
 
 /** One item's new value, or null to delete it. */
 export type Edit = {
@@ -43,7 +51,7 @@ export type Edit = {
 
 export type StoredEdit = Edit & { version: number };
 
-export const put = <Kind extends MeetList | 'meet'>(kind: Kind, value: Items[Kind]): Edit =>
+export const put = <Kind extends Exclude<ItemKind, EventList>>(kind: Kind, value: Items[Kind]): Edit =>
   ({ kind, id: value.id, eventId: null, value }) as Edit;
 
 export const drop = (kind: MeetList, id: string): Edit => ({ kind, id, eventId: null, value: null });
@@ -69,6 +77,7 @@ export const emptyMeet = (meet: Meet): StoredMeet => ({
   records: [],
   entries: {},
   rows: {},
+  importNotes: [],
 });
 
 type Item = Items[ItemKind];

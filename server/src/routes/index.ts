@@ -1,6 +1,7 @@
 import type { Handle } from '../http/handle';
 import type { Services } from '../services';
 import { authRoutes } from './auth';
+import { fileRoutes } from './files';
 import { findingRoutes } from './finding';
 import { meetRoutes } from './meets';
 import { readRoutes } from './reads';
@@ -11,6 +12,7 @@ import { streamRoutes } from './stream';
 
 export const routeGroups: ((handle: Handle, services: Services) => void)[] = [
   authRoutes,
+  fileRoutes,
   findingRoutes,
   meetRoutes,
   setupRoutes,

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { authRoutes } from './auth';
+import { fileRoutes } from './files';
 import { findingRoutes } from './finding';
 import { readRoutes } from './reads';
 import { resultRoutes } from './results';
@@ -7,6 +8,7 @@ import { setupRoutes } from './setup';
 
 export const routes = {
   ...authRoutes,
+  ...fileRoutes,
   ...findingRoutes,
   ...readRoutes,
   ...setupRoutes,

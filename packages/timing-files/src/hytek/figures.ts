@@ -40,7 +40,7 @@ const PRINTED: Record<Measure, RegExp> = {
 const COLUMN_SHAPES: Record<FigureColumn, RegExp> = {
   wind: /^([+-]?\d{1,2}[.,]\d|NWI)$/,
   heat: /^\d{1,3}$/,
-  points: /^(\d{1,4}|\d{0,3}[.,]\d\d?)$/,
+  points: /^(\d{1,4}|\d{0,3}[.,](\d\d?|\d{4,}))$/,
 };
 
 export const wordsOf = (text: string): Word[] =>

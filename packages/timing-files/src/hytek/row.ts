@@ -7,7 +7,8 @@ import { printedMark, readFigures, wordsOf } from './figures';
 import type { Heading } from './heading';
 import type { TextLine } from './html';
 
-export const ROW_START = /^\s*(\d{1,4}|-{2,3})\s+(?=#\s*\d|\d+ \p{L}{2}|[\p{L}'"(*?]|\d+(?:st|nd|rd|th)\b)/u;
+export const ROW_START =
+  /^\s*(\d{1,4}|-{2,3})\s+(?=#\s*\d|\d+ \p{L}[\p{L}']|[\p{L}'"(*?]|\d+(?:st|nd|rd|th)\b)/u;
 const BIB = /^\s*(?:#\s*)?(\d+)(?= )/;
 const GRADE = /^(?:\d{1,2}|FR|SO|JR|SR|Fr|So|Sr|Jr|GR|[MWF]\d{1,2})$/;
 const GRADE_OR_YEAR = /^(?:\d{4}|[A-Z]{2}-\d)$/;

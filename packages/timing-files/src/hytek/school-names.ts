@@ -1,8 +1,9 @@
 // Rows cut a school's name short or use a nickname, while relays and team tables spell it out.
-import { groupBy, plainWords, sum } from '@tfr/rules';
+import { groupBy, plainWords } from '@tfr/rules';
 import type { FileEvent, FilePerson, FileRow, TeamTable } from '../model';
 import { isUnattached, schoolKey } from '../text/schools';
 import { squashed } from '../text/titles';
+import { PointsLedger } from './points-ledger';
 
 /** Past this, a report is no real meet, and comparing every pair of names would take too long. */
 const MOST_SPELLINGS = 3_000;
@@ -27,9 +28,11 @@ export function spellSchoolsOut(events: FileEvent[], tables: TeamTable[]): void 
   if (spellings.size + spelledOut.size > MOST_SPELLINGS) return;
 
   const schools = distinctSchools(spelledOut);
-  for (const { relay, school } of relays) rename(relay?.runners ?? [], school);
-  const runners = relays.flatMap(({ relay }) => relay?.runners ?? []);
-  const relaySchools = new Map(runners.map((runner) => [personKey(runner), runner.school]));
+  const relaySchools = new Map(
+    relays.flatMap(
+      ({ relay, school }) => relay?.runners.map((runner) => [personKey(runner), school] as const) ?? [],
+    ),
+  );
 
   const unsure = [...spellings].flatMap(([spelling, group]) => {
     const [text, key] = [squashed(spelling), schoolKey(spelling)];
@@ -47,21 +50,30 @@ export function spellSchoolsOut(events: FileEvent[], tables: TeamTable[]): void 
     return name ? [] : [{ spelling, rows: rest, candidates }];
   });
 
-  const scoredRows = new Set(events.flatMap((event) => (event.part || event.crossCountry ? [] : event.rows)));
-  const missing = missingPoints(scoredRows, tables);
-  for (const { spelling, rows: group, candidates } of unsure) {
-    const points = sum(group.map((row) => (scoredRows.has(row) ? (row.points ?? 0) : 0)));
-    const owed = [...missing].flatMap(([name, lack]) =>
-      points && Math.abs(lack - points) < 0.2 ? name : [],
-    );
+  // A relay may go by a nickname too, and then its school is in no table.
+  const tabled = new Set(tables.flatMap(({ teams }) => teams.map(({ school }) => school)));
+  const nicknamed = [...groupBy(rows, ({ school }) => school)]
+    .filter(([name, group]) => !tabled.has(name) && group.some(({ relay }) => relay))
+    .map(([spelling, group]) => ({ spelling, rows: group, candidates: [] as string[] }));
+
+  const ledger = new PointsLedger(events, tables);
+  // A report has one short name for each school, so a school that has its own takes no nickname.
+  const hasRows = new Set(rows.flatMap(({ relay, school }) => (relay ? [] : school)));
+  for (const { spelling, rows: group, candidates } of [...nicknamed, ...unsure]) {
+    const owed = ledger.schoolsOwed(group);
     const alike = candidates.length
       ? candidates
-      : schools.flatMap(({ name }) => (isNickname(spelling, name) ? name : []));
-    // A school whose points are all accounted for cannot also have these.
-    const possible = alike.filter((name) => !points || (missing.get(name) ?? points) > 0.2);
+      : schools.flatMap(({ name }) => (name !== spelling && isNickname(spelling, name) ? name : []));
+    const isRelays = group.some(({ relay }) => relay);
+    const possible = alike.filter(
+      (name) => !isRelays && !hasRows.has(name) && ledger.hasRoomFor(name, group),
+    );
     const name = only(owed.filter((school) => alike.includes(school))) ?? only(owed) ?? only(possible);
-    if (name) rename(group, name);
+    if (!name) continue;
+    rename(group, name);
+    hasRows.add(name);
   }
+  for (const { relay, school } of relays) rename(relay?.runners ?? [], school);
 }
 
 /** Merges spellings that differ in case, in "High School", or in where a table cut them. */
@@ -87,30 +99,16 @@ function schoolOfRunners(rows: FileRow[], relaySchools: Map<string, string>): st
   return most.length >= 2 && most.length > votes.length * 0.75 ? most[0] : undefined;
 }
 
-/** For each school in the team tables, the points that no row under its full name accounts for. */
-function missingPoints(rows: Set<FileRow>, tables: TeamTable[]): Map<string, number> {
-  // A table may be printed twice.
-  const distinct = new Map(
-    tables.flatMap(({ gender, division, raceLine, teams }) =>
-      raceLine ? [] : teams.map((team) => [[gender, division, team.school].join(), team] as const),
-    ),
-  );
-  const missing = new Map<string, number>();
-  for (const { school, points } of distinct.values())
-    missing.set(school, (missing.get(school) ?? 0) + points);
-  for (const { school, points = 0 } of rows) {
-    if (missing.has(school)) missing.set(school, (missing.get(school) ?? 0) - points);
-  }
-  return missing;
-}
-
-/** "Fenmouth" for "University of Fenmouth", "MDI" for "Mount Desert Island High School". */
+/** Its letters come in order from the start of a word: "Fenmouth" in "University of Fenmouth", "WTVL" in "Waterville". */
 function isNickname(short: string, full: string): boolean {
-  const words = plainWords(full);
-  const initials = words.flatMap((word) => (word === 'of' ? [] : word.slice(0, 1))).join('');
   const text = squashed(short);
+  const words = plainWords(full);
+  const found = [...words.join('')].reduce(
+    (count, letter) => (letter === text[count] ? count + 1 : count),
+    0,
+  );
+  const isAbbreviation = found === text.length && words[0]?.[0] === text[0];
   return (
-    text.length > 2 &&
-    (initials.startsWith(text) || words.some((_, at) => words.slice(at).join('').startsWith(text)))
+    text.length > 2 && (isAbbreviation || words.some((_, at) => words.slice(at).join('').startsWith(text)))
   );
 }

@@ -44,7 +44,8 @@ export const readBib = (text = ''): string | undefined =>
 export function readWind(text = ''): number | undefined {
   if (/^(nwi|n\/?a|-*)$/i.test(text)) return undefined;
   const [reading] =
-    /^[+-]?\d{1,2}(?:\.\d+)?(?![\d.])/.exec(text.replace(',', '.').replace(/[–−]/, '-')) ?? [];
+    /^[+-]?\d{1,2}(?:\.\d+)?(?![\d.])/.exec(text.replace(/^([^.,]*),(?=\d)/, '$1.').replace(/[–−]/, '-')) ??
+    [];
   if (!reading) throw new Unreadable(`The wind ${quoted(text)} is not a number like +1.2`);
   return Number(reading) + 0;
 }
