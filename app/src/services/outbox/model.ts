@@ -55,7 +55,7 @@ export interface Draft extends OfEvent {
   /** A row with nothing to save yet, such as an athlete just put on the sheet. */
   blank?: TypedRow;
   /** The row and the event's version when typing began, so that a change made meanwhile is a clash. */
-  began?: { row: TypedRow | null; baseVersion: number };
+  began?: { row: TypedRow; baseVersion: number };
 }
 
 export interface OutboxState {

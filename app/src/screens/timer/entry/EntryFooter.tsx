@@ -9,6 +9,7 @@ import { column, spacing, useTheme } from '../../../theme';
 import { errorMessage } from '../../../utils/errorMessage';
 import { useDesk } from './desk/context';
 import type { EntrySheet } from './desk/entrySheet';
+import { firstUnsentLine, sendWhatWasTooLate } from './desk/unsent';
 import { STATE_LOOKS } from './lines/LineState';
 
 interface EntryFooterProps {
@@ -49,10 +50,10 @@ export function EntryFooter({ sheet, onPublish }: EntryFooterProps): ReactElemen
     </>
   );
   const showUnsent = (): void => {
-    const line = desk.firstUnsentLine();
+    const line = firstUnsentLine(desk);
     if (line) cursor.moveTo(line);
   };
-  const correct = (): void => reopen.mutate({ id: event.id }, { onSuccess: () => desk.sendWhatWasTooLate() });
+  const correct = (): void => reopen.mutate({ id: event.id }, { onSuccess: () => sendWhatWasTooLate(desk) });
 
   return (
     <View

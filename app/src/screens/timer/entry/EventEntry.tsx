@@ -1,17 +1,19 @@
 import type { MeetSnapshot } from '@tfr/contract/feed';
 import { partsOf, type MeetEvent } from '@tfr/rules';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton, Screen } from '../../../components';
 import type { Outbox } from '../../../services/outbox/outbox';
-import { column, spacing } from '../../../theme';
+import { column, spacing, useTheme } from '../../../theme';
 import { eventTitle } from '../../../utils/wording';
 import { ChutePanel } from './chute/ChutePanel';
 import { DeskContext } from './desk/context';
 import { Cursor } from './desk/cursor';
 import { Desk } from './desk/desk';
+import { saveTypedMark } from './desk/edits';
+import { keepTextInReach } from './desk/unsent';
 import { DetailsSheet } from './details/DetailsSheet';
 import { EntryFooter } from './EntryFooter';
 import { AthleteFinder } from './finder/AthleteFinder';
@@ -32,13 +34,28 @@ interface EventEntryProps {
 
 export function EventEntry({ outbox, snapshot, event, refetch, onOpenEvent }: EventEntryProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [context] = useState(() => ({ desk: new Desk(outbox, snapshot, event), cursor: new Cursor() }));
   const { desk, cursor } = context;
   useLayoutEffect(() => desk.follow(snapshot, event), [desk, snapshot, event]);
   const sheet = useStore(outbox.store, (state) => desk.sheetOf(state, snapshot, event));
+  useEffect(() => keepTextInReach(desk), [desk, sheet]);
   const detailed = sheet.lineByKey.get(useStore(cursor.store, ({ detailsOf }) => detailsOf ?? ''));
   const [shown, show] = useState<'publish' | 'history'>();
   const close = (): void => show(undefined);
+  // On a phone a tap leaves the focus in the field, so its text is saved here.
+  const finishTyping = (): void => {
+    saveTypedMark(desk, cursor.lastLine ?? '');
+    Keyboard.dismiss();
+  };
+  const goTo = (other: MeetEvent | undefined): void => {
+    finishTyping();
+    if (other) onOpenEvent(other.id);
+  };
+  const startPublishing = (): void => {
+    finishTyping();
+    show('publish');
+  };
 
   const parts = partsOf(event, snapshot.events);
   const position = snapshot.events.indexOf(event);
@@ -51,13 +68,13 @@ export function EventEntry({ outbox, snapshot, event, refetch, onOpenEvent }: Ev
         icon="chevron-back"
         label={t('entry.previous')}
         disabled={!previous}
-        onPress={() => previous && onOpenEvent(previous.id)}
+        onPress={() => goTo(previous)}
       />
       <IconButton
         icon="chevron-forward"
         label={t('entry.next')}
         disabled={!next}
-        onPress={() => next && onOpenEvent(next.id)}
+        onPress={() => goTo(next)}
       />
     </>
   );
@@ -69,7 +86,7 @@ export function EventEntry({ outbox, snapshot, event, refetch, onOpenEvent }: Ev
           {parts.length === 0 && event.status !== 'official' && (
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              style={styles.adder}
+              style={[styles.adder, { backgroundColor: colors.surface, borderColor: colors.border }]}
               contentContainerStyle={styles.adderContent}
             >
               <Adder sheet={sheet} />
@@ -80,7 +97,7 @@ export function EventEntry({ outbox, snapshot, event, refetch, onOpenEvent }: Ev
           ) : (
             <LineList sheet={sheet} header={<SheetHeader sheet={sheet} />} />
           )}
-          <EntryFooter sheet={sheet} onPublish={() => show('publish')} />
+          <EntryFooter sheet={sheet} onPublish={startPublishing} />
         </Screen>
       </KeyboardAvoidingView>
       {detailed && (
@@ -103,6 +120,6 @@ export function EventEntry({ outbox, snapshot, event, refetch, onOpenEvent }: Ev
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  adder: { flexGrow: 0 },
-  adderContent: { ...column, gap: spacing.xs, padding: spacing.md, paddingBottom: spacing.xs },
+  adder: { flexGrow: 0, borderBottomWidth: 1 },
+  adderContent: { ...column, gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

@@ -28,7 +28,7 @@ export function KeypadField({ style, onFocus, ...field }: TextFieldProps): React
         if (IS_WEB) (event.target as unknown as HTMLInputElement).select();
         onFocus?.(event);
       }}
-      style={[styles.figure, style]}
+      style={[!!field.value && styles.figure, style]}
       {...field}
     />
   );

@@ -1,9 +1,10 @@
-import { measureOf } from '@tfr/rules';
+import { findById, measureOf } from '@tfr/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow, EventStatusBadge, Notice } from '../../../components';
 import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useOutboxState } from '../../../hooks/useOutbox';
 import { lineOf } from '../../../services/outbox/changes';
 import { spacing } from '../../../theme';
 import { errorMessage } from '../../../utils/errorMessage';
@@ -23,6 +24,11 @@ export function SheetHeader({ sheet }: { sheet: EntrySheet }): ReactElement {
   const { event, saves, lineByKey, roster } = sheet;
   const lineless = saves.filter(
     ({ stop, changes: [first] }) => stop && !(first && lineByKey.has(lineOf(first))),
+  );
+
+  const ofDeletedEvents = useOutboxState((state) => state.saves).filter(
+    ({ stop, meetId, eventId }) =>
+      stop && meetId === event.meetId && !findById(desk.snapshot.events, eventId),
   );
 
   return (
@@ -49,7 +55,7 @@ export function SheetHeader({ sheet }: { sheet: EntrySheet }): ReactElement {
         )}
       </View>
       {unofficial.error && <Notice tint="error" message={errorMessage(unofficial.error)} />}
-      {lineless.map((save) => (
+      {[...lineless, ...ofDeletedEvents].map((save) => (
         <StopNotice key={save.id} save={save} roster={roster} standsAlone />
       ))}
     </>

@@ -39,10 +39,13 @@ export const splitPointName = (mile: number, t: TFunction): string =>
     : t('entry.km', { km: Number(((mile * METRES_PER_MILE) / 1000).toFixed(2)) });
 
 /** "#412 · Alder High". */
-export function whoIs(competitor: Competitor, roster: Roster, t: TFunction): string {
+export function whoIs(competitor: Competitor, roster: Roster, t: TFunction, isShort = false): string {
   const bib = findById(roster.athletes, competitor.athleteId)?.bib;
   const school = findById(roster.schools, schoolIdOf(competitor, roster));
-  return dotted(bib && t('entry.bib', { bib }), !competitor.relay && school?.name);
+  return dotted(
+    bib && t('entry.bib', { bib }),
+    !competitor.relay && ((isShort && school?.abbrev) || school?.name),
+  );
 }
 
 export const nameOf = (athleteId: string, roster: Roster): string => competitorName({ athleteId }, roster);
@@ -60,8 +63,13 @@ export function extrasOf(row: TypedRow, roster: Roster, t: TFunction): string[] 
   ].flatMap((part) => part || []);
 }
 
-/** Every typed field, for comparing two states of a row. */
-export function rowInWords(row: TypedRow | null, roster: Roster, t: TFunction): string {
+/** The typed fields of a row that is shown beside `other`. Heat and lane are said only where they differ. */
+export function rowInWords(
+  row: TypedRow | null,
+  other: TypedRow | null,
+  roster: Roster,
+  t: TFunction,
+): string {
   if (!row) return t('entry.line.noRow');
   const { markText, place, tied, wind, heat, lane, multiPoints } = row;
   return sentence(
@@ -69,8 +77,8 @@ export function rowInWords(row: TypedRow | null, roster: Roster, t: TFunction): 
     place !== undefined && t('entry.line.place', { place }),
     tied && t('entry.line.tied'),
     wind !== undefined && t('entry.wind.reading', { wind: formatWind(wind) }),
-    heat !== undefined && t('entry.heat', { heat }),
-    lane !== undefined && t('entry.lane', { lane }),
+    heat !== undefined && other && heat !== other.heat && t('entry.heat', { heat }),
+    lane !== undefined && other && lane !== other.lane && t('entry.lane', { lane }),
     multiPoints !== undefined && t('common.pts', { count: multiPoints, points: multiPoints }),
     ...extrasOf(row, roster, t),
   );

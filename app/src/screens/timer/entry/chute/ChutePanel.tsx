@@ -2,11 +2,12 @@ import { athleteName, type Athlete } from '@tfr/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button, Notice, Text } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { dotted, ordinal } from '../../../../utils/wording';
 import { nextPlace } from '../desk/chute';
-import { useCursorStop } from '../desk/context';
+import { useCursorStop, useDesk } from '../desk/context';
 import type { EntrySheet } from '../desk/entrySheet';
 import { AthleteChoices } from '../finder/AthleteChoices';
 import { BibOrNameField } from '../finder/BibOrNameField';
@@ -19,8 +20,24 @@ import { spelledOut, whoIs } from '../wording';
 import { ChutePoints } from './ChutePoints';
 import { CHUTE_TIME, useChute } from './useChute';
 
-/** Bib, time, Enter: each runner takes the next place. A typed place puts a missed runner in. */
+/** It folds away while a line is edited, which a phone has no room for beside its keyboard. */
 export function ChutePanel({ sheet }: { sheet: EntrySheet }): ReactElement {
+  const { t } = useTranslation();
+  const { cursor } = useDesk();
+  const isOnALine = useStore(cursor.store, ({ line }) => line !== undefined);
+  if (!isOnALine) return <ChuteFields sheet={sheet} />;
+  return (
+    <Button
+      variant="secondary"
+      icon="flag-outline"
+      label={t('entry.chute.back')}
+      onPress={() => cursor.leaveLines()}
+    />
+  );
+}
+
+/** Bib, time, Enter: each runner takes the next place. A typed place puts a missed runner in. */
+function ChuteFields({ sheet }: { sheet: EntrySheet }): ReactElement {
   const { t } = useTranslation();
   const chute = useChute();
   const timeInput = useCursorStop(CHUTE_TIME);

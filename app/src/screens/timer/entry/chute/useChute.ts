@@ -39,7 +39,8 @@ export function useChute(): Chute {
 
   function set(fields: Partial<Fields>): void {
     setSnag(undefined);
-    desk.keep(CHUTE_SLOT, { fields: { ...latest(), ...fields } });
+    const next = { ...latest(), ...fields };
+    desk.keep(CHUTE_SLOT, { fields: next, line: next.bib || next.time ? CHUTE_SLOT : undefined });
   }
 
   function stopAt(field: string, reason: Snag): undefined {
@@ -76,6 +77,7 @@ export function useChute(): Chute {
     if (message) return stopAt(CHUTE_TIME, { kind: 'problem', message });
     set({ bib: '', athleteId: '', time: '', place: '' });
     cursor.focus(FINDER);
+    cursor.reveal(runner.id);
   }
 
   function save(runner: Athlete, time: string, { mile, place: placeText }: Fields): string | undefined {

@@ -10,6 +10,8 @@ export class Cursor {
   private readonly followers = new Set<(key: string) => void>();
   private wanted?: string;
   private found?: string;
+  /** Outlasts the highlight, so that a new line can join this one's heat. */
+  lastLine?: string;
 
   attach(key: string, input: TextInput): () => void {
     this.inputs.set(key, input);
@@ -25,13 +27,23 @@ export class Cursor {
 
   arriveAt(line: string, scroll: boolean): void {
     this.wanted = undefined;
+    this.lastLine = line;
     this.store.setState({ line });
-    if (scroll) this.followers.forEach((reveal) => reveal(line));
+    if (scroll) this.reveal(line);
   }
 
   moveTo(key: string): void {
     this.focus(key);
-    this.followers.forEach((reveal) => reveal(key));
+    this.reveal(key);
+  }
+
+  reveal(line: string): void {
+    this.followers.forEach((scrollTo) => scrollTo(line));
+  }
+
+  leaveLines(): void {
+    this.store.setState({ line: undefined });
+    this.focus(FINDER);
   }
 
   moveToFound(key: string): void {
@@ -43,8 +55,8 @@ export class Cursor {
   moveOn(from: string, next: string | undefined): void {
     const wasFound = this.found === from;
     this.found = undefined;
-    if (next && !wasFound) return this.moveTo(next);
-    this.focus(FINDER);
+    if (next && !wasFound) this.moveTo(next);
+    else this.leaveLines();
   }
 
   showDetails(detailsOf: string | undefined): void {

@@ -7,7 +7,7 @@ import { changedFields, essentials, replay, saysTheSame } from '../../../../serv
 import type { Draft, Newcomers, OutboxState, RowChange } from '../../../../services/outbox/model';
 import type { Outbox } from '../../../../services/outbox/outbox';
 import { newId } from '../../../../utils/newId';
-import { blankRow, buildSheet, type EntrySheet } from './entrySheet';
+import { buildSheet, type EntrySheet } from './entrySheet';
 import { holdingOf } from './holding';
 import { rowsWithChanges } from './overlay';
 import { blankSlot, UNIT_SLOT } from './slots';
@@ -73,6 +73,12 @@ export class Desk {
     return this.outbox.store.getState().drafts[this.draftId(slot)];
   }
 
+  get drafts(): Draft[] {
+    return Object.values(this.outbox.store.getState().drafts).filter(
+      ({ eventId }) => eventId === this.event.id,
+    );
+  }
+
   keep(slot: string, content: Pick<Draft, 'fields' | 'line' | 'blank' | 'began'>): void {
     this.outbox.keepDraft({ ...content, ...this.ofEvent, id: this.draftId(slot) });
   }
@@ -80,20 +86,12 @@ export class Desk {
   /** Keeps text typed on a line, with what the line held when the typing began. */
   keepTyping(slot: string, line: string, fields: Draft['fields']): void {
     const row = this.sheet.lineByKey.get(line)?.row;
-    const now = { row: row?.id ? essentials(row) : null, baseVersion: this.event.version };
+    const now = row && { row: essentials(row), baseVersion: this.event.version };
     this.keep(slot, { fields, line, began: this.draft(slot)?.began ?? now });
   }
 
   drop(slot: string): void {
     this.outbox.dropDraft(this.draftId(slot));
-  }
-
-  /** Once the event is published, only unsent text is worth keeping. */
-  tidy(): void {
-    for (const { id, eventId, line } of Object.values(this.outbox.store.getState().drafts)) {
-      if (eventId === this.event.id && !line) this.outbox.dropDraft(id);
-    }
-    this.forgetSteps();
   }
 
   forgetSteps(): void {
@@ -107,25 +105,6 @@ export class Desk {
 
   welcome(newcomers: Newcomers): void {
     void this.outbox.add({ ...this.ofEvent, id: newId(), changes: [], newcomers });
-  }
-
-  /** One that needs the timer comes before one that only waits. */
-  firstUnsentLine(): string | undefined {
-    const { lines } = this.sheet;
-    const drafts = Object.values(this.outbox.store.getState().drafts);
-    const typedOn = new Set(
-      drafts.filter(({ eventId }) => eventId === this.event.id).map(({ line }) => line),
-    );
-    return (
-      lines.find(({ key, unsent }) => unsent?.stop || typedOn.has(key)) ?? lines.find(({ unsent }) => unsent)
-    )?.key;
-  }
-
-  /** After a reopening: the saves that were refused because the event was official. */
-  sendWhatWasTooLate(): void {
-    for (const { id, stop } of this.sheet.saves) {
-      if (stop?.kind === 'refused' && stop.official) void this.outbox.sendAgain(id);
-    }
   }
 
   /** Saves each group of edits all or none, as one step that can be undone. */
@@ -190,8 +169,9 @@ export class Desk {
     const change = { id, before: current, after, baseVersion: this.event.version, insert: insert && true };
     if (!began || !current || !after) return change;
     // If a field being typed was changed meanwhile, the older base has the server report the clash.
-    const theirFields = changedFields(began.row ?? blankRow(current), current);
+    const theirFields = changedFields(began.row, current);
     const isOvertaken = changedFields(current, after).some((field) => theirFields.includes(field));
-    return isOvertaken ? { ...change, before: began.row, baseVersion: began.baseVersion } : change;
+    const before = began.row.id ? began.row : null;
+    return isOvertaken ? { ...change, before, baseVersion: began.baseVersion } : change;
   }
 }

@@ -4,28 +4,19 @@ import {
   competitorName,
   markOf,
   measureOf,
-  windCounts,
   type Competitor,
   type EnteredRow,
 } from '@tfr/rules';
-import { placesFollowing, putFirst, readKeyedWind, tie, untie } from '@tfr/rules/entry';
+import { placesFollowing, putFirst, readKeyedMark, tie, untie } from '@tfr/rules/entry';
 import { checkRow } from '@tfr/rules/scoring';
 import { t } from 'i18next';
 import { dotted } from '../../../../utils/wording';
 import { hasResult, type Desk, type Edit } from './desk';
-import { blankRow, type EntrySheet, type Line } from './entrySheet';
+import { blankRow, type Line } from './entrySheet';
 import { blankSlot, detailsSlot, formerSlot, markSlot, pointsSlot, windSlot } from './slots';
+import { windIsPerHeat, windOfHeat } from './wind';
 
 const asEdits = (rows: EnteredRow[]): Edit[] => rows.map((row) => ({ row }));
-
-/** A jump has a reading of its own. */
-export const windIsPerHeat = ({ event }: EntrySheet): boolean =>
-  windCounts(event) && measureOf(event) === 'time';
-
-export function windOfHeat(desk: Desk, heat: number | undefined): number | undefined {
-  const measured = desk.sheet.rows.find((row) => row.heat === heat && row.wind !== undefined);
-  return measured?.wind ?? readKeyedWind(desk.draft(windSlot(heat))?.fields.text ?? '');
-}
 
 /** Changes a line's fields. Gives the reason instead where the row could not be saved so. */
 export function changeLine(
@@ -52,15 +43,21 @@ export function changeLine(
     what,
     moved.length > 0 && t('entry.steps.moved', { count: moved.length }),
   );
-  const losesItsPlace = row.exhibition || markOf(row.markText, measureOf(sheet.event)).status !== 'ok';
-  if (line.result?.status === 'ok' && losesItsPlace) {
-    desk.keep(formerSlot(key), {
-      fields: { markText: line.row.markText, place: `${line.result.place ?? ''}` },
-    });
-  }
+  rememberFormerMark(desk, line, row);
   desk.apply(label, [{ row, began }, ...asEdits(moved)]);
   if (competitorKey(row) !== key) desk.drop(blankSlot(key));
+  // A reading that waited for the heat's first row is on that row now.
+  if (hasResult(row) && !desk.draft(windSlot(row.heat))?.line) desk.drop(windSlot(row.heat));
   return undefined;
+}
+
+function rememberFormerMark(desk: Desk, { key, row: before, result }: Line, after: EnteredRow): void {
+  const isOut = ({ markText }: EnteredRow): boolean =>
+    !['ok', 'pending'].includes(markOf(markText, measureOf(desk.sheet.event)).status);
+  if (isOut(before) && isOut(after)) return;
+  if (isOut(after) || (after.exhibition && !before.exhibition)) {
+    desk.keep(formerSlot(key), { fields: { markText: before.markText, place: `${result?.place ?? ''}` } });
+  } else if (!after.exhibition) desk.drop(formerSlot(key));
 }
 
 const formerPlace = (desk: Desk, { key, row }: Line): number | undefined =>
@@ -74,11 +71,23 @@ export function setMark(desk: Desk, key: string, markText: string): string | und
   return problem;
 }
 
-/** A status that the line has already comes off again, and the mark that it replaced comes back. */
-export function toggleStatus(desk: Desk, key: string, label: string): void {
+/** Saves a line's typed mark if it raises no question, as leaving its field does. */
+export function saveTypedMark(desk: Desk, key: string): void {
+  const text = desk.draft(markSlot(key))?.fields.text;
+  const reading = text === undefined ? undefined : readKeyedMark(text, desk.sheet.event, desk.unit);
+  if (reading?.kind === 'read') setMark(desk, key, reading.markText);
+}
+
+/**
+ * A status that the line has already comes off again, and the mark that it replaced comes back. False where
+ * this device never saw that mark.
+ */
+export function toggleStatus(desk: Desk, key: string, label: string): boolean {
   const { event, lineByKey } = desk.sheet;
   const isOn = lineByKey.get(key)?.result?.status === markOf(label, measureOf(event)).status;
-  setMark(desk, key, isOn ? (desk.draft(formerSlot(key))?.fields.markText ?? '') : label);
+  const markText = isOn ? desk.draft(formerSlot(key))?.fields.markText : label;
+  if (markText !== undefined) setMark(desk, key, markText);
+  return markText !== undefined;
 }
 
 export function setTied(desk: Desk, key: string, tied: boolean): void {
@@ -113,16 +122,4 @@ export function addLine(desk: Desk, competitor: Competitor, heat: number | undef
   const blank = blankRow({ ...competitor, heat });
   if (!desk.sheet.lineByKey.has(key)) desk.keep(blankSlot(key), { fields: {}, blank });
   return key;
-}
-
-/** The reading goes on each row of the heat. Until it has one, the text waits on the device. */
-export function setHeatWind(desk: Desk, heat: number | undefined): void {
-  const slot = windSlot(heat);
-  const text = desk.draft(slot)?.fields.text;
-  const wind = readKeyedWind(text ?? '');
-  if (text === undefined || (wind === undefined && text.trim())) return;
-  const rows = desk.sheet.rows.filter((row) => row.heat === heat);
-  desk.apply(t('entry.wind.label'), ...rows.map((row) => [{ row: { ...row, wind } }]));
-  if (rows.length || wind === undefined) desk.drop(slot);
-  else desk.keep(slot, { fields: { text } });
 }

@@ -4,12 +4,13 @@ import { readKeyedSplit } from '@tfr/rules/entry';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Sheet, SwitchRow, Text } from '../../../../components';
+import { Button, Notice, Sheet, SwitchRow } from '../../../../components';
 import { FieldRow, TextInput } from '../../form';
 import { SubmitContext } from '../../form/field';
 import { splitPoints } from '../desk/chute';
 import { useDesk, useDraft } from '../desk/context';
-import { removeLine, windIsPerHeat } from '../desk/edits';
+import { removeLine } from '../desk/edits';
+import { windIsPerHeat } from '../desk/wind';
 import type { EntrySheet, Line } from '../desk/entrySheet';
 import { detailsSlot } from '../desk/slots';
 import { WindField } from '../WindField';
@@ -60,27 +61,23 @@ export function DetailsSheet({ line, sheet, onClose }: DetailsSheetProps): React
   return (
     <Sheet visible title={competitorName(row, roster)} onClose={onClose} footer={footer}>
       <SubmitContext value={save}>
-        <FieldRow>
-          <TextInput
-            {...whole}
-            name="place"
-            label={t('entry.details.place')}
-            placeholder={`${result?.place ?? ''}`}
-          />
-          {!isChute && (
+        <TextInput
+          {...whole}
+          name="place"
+          label={t('entry.details.place')}
+          hint={t('entry.details.placeHint')}
+          placeholder={`${result?.place ?? ''}`}
+        />
+        {!isChute && (
+          <FieldRow>
             <TextInput
               {...whole}
               name="heat"
               label={t(event.kind === 'field' ? 'entry.details.flight' : 'entry.details.heat')}
             />
-          )}
-          {!isChute && event.kind !== 'field' && (
-            <TextInput {...whole} name="lane" label={t('entry.details.lane')} />
-          )}
-        </FieldRow>
-        <Text variant="caption" tone="muted">
-          {t('entry.details.placeHint')}
-        </Text>
+            {event.kind !== 'field' && <TextInput {...whole} name="lane" label={t('entry.details.lane')} />}
+          </FieldRow>
+        )}
         {miles.map((mile) => (
           <TextInput
             key={mile}

@@ -6,7 +6,7 @@ import { addLine } from '../desk/edits';
 /** A new line joins the heat that the timer is working on. */
 export function goToCompetitor(desk: Desk, cursor: Cursor, competitor: Competitor): void {
   const { lineByKey, lines } = desk.sheet;
-  const current = lineByKey.get(cursor.store.getState().line ?? '') ?? lines.at(-1);
+  const current = lineByKey.get(cursor.lastLine ?? '') ?? lines.at(-1);
   const key = addLine(desk, competitor, current?.row.heat);
   cursor.moveToFound(key);
 }

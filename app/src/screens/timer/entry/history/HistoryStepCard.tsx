@@ -16,8 +16,8 @@ function changeInWords({ before, after }: HistoryStep['rows'][number], roster: R
   );
   return t(`entry.history.${!before ? 'added' : !after ? 'removed' : 'changed'}`, {
     name: was === name ? name : `${was} → ${name}`,
-    before: rowInWords(before, roster, t),
-    after: rowInWords(after, roster, t),
+    before: rowInWords(before, after, roster, t),
+    after: rowInWords(after, before, roster, t),
   });
 }
 

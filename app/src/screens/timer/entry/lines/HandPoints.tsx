@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../../components';
+import { spacing } from '../../../../theme';
 import { useCursorStop, useDesk, useDraft } from '../desk/context';
 import { changeLine } from '../desk/edits';
 import type { Line } from '../desk/entrySheet';
@@ -33,24 +35,28 @@ export function HandPoints({ line: { key, row }, name, onDone }: HandPointsProps
   }
 
   return (
-    <KeypadField
-      ref={input}
-      hideLabel
-      label={t('entry.line.pointsFor', { name })}
-      placeholder={t('entry.line.points')}
-      inputMode="numeric"
-      value={text}
-      error={readWholeNumber(text, 0) === null ? t('entry.details.wholeNumber') : undefined}
-      onChangeText={(typed) => desk.keepTyping(slot, key, { text: typed })}
-      onBlur={commit}
-      onSubmitEditing={() => commit() && onDone()}
-      containerStyle={styles.field}
-      style={styles.digits}
-    />
+    <View style={styles.line}>
+      <Text tone="secondary">{t('entry.details.points')}</Text>
+      <KeypadField
+        ref={input}
+        hideLabel
+        label={t('entry.line.pointsFor', { name })}
+        placeholder={t('entry.line.points')}
+        inputMode="numeric"
+        value={text}
+        error={readWholeNumber(text, 0) === null ? t('entry.details.wholeNumber') : undefined}
+        onChangeText={(typed) => desk.keepTyping(slot, key, { text: typed })}
+        onBlur={commit}
+        onSubmitEditing={() => commit() && onDone()}
+        containerStyle={styles.field}
+        style={styles.digits}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { width: '36%', maxWidth: 180, alignSelf: 'flex-end' },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.md },
+  field: { width: '36%', maxWidth: 180 },
   digits: { textAlign: 'right' },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SectionHeading } from '../../../../components';
 import { useDesk, useDraft } from '../desk/context';
-import { setHeatWind, windIsPerHeat } from '../desk/edits';
+import { setHeatWind, windIsPerHeat } from '../desk/wind';
 import type { EntrySheet } from '../desk/entrySheet';
 import { windSlot } from '../desk/slots';
 import { WindField } from '../WindField';

@@ -1,12 +1,13 @@
 import { disciplineOf, markOf, measureOf, type MeetEvent } from '@tfr/rules';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Chip } from '../../../../components';
+import { Button, Chip, Notice } from '../../../../components';
 import { spacing } from '../../../../theme';
-import { useDesk } from '../desk/context';
-import { changeLine, setTied, toggleStatus } from '../desk/edits';
+import { useDesk, useDraft } from '../desk/context';
+import { changeLine, saveTypedMark, setTied, toggleStatus } from '../desk/edits';
 import type { Line } from '../desk/entrySheet';
+import { markSlot } from '../desk/slots';
 
 interface LineActionsProps {
   line: Line;
@@ -25,30 +26,45 @@ export function LineActions({ line, event, hasUnsavedDetails, onNext }: LineActi
   const { t } = useTranslation();
   const { desk, cursor } = useDesk();
   const { key, row, result } = line;
+  const isTyping = !!useDraft(markSlot(key));
+  const [needsMark, setNeedsMark] = useState(false);
+  // On a phone a tap leaves the focus in the field, so its text is saved here.
+  const afterMark = (act: () => unknown) => (): void => {
+    saveTypedMark(desk, key);
+    act();
+  };
+  const toggle = (label: string): void => {
+    const isDone = toggleStatus(desk, key, label);
+    setNeedsMark(!isDone);
+    if (!isDone) cursor.focus(key);
+  };
   return (
     <View>
+      {needsMark && result?.status !== 'ok' && <Notice message={t('entry.line.typeMark')} />}
       <View style={styles.chips}>
         {statusLabels(event).map((label) => (
           <Chip
             key={label}
             label={label}
             selected={result?.status === markOf(label, measureOf(event)).status}
-            onPress={() => toggleStatus(desk, key, label)}
+            onPress={afterMark(() => toggle(label))}
             style={styles.chip}
           />
         ))}
         <Chip
           label={t('entry.line.tie')}
           selected={!!row.tied}
-          disabled={!result?.place}
-          onPress={() => setTied(desk, key, !row.tied)}
+          disabled={!result?.place && !isTyping}
+          onPress={afterMark(() => setTied(desk, key, !row.tied))}
           style={styles.chip}
         />
         <Chip
           label={t('entry.line.exhibitionShort')}
           aria-label={t('entry.line.exhibition')}
           selected={!!row.exhibition}
-          onPress={() => changeLine(desk, key, { exhibition: !row.exhibition }, t('entry.line.exhibition'))}
+          onPress={afterMark(() =>
+            changeLine(desk, key, { exhibition: !row.exhibition }, t('entry.line.exhibition')),
+          )}
           style={styles.chip}
         />
       </View>
@@ -57,7 +73,7 @@ export function LineActions({ line, event, hasUnsavedDetails, onNext }: LineActi
           variant="secondary"
           icon="options-outline"
           label={t(hasUnsavedDetails ? 'entry.line.unsavedDetails' : 'entry.line.details')}
-          onPress={() => cursor.showDetails(key)}
+          onPress={afterMark(() => cursor.showDetails(key))}
           style={styles.button}
         />
         <Button

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'r
 import { useTranslation } from 'react-i18next';
 import { EmptyState, List } from '../../../../components';
 import { useDesk } from '../desk/context';
-import { windIsPerHeat } from '../desk/edits';
+import { windIsPerHeat } from '../desk/wind';
 import type { EntrySheet, Line } from '../desk/entrySheet';
 import { windSlot } from '../desk/slots';
 import { HeatHeading } from './HeatHeading';

@@ -10,7 +10,7 @@ import { lineOf } from '../../../../services/outbox/changes';
 import { spacing } from '../../../../theme';
 import { dotted, pointsText, sentence } from '../../../../utils/wording';
 import { useCursorStop, useDesk, useDraft } from '../desk/context';
-import { windIsPerHeat } from '../desk/edits';
+import { windIsPerHeat } from '../desk/wind';
 import type { EntrySheet, Line } from '../desk/entrySheet';
 import { detailsSlot, pointsSlot } from '../desk/slots';
 import { KeypadField } from '../KeypadField';
@@ -42,6 +42,8 @@ export const LineRow = memo(function LineRow({ line, sheet }: LineRowProps): Rea
   const [name, measure] = [competitorName(row, roster), measureOf(event)];
   const asksPoints = event.kind === 'multi_part' && needsHandPoints(event);
 
+  const showsPoints = isOpen && ((asksPoints && result?.status === 'ok') || hasUnsavedPoints);
+
   const moveOn = (): void => {
     const { lines } = desk.sheet;
     cursor.moveOn(key, lines[lines.findIndex((each) => each.key === key) + 1]?.key);
@@ -60,19 +62,21 @@ export const LineRow = memo(function LineRow({ line, sheet }: LineRowProps): Rea
     finish();
   };
 
-  const detail = dotted(row.lane !== undefined && t('entry.lane', { lane: row.lane }), whoIs(row, roster, t));
+  const lane = measure === 'time' ? row.lane : undefined;
+  const detail = dotted(!!lane && t('entry.lane', { lane }), whoIs(row, roster, t, !!lane));
   const extras = dotted(
     result?.placeTyped && event.kind !== 'xc' && t('entry.line.placeTyped'),
     row.wind !== undefined &&
       !windIsPerHeat(sheet) &&
       t('entry.wind.reading', { wind: formatWind(row.wind) }),
     event.kind === 'multi_part' &&
+      !showsPoints &&
       typeof result?.multiPoints === 'number' &&
       pointsText(result.multiPoints, t),
     ...extrasOf(row, roster, t),
   );
   const stopped = unsent?.stop && unsent.changes[0] && lineOf(unsent.changes[0]) === key ? unsent : undefined;
-  const problem = typing.problem ?? line.placeProblem;
+  const problem = typing.problem ?? (stopped ? undefined : line.placeProblem);
   const place = result?.place ? t('entry.line.place', { place: result.place }) : undefined;
 
   return (
@@ -92,6 +96,7 @@ export const LineRow = memo(function LineRow({ line, sheet }: LineRowProps): Rea
               line={line}
               measure={measure}
               reading={typing.reading}
+              isCurrent={isCurrent}
               hasText={hasUnsavedDetails || hasUnsavedPoints}
             />
           </View>
@@ -124,9 +129,7 @@ export const LineRow = memo(function LineRow({ line, sheet }: LineRowProps): Rea
           <MarkQuestion reading={typing.reading} measure={measure} onAnswer={finish} />
         )}
         {!!problem && <Notice tint="error" message={problem} />}
-        {isOpen && ((asksPoints && result?.status === 'ok') || hasUnsavedPoints) && (
-          <HandPoints line={line} name={name} onDone={moveOn} />
-        )}
+        {showsPoints && <HandPoints line={line} name={name} onDone={moveOn} />}
         {stopped && <StopNotice save={stopped} roster={roster} />}
         {(isCurrent || hasUnsavedDetails) && (
           <LineActions line={line} event={event} hasUnsavedDetails={hasUnsavedDetails} onNext={finish} />

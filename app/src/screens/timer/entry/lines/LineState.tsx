@@ -19,12 +19,13 @@ interface LineStateProps {
   line: Line;
   measure: Measure;
   reading: KeyedMark | undefined;
+  isCurrent: boolean;
   /** Other text on the line is not saved. */
   hasText: boolean;
 }
 
 /** How the keys read while they are typed, and afterwards whether the server has the row. */
-export function LineState({ line, measure, reading, hasText }: LineStateProps): ReactElement {
+export function LineState({ line, measure, reading, isCurrent, hasText }: LineStateProps): ReactElement {
   const { t } = useTranslation();
   const { tints } = useTheme().colors;
   const sent = line.unsent ? (line.unsent.stop ? 'stopped' : 'waiting') : line.result && 'saved';
@@ -38,7 +39,9 @@ export function LineState({ line, measure, reading, hasText }: LineStateProps): 
     <View style={styles.state}>
       <Icon name={STATE_LOOKS[state].icon} size={14} color={color} />
       <Text variant="caption" weight={600} tabular style={[styles.words, { color }]}>
-        {mark ? t('entry.mark.reads', { mark }) : t(`entry.state.${state}`)}
+        {mark
+          ? t(isCurrent ? 'entry.mark.reads' : 'entry.mark.readsUnsaved', { mark })
+          : t(`entry.state.${state}`)}
       </Text>
     </View>
   );

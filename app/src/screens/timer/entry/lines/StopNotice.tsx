@@ -24,17 +24,19 @@ export function StopNotice({ save, roster, standsAlone }: StopNoticeProps): Reac
   const nameIn = ({ after, before }: RowChange): string => competitorName(after ?? before ?? {}, roster);
   const contents = [
     ...(newcomers?.athletes.map(athleteName) ?? []),
-    ...changes.map((change) => `${nameIn(change)}: ${rowInWords(change.after, roster, t)}`),
+    ...changes.map((change) => `${nameIn(change)}: ${rowInWords(change.after, change.before, roster, t)}`),
   ];
   const reasons =
     stop.kind === 'clash'
       ? changes.flatMap((change) => {
           const theirs = stop.theirs[change.id];
           if (theirs === undefined) return [];
-          const [mine = '', other = ''] = [replay(change, theirs), theirs].map((row) =>
-            rowInWords(row, roster, t),
-          );
-          return t('entry.stop.values', { name: nameIn(change), mine, theirs: other });
+          const mine = replay(change, theirs);
+          return t('entry.stop.values', {
+            name: nameIn(change),
+            mine: rowInWords(mine, theirs, roster, t),
+            theirs: rowInWords(theirs, mine, roster, t),
+          });
         })
       : [...(standsAlone ? contents : []), stop.kind === 'held' ? t('entry.stop.held') : stop.message];
   const together = changes.length > 1 ? [t('entry.stop.together', { count: changes.length - 1 })] : [];

@@ -1,7 +1,7 @@
 import { findById, type EventResults, type Roster } from '@tfr/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RankingRow, SectionHeading, Text } from '../../../../components';
+import { Notice, RankingRow, SectionHeading, Text } from '../../../../components';
 import { ordinal, pointsText, sentence } from '../../../../utils/wording';
 import { ResultLine } from '../ResultLine';
 
@@ -11,6 +11,7 @@ export function PointsToAward({ results, roster }: { results: EventResults; rost
   const { t } = useTranslation();
   const scorers = results.rows.filter(({ points }) => points > 0);
   const teams = results.teams?.filter(({ place }) => place !== null) ?? [];
+  if (results.rows.length === 0) return <Notice tint="warning" message={t('entry.publish.noRows')} />;
   if (scorers.length + teams.length === 0) return <Text tone="secondary">{t('entry.publish.noPoints')}</Text>;
   return (
     <>

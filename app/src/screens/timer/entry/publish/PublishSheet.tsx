@@ -10,6 +10,7 @@ import { errorMessage } from '../../../../utils/errorMessage';
 import { eventTitle } from '../../../../utils/wording';
 import { useDesk } from '../desk/context';
 import type { EntrySheet } from '../desk/entrySheet';
+import { firstUnsentLine, tidyAfterPublishing } from '../desk/unsent';
 import { PointsToAward } from './PointsToAward';
 import { PublishChecks } from './PublishChecks';
 import { previewPublish } from './publishPreview';
@@ -42,7 +43,7 @@ export function PublishSheet({ sheet, snapshot, refetch, onClose }: PublishSheet
         onError: () => void refetch(),
         onSuccess: () => {
           haptics.success();
-          desk.tidy();
+          tidyAfterPublishing(desk);
           onClose();
         },
       },
@@ -52,9 +53,16 @@ export function PublishSheet({ sheet, snapshot, refetch, onClose }: PublishSheet
     setTimeout(() => cursor.moveTo(line));
   };
 
+  const unsentLine = firstUnsentLine(desk);
   const footer = (
     <>
-      {unsent > 0 && <Notice tint="warning" message={t('entry.publish.unsent', { count: unsent })} />}
+      {unsent > 0 && (
+        <Notice tint="warning" message={t('entry.publish.unsent', { count: unsent })}>
+          {!!unsentLine && (
+            <Button variant="secondary" label={t('entry.publish.goTo')} onPress={() => goTo(unsentLine)} />
+          )}
+        </Notice>
+      )}
       {publish.error && <Notice tint="error" message={errorMessage(publish.error)} />}
       <Button
         icon="checkmark-done"
