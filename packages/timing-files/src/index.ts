@@ -2,5 +2,5 @@ export { describeFile } from './describe';
 export * from './model';
 export { checkFileSize, readTimingFile, readTimingText } from './read-file';
 export type { LineProblem } from './text/problems';
-export { resultsCsv, teamScoresCsv } from './export';
+export { resultsCsv, teamScoresCsv } from './table/write';
 export { planImport, type ImportPlan } from './import';

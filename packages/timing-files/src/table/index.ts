@@ -6,6 +6,7 @@ import type { TableKind } from './guess-layout';
 import { entryLine, resultLine, rosterLine, schoolLine } from './rows';
 import type { EntryLine, ResultLine, RosterLine, SchoolLine } from './rows';
 
+export { resultsCsv, teamScoresCsv } from './write';
 export type { Column, EntryLine, LineProblem, ResultLine, RosterLine, SchoolLine };
 
 export interface Table<Row> {

@@ -10,8 +10,6 @@ export interface ServerFlags {
 
 export interface Connection {
   api: ApiClient;
-  baseUrl: string;
-  token: string;
   meet: { id: string; name: string };
 }
 
@@ -35,7 +33,7 @@ export const timerPassword = async (): Promise<string> => process.env.TIMER_PASS
 /** No answer came, or the server cannot serve just now. Trying again may work. */
 export class Unreachable extends Error {}
 
-export const fetchFromServer: typeof fetch = async (url, options) => {
+const fetchFromServer: typeof fetch = async (url, options) => {
   const { origin } = new URL(String(url));
   const response = await fetch(url, { ...options, signal: AbortSignal.timeout(TIMEOUT_MS) }).catch(
     () => undefined,
@@ -63,7 +61,7 @@ export async function connect(
     ({ id, name }) => !wanted || wanted.includes(id) || name.toLowerCase() === wanted.toLowerCase(),
   );
   const [meet, rival] = matches;
-  if (meet && !rival) return { api, baseUrl: settings.baseUrl, token, meet };
+  if (meet && !rival) return { api, meet };
   if (!meets.length) throw new Error(`${email} has no meet; make one in the app first`);
   const list = (rival ? matches : meets).map(({ id, name, startDate }) => `  ${id}  ${startDate}  ${name}`);
   throw new Error(
