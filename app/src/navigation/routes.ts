@@ -48,7 +48,12 @@ export const routes: { [Name in RouteName]: Route<Name> } = {
     fullScreen: true,
     parent: 'MeetSetup',
   },
-  Import: { path: 'timer/meets/:meetId/import', fullScreen: true, parent: 'MeetSetup' },
+  Import: {
+    path: 'timer/meets/:meetId/import',
+    screen: lazyComponent('ImportScreen'),
+    fullScreen: true,
+    parent: 'MeetSetup',
+  },
 };
 
 export const TABS = ['Meets', 'Search', 'Following'] as const;

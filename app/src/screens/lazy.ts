@@ -6,3 +6,4 @@ export { MeetLink } from './meet/MeetLink';
 export { ResultEntryScreen } from './timer/entry/ResultEntryScreen';
 export * from './timer/meets';
 export * from './timer/setup';
+export { ImportScreen } from './timer/import/ImportScreen';

@@ -13,3 +13,4 @@ export { schoolFilter } from './schoolFilter';
 export { entry } from './entry';
 export { myMeets } from './myMeets';
 export { setup } from './setup';
+export { files } from './files';
