@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
+import { Icon } from './Icon';
 import { PlaceDisc, type PlaceDiscProps } from './PlaceDisc';
 import { RowSurface, type RowSurfaceProps } from './RowSurface';
 import { SchoolMark } from './SchoolMark';
@@ -14,6 +15,8 @@ interface RankingLineProps extends PlaceDiscProps {
   detail?: string;
   /** The school's colour. */
   colour?: string;
+  /** Of a followed school: starred, and tinted as a row. */
+  followed?: boolean;
   figure?: string;
   /** Under the figure: wind, points or a gap. */
   figureDetail?: ReactNode;
@@ -26,6 +29,7 @@ export function RankingLine({
   colour,
   figure,
   figureDetail,
+  followed,
   ...disc
 }: RankingLineProps): ReactElement {
   const stacked = PixelRatio.getFontScale() > STACK_ABOVE_SCALE;
@@ -35,7 +39,15 @@ export function RankingLine({
       {!!colour && <SchoolMark colour={colour} shape="bar" />}
       <View style={stacked ? styles.stacked : styles.sideBySide}>
         <View style={[styles.names, !stacked && styles.fill]}>
-          <Text variant="label">{title}</Text>
+          <Text variant="label">
+            {title}
+            {followed && (
+              <>
+                {' '}
+                <Icon name="star" size={12} tone="accentText" />
+              </>
+            )}
+          </Text>
           {!!detail && (
             <Text variant="caption" tone="secondary">
               {detail}
@@ -73,7 +85,7 @@ export function RankingRow({
   ...line
 }: RankingRowProps): ReactElement {
   return (
-    <RowSurface {...{ label, onPress, highlighted, testID, style }}>
+    <RowSurface {...{ label, onPress, testID, style }} highlighted={highlighted || line.followed}>
       <RankingLine {...line} />
       {!!children && <View style={[styles.beneath, !!line.colour && styles.pastBar]}>{children}</View>}
       {footer}

@@ -1,7 +1,13 @@
 import type { ComponentType } from 'react';
 import { MeetHomeScreen } from '../screens/meet/MeetHomeScreen';
 import { MeetsScreen } from '../screens/meets/MeetsScreen';
+import { MedalReportScreen } from '../screens/reports/MedalReportScreen';
+import { PodiumReportScreen } from '../screens/reports/PodiumReportScreen';
+import { RecordReportScreen } from '../screens/reports/RecordReportScreen';
+import { SessionReportScreen } from '../screens/reports/SessionReportScreen';
 import { EventResultsScreen } from '../screens/results/EventResultsScreen';
+import { AthleteScreen } from '../screens/schools/AthleteScreen';
+import { SchoolScreen } from '../screens/schools/SchoolScreen';
 import { TeamScoreDetailScreen } from '../screens/scores/TeamScoreDetailScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { lazyComponent } from './lazyComponent';
@@ -27,15 +33,15 @@ export const routes: { [Name in RouteName]: Route<Name> } = {
   MeetHome: { path: 'meets/:meetId', screen: MeetHomeScreen, parent: 'Meets' },
   EventResults: { path: 'events/:eventId', screen: EventResultsScreen },
   TeamScoreDetail: { path: 'meets/:meetId/scores/:gender/:schoolId', screen: TeamScoreDetailScreen },
-  School: { path: 'meets/:meetId/schools/:schoolId' },
-  Athlete: { path: 'meets/:meetId/athletes/:athleteId' },
+  School: { path: 'meets/:meetId/schools/:schoolId', screen: SchoolScreen },
+  Athlete: { path: 'meets/:meetId/athletes/:athleteId', screen: AthleteScreen },
   MeetSearch: { path: 'meets/:meetId/search' },
 
-  MedalReport: { path: 'meets/:meetId/reports/medals' },
-  PodiumReport: { path: 'meets/:meetId/reports/podium' },
+  MedalReport: { path: 'meets/:meetId/reports/medals', screen: MedalReportScreen },
+  PodiumReport: { path: 'meets/:meetId/reports/podium', screen: PodiumReportScreen },
   MvpReport: { path: 'meets/:meetId/reports/mvp' },
-  RecordReport: { path: 'meets/:meetId/reports/records' },
-  SessionReport: { path: 'meets/:meetId/reports/sessions' },
+  RecordReport: { path: 'meets/:meetId/reports/records', screen: RecordReportScreen },
+  SessionReport: { path: 'meets/:meetId/reports/sessions', screen: SessionReportScreen },
 
   Share: { path: 'meets/:meetId/share/:card', screen: lazyComponent('ShareScreen'), fullScreen: true },
 

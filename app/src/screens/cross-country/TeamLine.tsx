@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RankingLine, RowSurface, StatCells, Text } from '../../components';
+import { useIsFollowed } from '../../hooks/useFollows';
 import { spacing, useTheme } from '../../theme';
 import { dotted, sentence, spokenStats } from '../../utils/wording';
 import { teamSentence, teamStats } from './raceWording';
@@ -23,11 +24,13 @@ export const TeamLine = memo(function TeamLine({
 }: TeamLineProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const followed = useIsFollowed(school);
   const stats = team.score === null ? [] : teamStats(team, t);
   const tieBreak = team.tieBreak && t(`race.tieBreak.${team.tieBreak}`);
   return (
     <RowSurface
       label={sentence(teamSentence(team, school?.name ?? '', t), spokenStats(stats), tieBreak)}
+      highlighted={followed}
       onPress={onPress && (() => onPress(team.schoolId))}
     >
       <TeamHeadline team={team} school={school} medal={medal} />
@@ -47,12 +50,14 @@ export const TeamLine = memo(function TeamLine({
 
 export function TeamHeadline({ team, school, medal }: TeamLineProps): ReactElement {
   const { t } = useTranslation();
+  const followed = useIsFollowed(school);
   const isScored = team.score !== null;
   return (
     <RankingLine
       place={team.place}
       tied={team.tieBreak === 'unbroken'}
       medal={medal}
+      followed={followed}
       colour={school?.colour}
       title={school?.name ?? ''}
       detail={

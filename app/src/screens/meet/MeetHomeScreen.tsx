@@ -7,7 +7,9 @@ import { useMeet } from '../../hooks/useMeet';
 import { useSession } from '../../hooks/useSession';
 import { lazyComponent } from '../../navigation/lazyComponent';
 import { useAppNavigation, type MeetTab, type ScreenPropsOf } from '../../navigation/types';
+import { ReportsTab } from '../reports/ReportsTab';
 import { TeamScoresTab } from '../scores/TeamScoresTab';
+import { FollowedShortcuts } from './FollowedShortcuts';
 import { MeetFacts } from './MeetFacts';
 import { MeetPending } from './MeetPending';
 import { ResultsTab } from './ResultsTab';
@@ -19,6 +21,7 @@ const TABS: { value: MeetTab; icon: IconName; Body: ComponentType<{ view: MeetVi
   { value: 'schedule', icon: 'time-outline', Body: ScheduleTab },
   { value: 'results', icon: 'stopwatch-outline', Body: ResultsTab },
   { value: 'scores', icon: 'trophy-outline', Body: TeamScoresTab },
+  { value: 'reports', icon: 'document-text-outline', Body: ReportsTab },
 ];
 
 export function MeetHomeScreen({ route }: ScreenPropsOf<'MeetHome'>): ReactElement {
@@ -60,6 +63,7 @@ function MeetHome({ view, chosenTab }: { view: MeetView; chosenTab?: MeetTab }):
               />
             )}
           </MeetFacts>
+          <FollowedShortcuts view={view} />
           <SubTabs
             label={t('meet.tabs.label')}
             options={TABS.map(({ value, icon }) => ({ value, icon, label: t(`meet.tabs.${value}`) }))}

@@ -6,8 +6,8 @@ import { isNotFound } from '../../utils/errorMessage';
 
 interface MeetPendingProps {
   title: string;
-  error: Error | null;
-  onRetry: () => unknown;
+  error?: Error | null;
+  onRetry?: () => unknown;
   /** The meet has loaded, but does not hold what the screen is about. */
   missing?: boolean;
 }
@@ -16,7 +16,7 @@ interface MeetPendingProps {
 export function MeetPending({ title, error, onRetry, missing = false }: MeetPendingProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const waiting = error ? <ErrorState error={error} onRetry={onRetry} /> : <LoadingState />;
+  const waiting = error && onRetry ? <ErrorState error={error} onRetry={onRetry} /> : <LoadingState />;
   return (
     <Screen title={title}>
       {missing || isNotFound(error) ? (

@@ -1,8 +1,9 @@
-import { formatWind, markLabel, type RecordBreak, type ResultRow, type Roster } from '@tfr/rules';
+import { findById, formatWind, markLabel, type RecordBreak, type ResultRow, type Roster } from '@tfr/rules';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, RankingRow, Text } from '../../components';
+import { useIsFollowed } from '../../hooks/useFollows';
 import { spacing } from '../../theme';
 import { dotted, pointsText, sentence } from '../../utils/wording';
 import { AttemptSeries } from './AttemptSeries';
@@ -30,6 +31,7 @@ export const ResultLine = memo(function ResultLine(props: ResultLineProps): Reac
   const { row, roster, breaks, medal, isPart, position, figureDetail, children, spoken, onPress } = props;
   const { t } = useTranslation();
   const { name, school, grade, colour, runners } = competitorWording(row, roster);
+  const followed = useIsFollowed(findById(roster.schools, row.schoolId));
   const wind = row.wind !== undefined && formatWind(row.wind);
   const records = breaks.map(({ scope }) => t(`common.recordScope.${scope}`));
   const exhibition = row.exhibition && t('results.exhibition');
@@ -54,6 +56,7 @@ export const ResultLine = memo(function ResultLine(props: ResultLineProps): Reac
     exhibition,
     position,
     ...remarks,
+    followed && t('schools.followed'),
     series && t('results.attempts', { series }),
   );
   const points = earned > 0 && (
@@ -69,6 +72,7 @@ export const ResultLine = memo(function ResultLine(props: ResultLineProps): Reac
       tied={row.tied}
       medal={medal}
       colour={colour}
+      followed={followed}
       title={name}
       detail={dotted(school, grade, position)}
       figure={markLabel(row)}

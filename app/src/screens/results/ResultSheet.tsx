@@ -29,12 +29,11 @@ export function ResultSheet({ view, event, row, onClose, children }: ResultSheet
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { meetId, gender, division } = event;
-  const school = findById(view.schools, row.schoolId);
+  const { athleteId, schoolId } = row;
+  const school = findById(view.schools, schoolId);
   const standing =
     gender !== 'mixed' &&
-    view.standings[gender].find(
-      (team) => team.schoolId === row.schoolId && (team.division ?? null) === division,
-    );
+    view.standings[gender].find((team) => team.schoolId === schoolId && (team.division ?? null) === division);
   const award = awardWording({ event, row }, view.meet, t);
 
   function leaveFor<Name extends RouteName>(name: Name, params: RouteParams[Name]): void {
@@ -53,6 +52,19 @@ export function ResultSheet({ view, event, row, onClose, children }: ResultSheet
       />
       {children}
       {!!award && <Text tone="secondary">{award}</Text>}
+      {!!athleteId && (
+        <ListRow
+          icon="person-outline"
+          title={t('schools.athlete.open')}
+          onPress={() => leaveFor('Athlete', { meetId, athleteId })}
+        />
+      )}
+      <ListRow
+        icon="school-outline"
+        title={t('schools.open')}
+        detail={school?.name}
+        onPress={() => leaveFor('School', { meetId, schoolId })}
+      />
       {standing && (
         <ListRow
           icon="trophy-outline"
@@ -61,7 +73,7 @@ export function ResultSheet({ view, event, row, onClose, children }: ResultSheet
           onPress={() =>
             leaveFor('TeamScoreDetail', {
               meetId,
-              schoolId: row.schoolId,
+              schoolId,
               gender,
               division: standing.division,
             })

@@ -1,17 +1,9 @@
-import {
-  divisionsIn,
-  findById,
-  isScoring,
-  scoringProgress,
-  type Gender,
-  type MeetView,
-  type Standing,
-} from '@tfr/rules';
+import { findById, isScoring, scoringProgress, type Gender, type MeetView, type Standing } from '@tfr/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, EmptyState, List, RowSurface } from '../../components';
+import { Chip, EmptyState, List, RowSurface } from '../../components';
 import { useAppNavigation } from '../../navigation/types';
-import { useMeetChoice } from '../meet/useMeetChoice';
+import { useDivision } from '../meet/useDivision';
 import { isComplete, ScoringProgressBar } from './ScoringProgressBar';
 import { StandingLine } from './StandingLine';
 import { gapWording, sharesPlace, teamTable } from './teamTable';
@@ -28,9 +20,8 @@ export function PointsTable({ view, gender, toggle }: PointsTableProps): ReactEl
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { meet } = view;
-  const divisions = divisionsIn(view.events.filter((event) => event.gender === gender && isScoring(event)));
-  const [chosen = null, setDivision] = useMeetChoice<string | null>(meet.id, 'scores division');
-  const division = divisions.includes(chosen) ? chosen : (divisions[0] ?? null);
+  const scoring = view.events.filter((event) => event.gender === gender && isScoring(event));
+  const [division, divisionChips] = useDivision(meet.id, scoring);
   const progress = scoringProgress(view, { gender, division });
   const table = teamTable(view, gender, division);
   const mostPoints = table[0]?.points ?? 0;
@@ -66,14 +57,7 @@ export function PointsTable({ view, gender, toggle }: PointsTableProps): ReactEl
       header={
         <>
           {toggle}
-          {divisions.length > 1 && (
-            <ChipRow
-              label={t('scores.division')}
-              options={divisions.map((value) => ({ value, label: value ?? t('scores.noDivision') }))}
-              value={division}
-              onChange={setDivision}
-            />
-          )}
+          {divisionChips}
           {progress.scoringEvents > 0 && (
             <RowSurface>
               <ScoringProgressBar progress={progress} action={share} />

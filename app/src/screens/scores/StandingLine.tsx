@@ -2,6 +2,7 @@ import { formatPoints, type Gender, type School, type Standing } from '@tfr/rule
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Meter, RankingRow } from '../../components';
+import { useIsFollowed } from '../../hooks/useFollows';
 import { useAppNavigation } from '../../navigation/types';
 import { pointsText, sentence } from '../../utils/wording';
 import { placeWording } from '../results/competitorWording';
@@ -21,9 +22,17 @@ export const StandingLine = memo(function StandingLine(props: StandingLineProps)
   const { meetId, gender, division, schoolId, school, place, tied, medal, points, gap, mostPoints } = props;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const followed = useIsFollowed(school);
   return (
     <RankingRow
-      label={sentence(placeWording({ place, tied }, t), school?.name, pointsText(points, t), gap)}
+      label={sentence(
+        placeWording({ place, tied }, t),
+        school?.name,
+        pointsText(points, t),
+        gap,
+        followed && t('schools.followed'),
+      )}
+      followed={followed}
       place={place}
       tied={tied}
       medal={medal}

@@ -26,7 +26,16 @@ export function TeamScoreDetailScreen({ route, navigation }: ScreenPropsOf<'Team
     <Screen
       title={school.name}
       subtitle={dotted(scope, view.meet.name)}
-      actions={<IconButton icon="share-outline" label={t('common.share')} onPress={share} />}
+      actions={
+        <>
+          <IconButton
+            icon="school-outline"
+            label={t('schools.open')}
+            onPress={() => navigation.navigate('School', { meetId, schoolId })}
+          />
+          <IconButton icon="share-outline" label={t('common.share')} onPress={share} />
+        </>
+      }
     >
       {race ? (
         <RaceTeamDetail view={view} race={race} school={school} />

@@ -14,3 +14,5 @@ export { entry } from './entry';
 export { myMeets } from './myMeets';
 export { setup } from './setup';
 export { files } from './files';
+export { reports } from './reports';
+export { schools } from './schools';

@@ -1,0 +1,87 @@
+import { findById, medalReport, type MedalRow, type MeetView } from '@tfr/rules';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, List, PlaceDisc, RankingLine, RowSurface, Screen, Text } from '../../components';
+import { useIsFollowed } from '../../hooks/useFollows';
+import { useAppNavigation } from '../../navigation/types';
+import { spacing } from '../../theme';
+import { ordinal, sentence } from '../../utils/wording';
+import { withMeet } from '../meet/withMeet';
+import { useReportFilter } from './useReportFilter';
+
+const METALS = ['gold', 'silver', 'bronze'] as const;
+
+export const MedalReportScreen = withMeet(function MedalReport({ view }) {
+  const { t } = useTranslation();
+  const [filter, controls] = useReportFilter(view);
+  const rows = useMemo(() => medalReport(view, filter), [view, filter]);
+  const columns = (
+    <View aria-hidden style={[styles.counts, styles.headings]}>
+      {METALS.map((metal, index) => (
+        <View key={metal} style={styles.count}>
+          <PlaceDisc place={index + 1} medal />
+          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1}>
+            {t(`reports.medals.${metal}`)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+  return (
+    <Screen title={t('reports.MedalReport.title')} subtitle={view.meet.name}>
+      <List
+        data={rows}
+        renderItem={({ item }) => <MedalLine view={view} row={item} />}
+        header={
+          <>
+            {controls}
+            {rows.length > 0 && columns}
+          </>
+        }
+        empty={
+          <EmptyState icon="medal-outline" title={t('common.noResults')} message={t('reports.emptyHint')} />
+        }
+      />
+    </Screen>
+  );
+});
+
+function MedalLine({ view, row }: { view: MeetView; row: MedalRow }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const school = findById(view.schools, row.schoolId);
+  const followed = useIsFollowed(school);
+  return (
+    <RowSurface
+      label={sentence(ordinal(row.rank, t), school?.name, t('reports.medals.spoken', { ...row }))}
+      highlighted={followed}
+      onPress={() => navigation.navigate('School', { meetId: view.meet.id, schoolId: row.schoolId })}
+    >
+      <View style={styles.counts}>
+        <View style={styles.name}>
+          <RankingLine
+            place={row.rank}
+            colour={school?.colour}
+            title={school?.name ?? ''}
+            followed={followed}
+          />
+        </View>
+        {METALS.map((metal) => (
+          <View key={metal} style={styles.count}>
+            <Text variant="figure" tone={row[metal] ? 'text' : 'muted'}>
+              {row[metal]}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </RowSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: { flexDirection: 'row', alignItems: 'center' },
+  headings: { justifyContent: 'flex-end', paddingTop: spacing.xs, paddingRight: spacing.md + 1 },
+  name: { flex: 1 },
+  count: { width: 44, alignItems: 'center' },
+});
