@@ -1,4 +1,5 @@
-import { findById, plainWords, type School } from '@tfr/rules';
+import { findById, type School } from '@tfr/rules';
+import { findSchools } from '@tfr/rules/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -44,11 +45,7 @@ export function SchoolFilter({ schools, value, onChange }: SchoolFilterProps): R
 function SchoolChoices({ schools, value, onChange }: SchoolFilterProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const typed = plainWords(query);
-  const matches = schools.filter((school) => {
-    const words = plainWords(`${school.name} ${school.abbrev}`);
-    return typed.every((start) => words.some((word) => word.startsWith(start)));
-  });
+  const matches = findSchools(query, schools);
   const row = (school?: School): ReactElement => (
     <ListRow
       title={school?.name ?? t('schoolFilter.all')}

@@ -1,8 +1,8 @@
-import { athleteName, type Roster } from '../model/competitor';
-import type { Athlete, EventGender, School } from '../model/entered';
-import { findById, oncePer } from '../util/collections';
+import type { Roster } from '../model/competitor';
+import type { Athlete, EventGender } from '../model/entered';
+import { athleteWords, beginsAWord, matchesAll, schoolWords, searchWords } from '../search/words';
+import { findById } from '../util/collections';
 import { ascending } from '../util/compare';
-import { plainWords } from '../util/names';
 
 export interface FindingHints {
   gender: EventGender;
@@ -10,15 +10,11 @@ export interface FindingHints {
   expected?: ReadonlySet<string>;
 }
 
-const athleteWords = oncePer((athlete: Athlete) => plainWords(athleteName(athlete)));
-const schoolWords = oncePer((school: School) => plainWords(`${school.name} ${school.abbrev}`));
 const plainBib = (bib: string): string =>
   bib
     .trim()
     .toLowerCase()
     .replace(/^#?0*(?=.)/, '');
-
-const beginsAWord = (words: string[], typed: string): boolean => words.some((word) => word.startsWith(typed));
 
 export const hasBib = (athlete: Athlete, typed: string): boolean =>
   athlete.bib !== null && plainBib(athlete.bib) === plainBib(typed);
@@ -28,7 +24,7 @@ export const suits = (athlete: Athlete, gender: EventGender): boolean =>
 
 /** By bib, or by the first letters of a name and school. The likeliest comes first. */
 export function findAthletes(query: string, roster: Roster, { gender, expected }: FindingHints): Athlete[] {
-  const typedWords = plainWords(query);
+  const typedWords = searchWords(query);
   if (typedWords.length === 0) return [];
   const typedBib = plainBib(query);
 
@@ -36,7 +32,7 @@ export function findAthletes(query: string, roster: Roster, { gender, expected }
     const own = athleteWords(athlete);
     if (!typedWords.some((typed) => beginsAWord(own, typed))) return false;
     const school = findById(roster.schools, athlete.schoolId);
-    return typedWords.every((typed) => beginsAWord([...own, ...(school ? schoolWords(school) : [])], typed));
+    return matchesAll([...own, ...(school ? schoolWords(school) : [])], typedWords);
   };
   const doubt = (athlete: Athlete): number =>
     (hasBib(athlete, query) ? 0 : 4) + (expected?.has(athlete.id) ? 0 : 2) + (suits(athlete, gender) ? 0 : 1);
@@ -63,7 +59,3 @@ export function certainAthlete(query: string, matches: Athlete[], hints: Finding
   ];
   return narrowings.find((athletes) => athletes.length === 1)?.[0];
 }
-
-/** Every school for an empty query. */
-export const findSchools = (query: string, schools: School[]): School[] =>
-  schools.filter((school) => plainWords(query).every((typed) => beginsAWord(schoolWords(school), typed)));

@@ -1,13 +1,12 @@
 import { findById, type School } from '@tfr/rules';
-import { findSchools } from '@tfr/rules/entry';
+import { findSchools } from '@tfr/rules/search';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Icon, List, ListRow, SchoolMark, Sheet } from '../../../components';
+import { Icon, List, ListRow, NoMatches, SchoolMark, SearchBox, Sheet } from '../../../components';
 import { useField, type FieldProps } from './field';
 import { FieldFrame } from './FieldFrame';
 import { PickerBox } from './PickerBox';
-import { NoMatches, SearchBox } from './search';
 
 interface SchoolInputProps<Typed extends FieldValues, Parsed> extends FieldProps<Typed, Parsed> {
   schools: School[];

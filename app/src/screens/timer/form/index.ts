@@ -10,4 +10,3 @@ export { useEditor } from './useEditor';
 export { useStableIds } from './useStableIds';
 export { useWrite, type Confirmation, type Write } from './useWrite';
 export { changedFields, useZodForm } from './useZodForm';
-export { NoMatches, SearchBox } from './search';

@@ -1,6 +1,6 @@
 import { athleteFields, fields } from '@tfr/contract';
 import { GENDERS, plainWords, type Athlete } from '@tfr/rules';
-import { findSchools } from '@tfr/rules/entry';
+import { findSchools } from '@tfr/rules/search';
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { competitorKey, competitorName, type RelayTeam } from '@tfr/rules';
-import { findSchools } from '@tfr/rules/entry';
+import { findSchools } from '@tfr/rules/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, SchoolMark, TextField } from '../../../../components';

@@ -6,14 +6,23 @@ import {
   type MeetEvent,
   type Roster,
 } from '@tfr/rules';
-import { certainAthlete, findAthletes, findSchools, suits } from '@tfr/rules/entry';
+import { certainAthlete, findAthletes, suits } from '@tfr/rules/entry';
+import { findSchools } from '@tfr/rules/search';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, EmptyState, List, ListRow, SchoolMark, SectionHeading } from '../../../../components';
+import {
+  Chip,
+  EmptyState,
+  List,
+  ListRow,
+  NoMatches,
+  SchoolMark,
+  SearchBox,
+  SectionHeading,
+} from '../../../../components';
 import { spacing } from '../../../../theme';
 import { dotted } from '../../../../utils/wording';
-import { NoMatches, SearchBox } from '../../form';
 import { CheckRow } from '../CheckRow';
 import { listAthletes, rosterKey, rosterType } from '../roster/listAthletes';
 import type { DraftEntry } from './startList';

@@ -1,11 +1,19 @@
 import { athleteName, findById, type MeetView } from '@tfr/rules';
-import { findSchools } from '@tfr/rules/entry';
+import { findSchools } from '@tfr/rules/search';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, IconButton, List, ListRow, SchoolMark, SectionHeading } from '../../../../components';
+import {
+  EmptyState,
+  IconButton,
+  List,
+  ListRow,
+  NoMatches,
+  SchoolMark,
+  SearchBox,
+  SectionHeading,
+} from '../../../../components';
 import { useAppNavigation } from '../../../../navigation/types';
 import { dotted } from '../../../../utils/wording';
-import { NoMatches, SearchBox } from '../../form';
 import type { Action } from '../ActionSheet';
 import { athletesBySchool, listAthletes, rosterKey, rosterType } from '../roster/listAthletes';
 import { Toolbar } from './Toolbar';

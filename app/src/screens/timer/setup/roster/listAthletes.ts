@@ -1,5 +1,6 @@
-import { ascending, groupBy, oncePer, type Athlete, type Roster, type School } from '@tfr/rules';
-import { findAthletes, findSchools, type FindingHints } from '@tfr/rules/entry';
+import { groupBy, oncePer, type Athlete, type Roster, type School } from '@tfr/rules';
+import { findAthletes, type FindingHints } from '@tfr/rules/entry';
+import { athleteOrder, findSchools } from '@tfr/rules/search';
 
 /** A school's heading, or an athlete. */
 export type RosterItem = { school: School; athletes: Athlete[] } | { athlete: Athlete };
@@ -8,10 +9,7 @@ export const rosterKey = (item: RosterItem): string => ('school' in item ? item.
 export const rosterType = (item: RosterItem): string => ('school' in item ? 'school' : 'athlete');
 
 export const athletesBySchool = oncePer((athletes: Athlete[]) =>
-  groupBy(
-    [...athletes].sort((a, b) => ascending(a.last, b.last) || ascending(a.first, b.first)),
-    (athlete) => athlete.schoolId,
-  ),
+  groupBy([...athletes].sort(athleteOrder), (athlete) => athlete.schoolId),
 );
 
 /** The athletes that a name or bib finds, then each school that it finds, whole: with no query, every school. */

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, IconButton, TextField, type TextFieldProps } from '../../../components';
+import { IconButton } from './IconButton';
+import { EmptyState } from './States';
+import { TextField, type TextFieldProps } from './TextField';
 
 export function SearchBox(props: TextFieldProps): ReactElement {
   const { t } = useTranslation();
