@@ -3,13 +3,13 @@ import { describe, expect, it } from 'vitest';
 import {
   certainAthlete,
   findAthletes,
-  findSchools,
   placesFollowing,
   placesHeld,
   putFirst,
   tie,
   untie,
 } from '../src/entry';
+import { findSchools } from '../src/search';
 import { checkPlaces } from '../src/scoring';
 
 const highJump = { name: 'High Jump', kind: 'field', gender: 'men' };

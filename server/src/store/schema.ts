@@ -1,4 +1,5 @@
 import type { Day, EventStatus, Instant, Level, MeetProgress } from '@tfr/rules';
+import type { SearchGroup } from '@tfr/rules/search';
 import type { Kysely } from 'kysely';
 import type { ItemKind } from '../meets/edits';
 
@@ -53,12 +54,25 @@ export interface ChangesTable extends ItemsTable {
   new_status: EventStatus | null;
 }
 
+/** The search index of public meets: a line for each term that an event, athlete or school is filed under. */
+export interface SearchTermsTable {
+  kind: SearchGroup;
+  term: string;
+  /** The meet's first day. */
+  day: Day;
+  meet_id: string;
+  id: string;
+  /** All that it is found by, each word after a space. */
+  words: string;
+}
+
 export interface Tables {
   timers: TimersTable;
   tokens: TokensTable;
   meets: MeetsTable;
   items: ItemsTable;
   changes: ChangesTable;
+  search_terms: SearchTermsTable;
 }
 
 /** The store or one of its transactions. Inside a transaction, using the store itself deadlocks SQLite. */

@@ -4,6 +4,7 @@ import type { StoredEdit } from '../meets/edits';
 import type { MeetState } from '../meets/meet-state';
 import { invalid } from '../refusal';
 import type { ChangesTable, Db, ItemsTable, MeetsTable } from './schema';
+import { writeSearchTerms } from './write-search-terms';
 
 // Well inside both engines' limits on parameters.
 const LINES_PER_STATEMENT = 500;
@@ -41,7 +42,7 @@ export async function deleteDraft(db: Db, meetId: string): Promise<boolean> {
   return numDeletedRows > 0;
 }
 
-/** Writes one version: its items, its lines in the change log, and the meet's summary. */
+/** Writes one version: its items, its lines in the change log and the search index, and the meet's summary. */
 export async function writeVersion(
   trx: Db,
   before: MeetState,
@@ -61,6 +62,7 @@ export async function writeVersion(
       .values(lines.map(({ edit, item }) => ({ ...item, at, ...historyColumns(before, edit) })))
       .execute();
   }
+  await writeSearchTerms(trx, before.entered, after.entered, edits);
   const summary = summaryOf(after);
   if (!dequal(summary, summaryOf(before))) {
     await trx.updateTable('meets').set(summary).where('id', '=', after.id).execute();

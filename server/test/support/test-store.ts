@@ -11,8 +11,10 @@ export interface TestStore {
 }
 
 /** A new, empty store: a database of its own when TEST_DATABASE_URL is set, and SQLite otherwise. */
-export async function createTestStore({ onDisk = false } = {}): Promise<TestStore> {
-  const adminUrl = process.env.TEST_DATABASE_URL;
+export async function createTestStore({
+  onDisk = false,
+  adminUrl = process.env.TEST_DATABASE_URL,
+} = {}): Promise<TestStore> {
   if (adminUrl) return postgresStore(adminUrl);
   if (!onDisk) return { location: { inMemory: true }, remove: async () => {} };
   const dataDir = await mkdtemp(join(tmpdir(), 'tfr-test-'));

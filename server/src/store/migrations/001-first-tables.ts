@@ -64,5 +64,18 @@ export const firstTables: Migration = {
       .execute();
     await schema.createIndex('changes_by_meet').on('changes').columns(['meet_id', 'version']).execute();
     await schema.createIndex('changes_by_event').on('changes').columns(['event_id', 'version']).execute();
+
+    await schema
+      .createTable('search_terms')
+      .addColumn('kind', 'text', required)
+      .addColumn('term', 'text', required)
+      .addColumn('day', 'text', required)
+      .addColumn('meet_id', 'text', ownedBy('meets'))
+      .addColumn('id', 'text', required)
+      .addColumn('words', 'text', required)
+      // It holds the words too, so that a search reads nothing but this index.
+      .addPrimaryKeyConstraint('search_terms_key', ['kind', 'term', 'day', 'meet_id', 'id', 'words'])
+      .execute();
+    await schema.createIndex('search_terms_by_item').on('search_terms').columns(['meet_id', 'id']).execute();
   },
 };
