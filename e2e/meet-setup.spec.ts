@@ -2,11 +2,49 @@ import { venueClock } from '@tfr/rules/venue-time';
 import { createSmallMeet, newRow } from '../server/test/support';
 import { expect, expectAccessible, test } from './support';
 import { MeetSetupPage } from './support/meet-setup-page';
+import { ResultEntryPage } from './support/result-entry';
 
 const DAY = '2127-05-16';
 const snapshotOf = (api, id) => api('GET /meets/:id/snapshot', { id });
 const timetable = ({ meet, events }) =>
   events.map((event) => `${venueClock(event.scheduledAt, meet.timeZone).time} ${event.name}`);
+
+test.describe('on an empty database', () => {
+  test.use({ emptyServer: true });
+
+  test('a meet goes from nothing to published team scores through the screens alone', async ({
+    timerPage,
+    page,
+  }) => {
+    const desk = new MeetSetupPage(timerPage);
+    const entry = new ResultEntryPage(timerPage);
+    const meetId = await desk.createMeet({ name: 'Alder Invitational', day: DAY });
+    await desk.addSession('Morning');
+    await desk.addEvent('Morning', 'Men 1600m', '10:30');
+    await desk.setScoring('10, 8, 6');
+    await desk.pasteAthletes(['Ada Moss, Alder High, M', 'Ben Oak, Birch High, M', 'Cy Reed, Alder High, M']);
+    await desk.enter('Men 1600m', ['Ada Moss', 'Ben Oak', 'Cy Reed']);
+    await desk.publishMeet();
+
+    await page.goto(`/meets/${meetId}`);
+    await page.getByRole('tab', { name: 'Team Scores' }).click();
+    await desk.openResultEntry('Men 1600m');
+    await entry.enterMark('Ada Moss', '4:21.50');
+    await entry.enterMark('Ben Oak', '4:25.00');
+    await entry.enterMark('Cy Reed', '4:30.25');
+    await entry.publish();
+    await expect(page.getByRole('button', { name: /^1st, Alder High, 16 points/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: /^2nd, Birch High, 8 points/ })).toBeVisible();
+
+    await desk.press('Back');
+    await expect(desk.row('Men 1600m')).toContainText('Scored');
+    await desk.press('View as a spectator');
+    await expect(timerPage.getByRole('tab', { name: 'Team Scores' })).toBeVisible();
+    await desk.press('Back');
+    await desk.press('Back');
+    await expect(desk.row('Alder Invitational')).toContainText('Final');
+  });
+});
 
 test('a meet of over 30 events is set up from a template and published in under 20 taps', async ({
   timerPage,
@@ -318,7 +356,7 @@ test('a timer changes their password, and is warned of unsent rows on signing ou
   server.faults.fail({ route: 'POST /events/:id/results' });
   await desk.tap(desk.row('Alder Invitational'));
   await desk.openResultEntry('Men 100m');
-  await page.getByRole('textbox', { name: /mark.*Ada Moss|Ada Moss.*mark/i }).pressSequentially('10.70\n');
+  await new ResultEntryPage(page).enterMark('Ada Moss', '10.70');
   await desk.press('Back');
   await expect(desk.row('Men 100m')).toContainText('1 unsent');
   await desk.press('Back');
