@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem 
 import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, spacing } from '../theme';
+import { ListCell } from './ListCell';
 import { useBottomClearance } from './useBottomClearance';
 
 export interface ListProps<Item> extends FlashListProps<Item> {
@@ -47,6 +48,7 @@ export function List<Item>({
       overrideProps={FIRST_DRAW}
       keyExtractor={keyOf}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <View style={[styles.cell, styles.header, !!header && { paddingBottom: gap }]}>{header}</View>
       }
