@@ -1,6 +1,7 @@
 // What every screen may need: the model, reading and showing marks, and groupings of published figures.
 // Deriving official figures is in scoring.ts, which a spectator's bundle never loads.
 export * from './cross-country/race-figures';
+export { atPlace } from './cross-country/split-places';
 export * from './marks/discipline';
 export * from './marks/mark';
 export * from './marks/read-mark';

@@ -1,3 +1,4 @@
+import { sameFields } from '@tfr/rules';
 import { dequal } from 'dequal/lite';
 import type { ItemChange, ListPatch } from './messages';
 
@@ -13,10 +14,11 @@ export function diffList<T extends object>(
   const drop: number[] = [];
 
   before.forEach((old, index) => {
-    const now = unmatched.get(keyOf(old));
-    unmatched.delete(keyOf(old));
+    const key = keyOf(old);
+    const now = unmatched.get(key);
+    unmatched.delete(key);
     if (!now) drop.push(index);
-    else if (!dequal(old, now)) {
+    else if (!sameFields(old, now)) {
       const removed = keysOf(old).filter((key) => !(key in now));
       set.push(removed.length ? [index, changedFields(old, now), removed] : [index, changedFields(old, now)]);
     }

@@ -1,20 +1,20 @@
 // One finisher can move a thousand places in each column. A shift says so in a few bytes.
-import type { ResultRow, Split } from '@tfr/rules';
+import { atPlace, findById, type ResultRow, type Split } from '@tfr/rules';
 import { unlessEmpty } from './list-patch';
 import type { Shift } from './messages';
 
 export function findShifts(before: ResultRow[], after: ResultRow[]): Record<string, Shift> | undefined {
-  const afterById = new Map(after.map((row) => [row.id, row]));
-  const moves = new Map<string | number, Shift>();
+  // For each column, how far the holder of each old place has moved.
+  const moves = new Map<string | number, number[]>();
   const note = (column: string | number, old: number | null, now: number | null | undefined): void => {
-    if (old === null || now == null) return;
-    const known = moves.get(column);
-    if (known) known.push([old, now - old]);
-    else moves.set(column, [[old, now - old]]);
+    if (old === null || now == null || !Number.isInteger(old)) return;
+    const byPlace = moves.get(column) ?? [];
+    byPlace[old] = now - old;
+    moves.set(column, byPlace);
   };
 
   for (const old of before) {
-    const now = afterById.get(old.id);
+    const now = findById(after, old.id);
     if (!now) continue;
     note('place', old.place, now.place);
     note('teamPlace', old.teamPlace, now.teamPlace);
@@ -24,26 +24,19 @@ export function findShifts(before: ResultRow[], after: ResultRow[]): Record<stri
   }
 
   const shifts: Record<string, Shift> = {};
-  for (const [column, all] of moves) {
-    if (all.some(([, by]) => by !== 0)) shifts[column] = stepsOf(all);
+  for (const [column, byPlace] of moves) {
+    byPlace.forEach((by, from) => {
+      if (by !== (shifts[column]?.at(-1)?.[1] ?? 0)) (shifts[column] ??= []).push([from, by]);
+    });
   }
   return unlessEmpty(shifts);
 }
 
-function stepsOf(moves: Shift): Shift {
-  const steps: Shift = [];
-  for (const move of moves.sort(([a], [b]) => a - b)) {
-    if (move[1] !== (steps.at(-1)?.[1] ?? 0)) steps.push(move);
-  }
-  return steps;
-}
-
 export function shiftPlaces(rows: ResultRow[], shifts: Record<string, Shift> | undefined): ResultRow[] {
   if (!shifts) return rows;
-  const shiftSplit = (split: Split): Split => {
-    const placeAtSplit = shifted(split.placeAtSplit, shifts[split.mile]);
-    return placeAtSplit === split.placeAtSplit ? split : { ...split, placeAtSplit };
-  };
+  const byMile = new Map(Object.entries(shifts).map(([column, steps]) => [Number(column), steps]));
+  const shiftSplit = (split: Split): Split =>
+    atPlace(split, shifted(split.placeAtSplit, byMile.get(split.mile)));
   return rows.map((row) => {
     const place = shifted(row.place, shifts.place);
     const teamPlace = shifted(row.teamPlace, shifts.teamPlace);

@@ -1,19 +1,44 @@
 import type { ResultRow, Split } from '../model/view';
 
-/** Writes each runner's place at each split onto freshly derived rows, which are in order of entry. */
+/**
+ * Gives freshly derived rows, which are in order of entry, their place at each split. Equal times keep that
+ * order. A row keeps the very `splits` it came with unless one of its places has changed.
+ */
 export function placeSplits(rows: ResultRow[]): void {
-  const byMile = new Map<number, Split[]>();
-  for (const row of rows) {
-    if (row.status === 'dq' || row.exhibition) continue;
-    for (const split of row.splits ?? []) {
-      const passing = byMile.get(split.mile);
-      if (passing) passing.push(split);
-      else byMile.set(split.mile, [split]);
+  const running = rows.filter((row) => row.splits && row.status !== 'dq' && !row.exhibition);
+  const times = new Map<number, number[]>();
+  for (const { splits = [] } of running) {
+    for (const { mile, elapsedSec } of splits) {
+      if (!times.has(mile)) times.set(mile, []);
+      times.get(mile)?.push(elapsedSec);
     }
   }
-  for (const splits of byMile.values()) {
-    splits
-      .sort((a, b) => a.elapsedSec - b.elapsedSec)
-      .forEach((split, index) => (split.placeAtSplit = index + 1));
+
+  const placers = new Map([...times].map(([mile, atMile]) => [mile, placerAmong(atMile)]));
+  for (const row of running) {
+    const splits = row.splits?.map((split) =>
+      atPlace(split, placers.get(split.mile)?.(split.elapsedSec) ?? null),
+    );
+    if (splits?.some((split, index) => split !== row.splits?.[index])) row.splits = splits;
   }
+}
+
+/** The same object when the place is the same. Spelt out, because a spread is several times slower here. */
+export function atPlace(split: Split, placeAtSplit: number | null): Split {
+  if (split.placeAtSplit === placeAtSplit) return split;
+  return { mile: split.mile, elapsedText: split.elapsedText, elapsedSec: split.elapsedSec, placeAtSplit };
+}
+
+/** Hands out places among `times`: asked again for an equal time, it gives the next. */
+function placerAmong(times: number[]): (time: number) => number {
+  const nextPlace = new Map<number, number>();
+  const hundredths = (time: number): number => Math.round(time * 100);
+  new Int32Array(times.map(hundredths)).sort().forEach((time, ahead) => {
+    if (!nextPlace.has(time)) nextPlace.set(time, ahead + 1);
+  });
+  return (time) => {
+    const place = nextPlace.get(hundredths(time)) ?? 0;
+    nextPlace.set(hundredths(time), place + 1);
+    return place;
+  };
 }

@@ -3,11 +3,12 @@ import { scoreRace } from '../cross-country/team-scores';
 import { schoolIdOf, type Roster } from '../model/competitor';
 import type { EnteredRow, MeetEvent, ScoringSettings } from '../model/entered';
 import { resultOrder } from '../model/order';
-import type { EventResults, ResultRow } from '../model/view';
+import type { EventResults, ResultRow, XcTeam } from '../model/view';
 import { assignPlaces } from '../places/assign-places';
 import type { Contender } from '../places/contender';
-import { awardPoints } from '../points/award-points';
+import { awardPoints, type PlacedTier } from '../points/award-points';
 import { isScoring, pointsTableFor } from '../points/scoring-events';
+import { sameFields } from '../util/collections';
 import { readRows, type Reading } from './read-row';
 
 /** One event's public results. To preview what publishing would award, pass it with `status: 'official'`. */
@@ -21,10 +22,9 @@ export function deriveEvent(
   const rowOf = new Map<Contender, ResultRow>(
     readings.map((reading) => [reading, freshRow(reading, roster)]),
   );
-  const rows = [...rowOf.values()];
 
   const placed = assignPlaces(event, readings).map(({ contenders, place, span, undecided }) => {
-    const tier = contenders.flatMap((contender) => rowOf.get(contender) ?? []);
+    const tier = contenders.map((contender) => rowOf.get(contender) as ResultRow);
     for (const row of tier) {
       row.place = place;
       if (tier.length > 1) row.tied = true;
@@ -35,16 +35,33 @@ export function deriveEvent(
   if (event.status === 'official' && isScoring(event)) {
     awardPoints(placed, pointsTableFor(event, settings), settings, roster);
   }
-  placeSplits(rows);
+  placeSplits([...rowOf.values()]);
 
-  rows.sort(resultOrder);
-  if (event.kind !== 'xc') return { rows };
-  if (!isScoring(event)) return { rows, teams: [] };
-  return { rows, teams: scoreRace(rows, event.distanceMiles, settings.xcTieBreak, roster) };
+  const teams = event.kind === 'xc' && raceTeams(event, placed, settings, roster);
+
+  const listed = readings.map((reading) => settled(reading, rowOf.get(reading) as ResultRow));
+  return { rows: listed.sort(resultOrder), ...(teams && { teams }) };
 }
 
-function freshRow({ row, unranked }: Reading, roster: Roster): ResultRow {
+function raceTeams(
+  race: MeetEvent,
+  placed: PlacedTier[],
+  settings: ScoringSettings,
+  roster: Roster,
+): XcTeam[] {
+  if (!isScoring(race)) return [];
+  const finishers = placed.flatMap(({ rows }) => rows);
+  return scoreRace(finishers, race.distanceMiles, settings.xcTieBreak, roster);
+}
+
+function freshRow({ row, unranked, latest }: Reading, roster: Roster): ResultRow {
   const fresh = { ...unranked, schoolId: schoolIdOf(row, roster) };
-  if (fresh.splits) fresh.splits = fresh.splits.map((split) => ({ ...split }));
+  if (latest.splits) fresh.splits = latest.splits;
   return fresh;
+}
+
+/** The row as last derived if nothing in it has changed, so that the feed finds what did by identity alone. */
+function settled(reading: Reading, fresh: ResultRow): ResultRow {
+  if (!sameFields(reading.latest, fresh)) reading.latest = fresh;
+  return reading.latest;
 }

@@ -11,6 +11,8 @@ import { definedFields } from '../util/collections';
 export interface Reading extends Contender {
   /** The public row before anything that depends on other rows: places, points and its school. */
   unranked: ResultRow;
+  /** The public row as it was last derived. */
+  latest: ResultRow;
 }
 
 const readings = new WeakMap<EnteredRow, { context: string; reading: Reading }>();
@@ -63,5 +65,5 @@ function readRow(event: MeetEvent, row: EnteredRow): Reading {
     tieTyped: row.tied,
     handPoints: row.multiPoints,
   });
-  return { row, mark, unranked };
+  return { row, mark, unranked, latest: unranked };
 }

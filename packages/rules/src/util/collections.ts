@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+
 export const sum = (values: readonly number[]): number => values.reduce((total, value) => total + value, 0);
 
 /** `Map.groupBy`, which Node 20 and Hermes lack. */
@@ -34,4 +36,12 @@ export function definedFields<T extends object>(fields: T): T {
   const kept: Partial<T> = {};
   for (const key in fields) if (fields[key] !== undefined) kept[key] = fields[key];
   return kept as T;
+}
+
+/** Deep equality that is quick for two objects whose fields are mostly the very same values. */
+export function sameFields<T extends object>(a: T, b: T): boolean {
+  if (a === b) return true;
+  for (const key in a) if (a[key] !== b[key] && !dequal(a[key], b[key])) return false;
+  for (const key in b) if (!(key in a)) return false;
+  return true;
 }
