@@ -11,6 +11,7 @@ import { routeGroups } from './routes';
 import type { Services } from './services';
 import { openStore, type StoreLocation } from './store/open';
 import type { Db } from './store/schema';
+import { keepCurrent } from './upkeep';
 import { serveWebApp } from './web/web-app';
 
 export interface ServerOptions extends StoreLocation, HttpOptions {
@@ -19,6 +20,10 @@ export interface ServerOptions extends StoreLocation, HttpOptions {
   host?: string;
   webDir?: string;
   now?: () => number;
+  /** How long PostgreSQL may say nothing before its connection counts as lost. */
+  databaseSilenceMs?: number;
+  /** How often the store is checked for changes that nothing announced. */
+  upkeepMs?: number;
   /** Runs before any route is added. Tests use it to get in the way of requests. */
   extend?: (app: FastifyInstance) => void;
 }
@@ -31,23 +36,19 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-const UPKEEP_MS = 5_000;
+const DATABASE_SILENCE_MS = 12_000;
 const CLOSING_GRACE_MS = 3_000;
 // A stadium's phones all come back at once after a restart.
 const CONNECTION_BACKLOG = 8_192;
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { port = 0, host = '127.0.0.1', now = Date.now } = options;
+  const { port = 0, host = '127.0.0.1', now = Date.now, databaseSilenceMs = DATABASE_SILENCE_MS } = options;
   const app = await createApp(options);
-  const services = createServices(await openStore(options), now);
+  const services = createServices(await openStore(options, databaseSilenceMs), now);
 
-  const upkeep = setInterval(() => {
-    keepCurrent(services).catch((error: unknown) =>
-      app.log.warn({ err: error }, 'Could not check the store'),
-    );
-  }, UPKEEP_MS).unref();
+  const stopUpkeep = keepCurrent(services, { ...options, databaseSilenceMs }, app.log);
   app.addHook('preClose', async () => {
-    clearInterval(upkeep);
+    stopUpkeep();
     services.feed.close();
   });
   app.addHook('onClose', () => services.db.destroy());
@@ -77,10 +78,4 @@ function createServices(db: Db, now: () => number): Services {
   const meets = new Meets(db, now);
   const access = new Access(db, accounts, meets);
   return { db, accounts, access, meets, feed: new Feed(meets.cache), reads: new ReadCache(), now };
-}
-
-/** Meets end, and other processes write, with no request to this one. Open feeds must still hear of it. */
-async function keepCurrent({ meets, feed }: Services): Promise<void> {
-  for (const meetId of feed.watchedMeetIds) await meets.get(meetId);
-  await meets.catchUpAll();
 }

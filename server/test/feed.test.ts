@@ -174,7 +174,9 @@ describe('a channel', () => {
     const [first, second, late] = [reader(), reader(), reader()];
     channel.join(first.socket);
     channel.join(second.socket);
-    for (const version of [1, 2]) channel.send(frame(version));
+    channel.send(frame(1));
+    vi.advanceTimersByTime(0);
+    channel.send(frame(2));
     channel.join(late.socket);
     channel.send(frame(3));
     expect(first.writes.map(String)).toEqual(['1;']);
@@ -196,6 +198,31 @@ describe('a channel', () => {
       vi.advanceTimersByTime(250);
     }
     expect([stalled.destroyed, keen.destroyed]).toEqual([true, false]);
+  });
+
+  it('drops a reader that leaves even a little unread from one heartbeat to the next', () => {
+    const channel = new Channel(0);
+    const [stalled, { socket: keen }] = [new Writable({ write() {} }), reader()];
+    channel.join(stalled);
+    channel.join(keen);
+    for (let beat = 0; beat < 2; beat++) channel.heartbeat();
+    expect(stalled.destroyed).toBe(false);
+    channel.heartbeat();
+    expect([stalled.destroyed, keen.destroyed]).toEqual([true, false]);
+  });
+
+  it('lets other work in between slices of a crowd, and tells everyone of each version once', async () => {
+    const channel = new Channel(0);
+    const crowd = Array.from({ length: 1_200 }, reader);
+    for (const { socket } of crowd) channel.join(socket);
+    channel.send(frame(1));
+    await new Promise(setImmediate);
+    expect([crowd[0], crowd.at(-1)].map(({ writes }) => writes.length)).toEqual([1, 0]);
+
+    channel.send(frame(2));
+    channel.close();
+    await new Promise(setImmediate);
+    expect(new Set(crowd.map(({ writes }) => writes.join('')))).toEqual(new Set(['1;2;']));
   });
 
   it('beats while nothing happens', async () => {

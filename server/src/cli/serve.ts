@@ -14,7 +14,9 @@ export function serveCommand(program: Command): void {
       // Loaded here, so that the other commands start without Fastify.
       const { startServer } = await import('../start');
       const server = await startServer({ ...readSettings(), logger: true });
-      for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+      // Under npm, Ctrl+C arrives twice, and the second must not cut the closing short.
+      let closing: Promise<void> | undefined;
+      for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (closing ??= server.close()));
       const hasTimer = await server.services.accounts.anyExist();
       console.log(`Track Field Results is at ${server.url}`);
       if (!hasTimer) console.log(NO_TIMER);

@@ -2,15 +2,24 @@ import type { Writable } from 'node:stream';
 import { joined, type Frame } from './frames';
 
 const COALESCE_MS = 250;
+/** About 5 ms of writing. Between slices, the server answers timers. */
+const LISTENERS_PER_SLICE = 500;
 const MAX_UNREAD_BYTES = 1024 * 1024;
 const HEARTBEAT = Buffer.from(':\n\n');
 
+interface Listener {
+  /** The last version written to it. */
+  version: number;
+  /** Whether it had bytes unread at the last heartbeat. */
+  lagged: boolean;
+}
+
 /** The listeners of one meet. The first change goes out at once; a burst then shares one write. */
 export class Channel {
-  /** Each socket, with the version that it was told of on joining. */
-  private readonly listeners = new Map<Writable, number>();
+  private readonly listeners = new Map<Writable, Listener>();
+  /** Frames that have not reached every listener. */
   private waiting: Frame[] = [];
-  private pause: NodeJS.Timeout | undefined;
+  private isSending = false;
 
   constructor(public version: number) {}
 
@@ -19,7 +28,7 @@ export class Channel {
   }
 
   join(socket: Writable): void {
-    this.listeners.set(socket, this.version);
+    this.listeners.set(socket, { version: this.version, lagged: false });
   }
 
   leave(socket: Writable): void {
@@ -29,40 +38,56 @@ export class Channel {
   send(frame: Frame): void {
     this.version = frame.version;
     this.waiting.push(frame);
-    if (!this.pause) this.flush();
+    if (this.isSending) return;
+    this.isSending = true;
+    // The timer's answer goes first: it is one write, and this may be thousands.
+    setImmediate(() => this.sendWaiting());
   }
 
+  /** A reader with bytes unread at two beats running has stalled. It catches up when it connects again. */
   heartbeat(): void {
-    for (const socket of this.listeners.keys()) write(socket, HEARTBEAT);
+    for (const [socket, listener] of this.listeners) {
+      const lags = socket.writableLength > 0;
+      if (lags && listener.lagged) socket.destroy();
+      else socket.write(HEARTBEAT);
+      listener.lagged = lags;
+    }
   }
 
   /** Sends what is waiting, then hangs up. */
   close(): void {
-    this.flush();
+    Array.from(this.writeInSlices());
     for (const socket of this.listeners.keys()) socket.destroy();
   }
 
-  private flush(): void {
-    clearTimeout(this.pause);
-    this.pause = undefined;
-    const frames = this.waiting;
-    const [first] = frames;
-    if (!first) return;
-    this.waiting = [];
-
-    const all = joined(frames);
-    for (const [socket, joinedAt] of this.listeners) {
-      write(
-        socket,
-        joinedAt < first.version ? all : joined(frames.filter(({ version }) => version > joinedAt)),
-      );
-    }
-    this.pause = setTimeout(() => this.flush(), COALESCE_MS).unref();
+  private sendWaiting(): void {
+    this.isSending = this.waiting.length > 0;
+    if (!this.isSending) return;
+    const slices = this.writeInSlices();
+    const step = (): void => {
+      if (slices.next().done) setTimeout(() => this.sendWaiting(), COALESCE_MS).unref();
+      else setImmediate(step);
+    };
+    step();
   }
-}
 
-/** A reader that has stalled is dropped before it costs memory. It catches up when it connects again. */
-function write(socket: Writable, bytes: Buffer): void {
-  if (socket.writableLength > MAX_UNREAD_BYTES) socket.destroy();
-  else socket.write(bytes);
+  private *writeInSlices(): Generator<void> {
+    const frames = [...this.waiting];
+    const { version } = this;
+    // Listeners that joined in mid-burst need fewer frames. All that hold one version share a Buffer.
+    const bytesAfter = new Map<number, Buffer>();
+    let written = 0;
+
+    for (const [socket, listener] of this.listeners) {
+      const held = listener.version;
+      if (held >= version) continue;
+      let bytes = bytesAfter.get(held);
+      if (!bytes) bytesAfter.set(held, (bytes = joined(frames.filter((frame) => frame.version > held))));
+      if (socket.writableLength > MAX_UNREAD_BYTES) socket.destroy();
+      else socket.write(bytes);
+      listener.version = version;
+      if (++written % LISTENERS_PER_SLICE === 0) yield;
+    }
+    this.waiting = this.waiting.slice(frames.length);
+  }
 }

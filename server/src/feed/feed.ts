@@ -3,7 +3,7 @@ import type { Writable } from 'node:stream';
 import type { MeetCache } from '../meets/meet-cache';
 import type { MeetState } from '../meets/meet-state';
 import { Channel } from './channel';
-import { encode, joined, patchFrame, reloadFrame } from './frames';
+import { encode, patchFrame, reloadFrame } from './frames';
 import { RecentFrames } from './recent-frames';
 
 /** Tells every listener of each new version of its meet. */
@@ -33,7 +33,8 @@ export class Feed {
     const { version } = channel;
     const missed =
       held === undefined ? [] : (this.recent.between(meet.id, held, version) ?? [reloadFrame(version)]);
-    socket.write(joined([...missed, { version, bytes: encode({ type: 'current', version }) }]));
+    for (const { bytes } of missed) socket.write(bytes);
+    socket.write(encode({ type: 'current', version }));
 
     this.channels.set(meet.id, channel);
     channel.join(socket);
@@ -65,7 +66,9 @@ export class Feed {
       this.recent.add(state.id, frame);
       channel?.send(frame);
     } else if (channel && channel.version !== state.version) {
-      channel.send(reloadFrame(state.version));
+      // A restore may have made it a draft again, so its listeners must be admitted afresh.
+      if (state.view.meet.published) channel.send(reloadFrame(state.version));
+      else channel.close();
     }
   }
 }

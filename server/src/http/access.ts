@@ -14,6 +14,12 @@ const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 export const bearerToken = (request: FastifyRequest): string | undefined =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
+/** The version that a caller already has, by the feed's last event or a read's ETag. */
+export function heldVersion({ headers }: FastifyRequest): number | undefined {
+  const given = headers['last-event-id'] || /"(\d+)"/.exec(headers['if-none-match'] ?? '')?.[1];
+  return given ? Number(given) : undefined;
+}
+
 /** Who is asking, and which meets exist for them. */
 export class Access {
   private readonly meetOfEvent = new LRUCache<string, string>({ max: 50_000 });
@@ -38,9 +44,7 @@ export class Access {
   /** The meet that holds an item, if the caller may see it. A public meet needs no token, stale or not. */
   async visibleMeet(request: FastifyRequest, kind: ItemKind, id: string): Promise<MeetState | undefined> {
     const meet = await this.meetHolding(kind, id);
-    if (!meet || meet.view.meet.published) return meet;
-    // Another process may have published it a moment ago.
-    const latest = await this.meets.catchUp(meet.id);
+    const latest = meet && (await this.freshEnough(request, meet));
     if (!latest || latest.view.meet.published) return latest;
     return latest.ownerId === (await this.timerOf(request))?.id ? latest : undefined;
   }
@@ -48,6 +52,14 @@ export class Access {
   async publicMeet(kind: ItemKind, id: string): Promise<MeetState | undefined> {
     const meet = await this.meetHolding(kind, id);
     return meet?.view.meet.published ? meet : undefined;
+  }
+
+  /** Behind a proxy, the caller's last request may have gone to a process that is a step ahead of this one. */
+  private async freshEnough(request: FastifyRequest, meet: MeetState): Promise<MeetState | undefined> {
+    const mayBeBehind = !meet.view.meet.published || (heldVersion(request) ?? 0) > meet.version;
+    if (mayBeBehind) return this.meets.catchUp(meet.id);
+    const mayHaveWritten = request.method === 'GET' && bearerToken(request);
+    return mayHaveWritten ? this.meets.catchUp(meet.id).catch(() => meet) : meet;
   }
 
   private async meetHolding(kind: ItemKind, id: string): Promise<MeetState | undefined> {

@@ -30,6 +30,8 @@ export async function createApp({ logger, trustProxy }: HttpOptions): Promise<Fa
     trustProxy,
     bodyLimit: LIMITS.jsonBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // A download that has stalled would keep its answer in memory.
+    connectionTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: answerError,
   });
   app.setErrorHandler(answerError);

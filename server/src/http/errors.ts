@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { describeFaults, Refusal, type Fault } from '../refusal';
-import { isStoreFailure } from '../store/open';
+import { isDiskFull, isStoreFailure } from '../store/open';
 
 const MEGABYTE = 1024 * 1024;
 const LINE_NOUNS: Record<string, string> = { rows: 'Row', entries: 'Entry', athletes: 'Athlete' };
@@ -29,6 +29,11 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
     return new Refusal(422, { message: 'The body is not valid JSON' });
   if (error.statusCode && error.statusCode < 500)
     return new Refusal(error.statusCode, { message: error.message });
+  if (isDiskFull(error)) {
+    return new Refusal(503, {
+      message: "The server's disk is full, so nothing was saved. Try again once it has room",
+    });
+  }
   if (isStoreFailure(error)) {
     return new Refusal(503, { message: 'The server cannot use its database just now. Try again shortly' });
   }

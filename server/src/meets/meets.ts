@@ -1,6 +1,5 @@
 import { newEpochVersion } from '@tfr/contract/feed';
 import type { Meet } from '@tfr/rules';
-import { Mutex } from 'async-mutex';
 import { conflict, notFound } from '../refusal';
 import { readVersions } from '../store/read-meet';
 import type { Db } from '../store/schema';
@@ -9,6 +8,7 @@ import type { Change } from './change';
 import { MeetCache } from './meet-cache';
 import { emptyState, isOverdue, type MeetState } from './meet-state';
 import { planVersion, type PlanOptions } from './plan-version';
+import { Turns } from './turns';
 
 /** Thrown to roll back the raised version of a request that turned out to change nothing. */
 class NothingChanged extends Error {
@@ -20,7 +20,7 @@ class NothingChanged extends Error {
 /** The one way to read or change a meet. */
 export class Meets {
   readonly cache = new MeetCache();
-  private readonly queues = new Map<string, Mutex>();
+  private readonly turns = new Turns<MeetState | undefined>();
 
   constructor(
     private readonly db: Db,
@@ -29,19 +29,24 @@ export class Meets {
 
   /** From memory where it can be. The caller decides who may see a draft. */
   async get(meetId: string): Promise<MeetState | undefined> {
-    const state =
-      this.cache.get(meetId) ??
-      (await this.inTurn(meetId, async () => this.cache.get(meetId) ?? this.load(meetId)));
+    const state = this.cache.get(meetId) ?? (await this.catchUp(meetId));
     // A store that cannot be written to must not stop a meet from being read.
     return state && isOverdue(state, this.now()) ? this.closeDay(state).catch(() => state) : state;
   }
 
   /** Takes in whatever other processes have written to this meet. */
   catchUp(meetId: string): Promise<MeetState | undefined> {
-    return this.inTurn(meetId, async () => {
+    return this.turns.share(meetId, 'catch up', async () => {
       const version = (await readVersions(this.db, [meetId])).get(meetId);
-      if (version === undefined) return this.cache.forget(meetId);
-      return (await this.cache.replay(this.db, meetId, version)) ?? this.load(meetId);
+      return version === undefined ? this.cache.forget(meetId) : this.reach(meetId, version);
+    });
+  }
+
+  /** Some process, perhaps this one, has stored this version. With none, it has deleted the meet. */
+  async hear(meetId: string, version = Infinity): Promise<void> {
+    await this.turns.take(meetId, async () => {
+      const held = this.cache.get(meetId);
+      if (held && held.version < version) await this.reach(meetId, version);
     });
   }
 
@@ -64,7 +69,7 @@ export class Meets {
     changes: Change[],
     { confirmed }: Pick<PlanOptions, 'confirmed'> = {},
   ): Promise<MeetState> {
-    return this.inTurn(meet.id, () => this.commit(meet, changes, { confirmed }));
+    return this.turns.take(meet.id, () => this.commit(meet, changes, { confirmed }));
   }
 
   /** A new draft, filled by `changes`. Undefined when its id is taken. */
@@ -73,7 +78,7 @@ export class Meets {
     ownerId: string,
     changes: Change[],
   ): Promise<MeetState | undefined> {
-    return this.inTurn(fields.id, async () => {
+    return this.turns.take(fields.id, async () => {
       const now = this.instant();
       const meet = { ...fields, published: false, updatedAt: now };
       const empty = emptyState(meet, ownerId, newEpochVersion(this.now()));
@@ -88,7 +93,7 @@ export class Meets {
   }
 
   deleteDraft(meetId: string): Promise<void> {
-    return this.inTurn(meetId, async () => {
+    return this.turns.take(meetId, async () => {
       if (!(await deleteDraft(this.db, meetId))) {
         throw conflict('not_a_draft', 'Only a draft can be deleted, and this meet is public');
       }
@@ -128,27 +133,18 @@ export class Meets {
     return this.cache.keep({ ...read, version, view: { ...read.view, version } });
   }
 
-  private async load(meetId: string): Promise<MeetState | undefined> {
+  private async reach(meetId: string, version: number): Promise<MeetState | undefined> {
+    const replayed = await this.cache.replay(this.db, meetId, version);
+    if (replayed) return replayed;
     const state = await this.cache.read(this.db, meetId);
     return state ? this.cache.keep(state) : this.cache.forget(meetId);
   }
 
-  private closeDay(overdue: MeetState): Promise<MeetState> {
-    return this.inTurn(overdue.id, async () => {
+  private closeDay(overdue: MeetState): Promise<MeetState | undefined> {
+    return this.turns.share(overdue.id, 'close day', async () => {
       const state = this.cache.get(overdue.id) ?? overdue;
       return isOverdue(state, this.now()) ? this.commit(state, [], { always: true }) : state;
     });
-  }
-
-  /** One job at a time for each meet, in the order asked. */
-  private async inTurn<T>(meetId: string, job: () => Promise<T>): Promise<T> {
-    const queue = this.queues.get(meetId) ?? new Mutex();
-    this.queues.set(meetId, queue);
-    try {
-      return await queue.runExclusive(job);
-    } finally {
-      if (!queue.isLocked()) this.queues.delete(meetId);
-    }
   }
 
   private instant(): string {

@@ -1,21 +1,20 @@
 import type { OutgoingHttpHeaders } from 'node:http';
+import { heldVersion } from '../http/access';
 import type { Handle } from '../http/handle';
 import type { Services } from '../services';
 
-export function streamRoutes(handle: Handle, { feed, meets }: Services): void {
+export function streamRoutes(handle: Handle, { feed }: Services): void {
   handle(
     'GET /meets/:id/stream',
     async ({ meet, request, reply }) => {
-      const lastEventId = request.headers['last-event-id'];
-      const held = lastEventId ? Number(lastEventId) : undefined;
-      // The listener may come from a process that is a step ahead of this one.
-      const latest = held !== undefined && held > meet.version ? await meets.catchUp(meet.id) : meet;
-
       // Writing straight to the socket lets every listener share one Buffer, so the answer is not chunked.
       reply.hijack();
       const response = reply.raw;
       const { socket } = response;
       if (!socket || socket.destroyed) return reply;
+      // The feed has its own way to find stalled readers, with no timer for each.
+      socket.setTimeout(0);
+      socket.cork();
       response.removeHeader('transfer-encoding');
       response.writeHead(200, {
         ...(reply.getHeaders() as OutgoingHttpHeaders),
@@ -25,7 +24,8 @@ export function streamRoutes(handle: Handle, { feed, meets }: Services): void {
         connection: 'close',
       });
       response.flushHeaders();
-      feed.listen(latest ?? meet, socket, held);
+      feed.listen(meet, socket, heldVersion(request));
+      socket.uncork();
       return reply;
     },
     { exposeHeadRoute: false },

@@ -1,11 +1,12 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, Migrator, PostgresDialect, sql, SqliteAdapter, SqliteDialect } from 'kysely';
-import type { Dialect, MigrationLockOptions } from 'kysely';
+import { Kysely, Migrator, type Dialect } from 'kysely';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import pg from 'pg';
 import { migrations } from './migrations';
+import { isPostgres, postgresDialect } from './postgres';
 import type { Db, Tables } from './schema';
+import { sqliteDialect } from './sqlite';
 
 /** The first that is given wins. */
 export interface StoreLocation {
@@ -15,16 +16,18 @@ export interface StoreLocation {
 }
 
 export const SQLITE_FILE = 'results.sqlite';
-const POSTGRES_TIMEOUT_MS = 5_000;
+const POSTGRES_DISK_FULL = '53100';
 
-/** Opens the store and brings its tables up to date. */
-export async function openStore(location: StoreLocation): Promise<Db> {
+/** Opens the store and brings its tables up to date. With `silenceMs`, no query waits longer for PostgreSQL. */
+export async function openStore(location: StoreLocation, silenceMs?: number): Promise<Db> {
   const db = new Kysely<Tables>({ dialect: dialectFor(location) });
   const provider = { getMigrations: async (): Promise<typeof migrations> => migrations };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (!error) return db;
+  if (!error && !(silenceMs && isPostgres(db))) return db;
   await db.destroy();
-  throw error;
+  if (error) throw error;
+  // The limit starts only now, since a migration may rightly take long.
+  return new Kysely<Tables>({ dialect: dialectFor(location, silenceMs) });
 }
 
 /** Whether the store failed, as on a full disk or a lost connection, rather than our own code. */
@@ -36,59 +39,13 @@ export const isStoreFailure = (error: Error): boolean =>
   'syscall' in error ||
   (error.name === 'Error' && /connect/i.test(error.message));
 
-function dialectFor({ inMemory, databaseUrl, dataDir }: StoreLocation): Dialect {
-  if (inMemory) return sqlite(':memory:');
-  if (databaseUrl) return postgres(databaseUrl);
+export const isDiskFull = (error: Error): boolean =>
+  'code' in error && (error.code === 'SQLITE_FULL' || error.code === POSTGRES_DISK_FULL);
+
+function dialectFor({ inMemory, databaseUrl, dataDir }: StoreLocation, silenceMs?: number): Dialect {
+  if (inMemory) return sqliteDialect(':memory:');
+  if (databaseUrl) return postgresDialect(databaseUrl, silenceMs);
   if (!dataDir) throw new Error('The store needs a dataDir, a databaseUrl or inMemory');
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return sqlite(join(dataDir, SQLITE_FILE));
-}
-
-/** Kysely assumes that SQLite cannot roll back a migration, and would leave a failed one half applied. */
-class AtomicSqliteAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl(): boolean {
-    return true;
-  }
-
-  /** Writing first makes a second process that starts at the same moment wait, rather than fail. */
-  override async acquireMigrationLock(
-    db: Kysely<unknown>,
-    { lockTable }: MigrationLockOptions,
-  ): Promise<void> {
-    await sql`update ${sql.table(lockTable)} set is_locked = 0`.execute(db);
-  }
-}
-
-function sqlite(file: string): Dialect {
-  const database = new Sqlite(file);
-  switchToWal(database);
-  // WAL's default lets a power cut take back an acknowledged save.
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  return Object.assign(new SqliteDialect({ database }), { createAdapter: () => new AtomicSqliteAdapter() });
-}
-
-/** When two processes open a new file at once, SQLite turns one away without the usual wait. */
-function switchToWal(database: Sqlite.Database, retries = 3): void {
-  try {
-    database.pragma('journal_mode = WAL');
-  } catch (error) {
-    if (!retries || !(error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY')) throw error;
-    switchToWal(database, retries - 1);
-  }
-}
-
-function postgres(connectionString: string): Dialect {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({
-    connectionString,
-    types,
-    keepAlive: true,
-    connectionTimeoutMillis: POSTGRES_TIMEOUT_MS,
-  });
-  // A dropped connection fails its query and leaves the pool; unheard, its event would end the process.
-  const ignore = (): void => undefined;
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return new PostgresDialect({ pool });
+  return sqliteDialect(join(dataDir, SQLITE_FILE));
 }
