@@ -38,6 +38,7 @@ export interface RunningServer {
 
 const DATABASE_SILENCE_MS = 12_000;
 const CLOSING_GRACE_MS = 3_000;
+const CLOSING_SWEEP_MS = 50;
 // A stadium's phones all come back at once after a restart.
 const CONNECTION_BACKLOG = 8_192;
 
@@ -55,7 +56,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   async function close(): Promise<void> {
     const cutOff = setTimeout(() => app.server.closeAllConnections(), CLOSING_GRACE_MS);
+    // A connection whose request was under way would be kept alive after its answer.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), CLOSING_SWEEP_MS);
     await app.close();
+    clearInterval(sweep);
     clearTimeout(cutOff);
   }
 

@@ -14,10 +14,8 @@ const NEVER = 3_600_000;
 async function twoServers(options = {}) {
   const store = await createTestStore({ onDisk: true });
   const relay = onPostgres ? await startRelay(store.location.databaseUrl) : undefined;
-  const [one, two] = await Promise.all([
-    startStandIn({ ...store.location, upkeepMs: NEVER }),
-    startStandIn({ ...store.location, databaseUrl: relay?.url, upkeepMs: NEVER, ...options }),
-  ]);
+  const one = await startStandIn({ ...store.location, upkeepMs: NEVER });
+  const two = await startStandIn({ ...store.location, databaseUrl: relay?.url, upkeepMs: NEVER, ...options });
   onTestFinished(async () => {
     await Promise.all([one.close(), two.close()]);
     relay?.close();

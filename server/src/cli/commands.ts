@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
 import { addTimerCommand } from './add-timer';
+import { backupCommands } from './backup';
 import { demoCommand } from './demo';
 import { fileCommands } from './files';
 import { resetPasswordCommand } from './reset-password';
@@ -10,5 +11,6 @@ export const commands: ((program: Command) => void)[] = [
   demoCommand,
   addTimerCommand,
   resetPasswordCommand,
+  backupCommands,
   fileCommands,
 ];

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { connectionSettings } from './postgres';
@@ -23,7 +24,8 @@ export async function followVersions(
   let isLost = false;
   while (!signal.aborted) {
     const client = new pg.Client(connectionSettings(databaseUrl, silenceMs));
-    const broken = new Promise<unknown>((resolve) => client.on('error', resolve));
+    // A broken connection shows in the next query; unheard, its event would end the process.
+    client.on('error', () => undefined);
     client.on('notification', ({ payload = '' }) => {
       const [meetId = '', version] = payload.split(' ');
       listener.onVersion(meetId, version ? Number(version) : undefined);
@@ -31,20 +33,22 @@ export async function followVersions(
     const hangUp = (): void => void client.connection.stream.destroy();
     signal.addEventListener('abort', hangUp);
 
-    let ping: NodeJS.Timeout | undefined;
     try {
       await client.connect();
       await client.query('listen meet_versions');
       isLost = false;
       listener.onListening();
       // An answer now and then tells a quiet day from a dead connection.
-      ping = setInterval(() => client.query('select 1').catch(hangUp), silenceMs / 3);
-      throw await broken;
+      for (;;) {
+        await once(client, 'end', { signal: AbortSignal.timeout(Math.ceil(silenceMs / 3)) }).catch(
+          () => undefined,
+        );
+        await client.query('select 1');
+      }
     } catch (error) {
       if (!isLost) listener.onLost(error);
       isLost = true;
     }
-    clearInterval(ping);
     signal.removeEventListener('abort', hangUp);
     hangUp();
     await sleep(RETRY_MS, undefined, { ref: false });
