@@ -1,4 +1,4 @@
-// npm run screenshot -- [--meet NAME] [--timer] [--size 390x844] [--out DIR] PATH...
+// npm run screenshot -- [--meet NAME] [--timer] [--size 390x844] [--text 200] [--out DIR] PATH...
 // Pictures each path of the web build, light and dark. NAME is a real meet, or "track" or "xc" for an invented
 // one that is under way. In a path, {meet} is the meet's id, and {event:TEXT} or {school:TEXT} is the id of the
 // last one whose name holds TEXT.
@@ -10,6 +10,7 @@ import { launchOptions, PHONE } from '../../scripts/chromium';
 import { generateChampionship, generateCrossCountry } from '../../server/src/demo/generate';
 import { enterMeet, saveArrivals } from '../../server/src/demo/player';
 import { loadRealMeet, startStandIn } from '../../server/test/support';
+import { enlargeText } from './large-text';
 import { signIn } from './sign-in';
 
 const SETTLE_MS = 1_500;
@@ -20,6 +21,7 @@ const { values, positionals: paths } = parseArgs({
     meet: { type: 'string', default: 'track' },
     timer: { type: 'boolean', default: false },
     size: { type: 'string', default: '390x844' },
+    text: { type: 'string' },
     out: { type: 'string', default: join(tmpdir(), 'tfr-screenshots') },
   },
 });
@@ -55,6 +57,7 @@ const page = await browser.newPage({
   serviceWorkers: 'block',
 });
 page.on('pageerror', (error) => console.error(error));
+if (values.text) await enlargeText(page, Number(values.text) / 100);
 if (values.timer) await signIn(page, timer);
 
 for (const [index, path] of paths.entries()) {

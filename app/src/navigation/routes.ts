@@ -39,7 +39,7 @@ export const routes: { [Name in RouteName]: Route<Name> } = {
 
   MedalReport: { path: 'meets/:meetId/reports/medals', screen: MedalReportScreen },
   PodiumReport: { path: 'meets/:meetId/reports/podium', screen: PodiumReportScreen },
-  MvpReport: { path: 'meets/:meetId/reports/mvp' },
+  MvpReport: { path: 'meets/:meetId/reports/mvp', screen: lazyComponent('MvpReportScreen') },
   RecordReport: { path: 'meets/:meetId/reports/records', screen: RecordReportScreen },
   SessionReport: { path: 'meets/:meetId/reports/sessions', screen: SessionReportScreen },
 

@@ -7,3 +7,5 @@ export { ResultEntryScreen } from './timer/entry/ResultEntryScreen';
 export * from './timer/meets';
 export * from './timer/setup';
 export { ImportScreen } from './timer/import/ImportScreen';
+export { MvpReportScreen } from './mvp/MvpReportScreen';
+export { AddToCalendar } from './schedule/AddToCalendar';

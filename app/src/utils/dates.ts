@@ -1,5 +1,6 @@
 // Days and times as the reader's locale writes them. A meet's are always the venue's.
 import type { Day, Instant } from '@tfr/rules';
+import { hourCycle } from '../services/device/clockForm';
 
 // Building a formatter costs far more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();
@@ -23,14 +24,15 @@ export function formatDays(first: Day, last: Day): string {
   return first === last ? end : `${formatDay(first, { month: 'short', day: 'numeric' })} – ${end}`;
 }
 
-const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
+const CLOCK = { hour: 'numeric', minute: '2-digit', hourCycle } as const;
+const HOUR_MS = 3_600_000;
 
-/** "9:30 PM" at the venue, and "9:30 PM PDT" when the phone's own clock would say otherwise. */
+/** "9:30 PM" at the venue, and "9:30 PM PDT" if the phone's clock would differ or the clocks repeat that hour. */
 export function formatVenueTime(instant: Instant, timeZone: string): string {
-  const atVenue = format(instant, { ...CLOCK, timeZone });
-  return atVenue === format(instant, CLOCK)
-    ? atVenue
-    : format(instant, { ...CLOCK, timeZone, timeZoneName: 'short' });
+  const atVenue = (shift: number): string => format(Date.parse(instant) + shift, { ...CLOCK, timeZone });
+  const time = atVenue(0);
+  const isClear = time === format(instant, CLOCK) && time !== atVenue(-HOUR_MS) && time !== atVenue(HOUR_MS);
+  return isClear ? time : format(instant, { ...CLOCK, timeZone, timeZoneName: 'short' });
 }
 
 /** "Fri 9:30 PM", for a time that stands under no day's heading. */

@@ -1,12 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import {
-  advance,
-  earlierRounds,
-  nextPosition,
-  preferredLanes,
-  seedPositions,
-  usualRule,
-} from '../src/programme';
+import { advance, nextPosition, preferredLanes, seedPositions, usualRule } from '../src/programme';
+import { earlierRounds } from '../src/schedule';
 import { deriveEvent } from '../src/scoring';
 
 const prelim = { name: '100m', kind: 'track', round: 'prelim', gender: 'men', division: null };

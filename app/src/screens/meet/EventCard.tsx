@@ -1,12 +1,4 @@
-import {
-  awardsMedals,
-  competitorName,
-  findById,
-  markLabel,
-  type EventResults,
-  type MeetEvent,
-  type Roster,
-} from '@tfr/rules';
+import { awardsMedals, type EventResults, type MeetEvent, type Roster } from '@tfr/rules';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +6,7 @@ import { Badge, EventStatusBadge, RankingLine, RowSurface, Text } from '../../co
 import { spacing, useTheme } from '../../theme';
 import { formatVenueDayAndTime } from '../../utils/dates';
 import { eventTitle, sentence } from '../../utils/wording';
+import { eventLeader } from './eventLeader';
 
 interface EventCardProps {
   event: MeetEvent;
@@ -31,16 +24,19 @@ export const EventCard = memo(function EventCard(props: EventCardProps): ReactEl
   const { colors } = useTheme();
   const title = eventTitle(event, t);
   const time = event.status === 'scheduled' && formatVenueDayAndTime(event.scheduledAt, timeZone);
-  const [leader, ...level] = results?.rows.filter((row) => row.place === 1) ?? [];
-  const school = findById(roster.schools, leader?.schoolId);
-  const name = leader ? competitorName(leader, roster) : '';
-  const leaders = level.length ? t('meet.results.sharedLead', { name, count: level.length }) : name;
-  const mark = leader && markLabel(leader);
+  const leader = eventLeader(results, roster, t);
   const record = hasRecord && t('meet.results.record');
 
   return (
     <RowSurface
-      label={sentence(title, t(`common.eventStatus.${event.status}`), time, leaders, mark, record)}
+      label={sentence(
+        title,
+        t(`common.eventStatus.${event.status}`),
+        time,
+        leader?.title,
+        leader?.figure,
+        record,
+      )}
       onPress={() => onPress(event)}
     >
       <View style={styles.top}>
@@ -59,15 +55,7 @@ export const EventCard = memo(function EventCard(props: EventCardProps): ReactEl
       </View>
       {leader && (
         <View style={[styles.leader, { borderColor: colors.border }]}>
-          <RankingLine
-            place={1}
-            tied={level.length > 0}
-            medal={awardsMedals(event)}
-            colour={school?.colour}
-            title={leaders}
-            detail={leader.relay || level.length ? undefined : school?.name}
-            figure={mark}
-          />
+          <RankingLine {...leader} medal={awardsMedals(event)} />
         </View>
       )}
     </RowSurface>

@@ -8,12 +8,12 @@ import { useSession } from '../../hooks/useSession';
 import { lazyComponent } from '../../navigation/lazyComponent';
 import { useAppNavigation, type MeetTab, type ScreenPropsOf } from '../../navigation/types';
 import { ReportsTab } from '../reports/ReportsTab';
+import { ScheduleTab } from '../schedule/ScheduleTab';
 import { TeamScoresTab } from '../scores/TeamScoresTab';
 import { FollowedShortcuts } from './FollowedShortcuts';
 import { MeetFacts } from './MeetFacts';
 import { MeetPending } from './MeetPending';
 import { ResultsTab } from './ResultsTab';
-import { ScheduleTab } from './ScheduleTab';
 
 const MeetLink = lazyComponent('MeetLink');
 

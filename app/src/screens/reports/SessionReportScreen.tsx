@@ -39,8 +39,8 @@ export const SessionReportScreen = withMeet(function SessionReport({ view }) {
         empty={
           <EmptyState
             icon="time-outline"
-            title={t('meet.schedule.emptyTitle')}
-            message={t('meet.schedule.emptyHint')}
+            title={t('schedule.emptyTitle')}
+            message={t('schedule.emptyHint')}
           />
         }
       />

@@ -2,13 +2,16 @@ import {
   athleteName,
   competitorName,
   findById,
+  measureOf,
   schoolIdOf,
   type Competitor,
+  type Entry,
+  type MeetEvent,
   type ResultRow,
   type Roster,
 } from '@tfr/rules';
 import type { TFunction } from 'i18next';
-import { ordinal } from '../../utils/wording';
+import { dotted, ordinal } from '../../utils/wording';
 
 /** Runners go in heats and lanes; jumpers and throwers in flights and an order. */
 export type Grouping = 'heat' | 'flight';
@@ -44,4 +47,13 @@ export function placeWording(
 ): string | undefined {
   if (place === null) return undefined;
   return tied ? t('results.tiedFor', { place: ordinal(place, t) }) : ordinal(place, t);
+}
+
+/** "Heat 2 · Lane 4", or a field event's flight and order. */
+export function positionWording({ heat, lane }: Entry, event: MeetEvent, t: TFunction): string {
+  const words: Grouping = measureOf(event) === 'distance' ? 'flight' : 'heat';
+  return dotted(
+    !!heat && t(`results.${words}.number`, { n: heat }),
+    !!lane && t(`results.${words}.lane`, { n: lane }),
+  );
 }

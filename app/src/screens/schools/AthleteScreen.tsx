@@ -1,4 +1,4 @@
-import { athleteEntries, athleteName, athleteResults, findById, measureOf, type EnteredIn } from '@tfr/rules';
+import { athleteEntries, athleteName, athleteResults, findById, type EnteredIn } from '@tfr/rules';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ListRow, SchoolMark, Screen, SectionHeading } from '../../components';
@@ -8,6 +8,7 @@ import { dotted, eventTitle } from '../../utils/wording';
 import { MeetPending } from '../meet/MeetPending';
 import { useOpenEvent } from '../meet/useOpenEvent';
 import { withMeet } from '../meet/withMeet';
+import { positionWording } from '../results/competitorWording';
 import { ResultsByEvent } from '../results/ResultsByEvent';
 import { athleteFacts } from './athleteFacts';
 
@@ -25,14 +26,14 @@ export const AthleteScreen = withMeet<RouteParams['Athlete']>(function AthletePa
   const school = findById(view.schools, athlete?.schoolId);
   if (!athlete || !school) return <MeetPending title={t('schools.athlete.title')} missing />;
 
-  function entryRow({ event, entry: { id, heat, lane } }: EnteredIn): ReactElement {
-    const words = measureOf(event) === 'distance' ? 'flight' : 'heat';
+  function entryRow({ event, entry }: EnteredIn): ReactElement {
     const detail = dotted(
       formatVenueDayAndTime(event.scheduledAt, view.meet.timeZone),
-      !!heat && t(`results.${words}.number`, { n: heat }),
-      !!lane && t(`results.${words}.lane`, { n: lane }),
+      positionWording(entry, event, t),
     );
-    return <ListRow key={id} title={eventTitle(event, t)} detail={detail} onPress={() => openEvent(event)} />;
+    return (
+      <ListRow key={entry.id} title={eventTitle(event, t)} detail={detail} onPress={() => openEvent(event)} />
+    );
   }
 
   return (

@@ -1,4 +1,4 @@
-import { disciplineOf, measureOf } from '../marks/discipline';
+import { measureOf } from '../marks/discipline';
 import { markOf } from '../marks/read-mark';
 import type { MeetEvent } from '../model/entered';
 import type { ResultRow } from '../model/view';
@@ -30,19 +30,6 @@ export interface Advancement {
   /** In seeding order: heat winners by mark, then the seconds, and so on, then those through by mark. */
   qualifiers: Qualifier[];
   ties: LastSpotTie[];
-}
-
-/** The earlier rounds of an event, the latest first. */
-export function earlierRounds(event: MeetEvent, events: MeetEvent[]): MeetEvent[] {
-  const rounds = { prelim: [], semi: ['prelim'], final: ['semi', 'prelim'] }[event.round];
-  const sameEvent = events.filter(
-    (other) =>
-      other.gender === event.gender &&
-      other.division === event.division &&
-      other.kind === event.kind &&
-      disciplineOf(other).key === disciplineOf(event).key,
-  );
-  return rounds.flatMap((round) => sameEvent.filter((other) => other.round === round));
 }
 
 /** As many by place as leaves two spots by time, and at least each heat's winner where they fit. */

@@ -16,3 +16,5 @@ export { setup } from './setup';
 export { files } from './files';
 export { reports } from './reports';
 export { schools } from './schools';
+export { schedule } from './schedule';
+export { mvp } from './mvp';

@@ -22,10 +22,6 @@ export const meet = {
     reports: 'Reports',
   },
   genderFilter: 'Gender',
-  schedule: {
-    emptyTitle: 'No schedule yet',
-    emptyHint: 'Events will appear once the timer adds them.',
-  },
   results: {
     running: 'Happening now',
     official: 'Latest results',

@@ -6,14 +6,8 @@ import {
   type MeetView,
   type ResultRow,
 } from '@tfr/rules';
-import {
-  advance,
-  earlierRounds,
-  seedPositions,
-  startsInLanes,
-  USUAL_LANES,
-  usualRule,
-} from '@tfr/rules/programme';
+import { advance, seedPositions, startsInLanes, USUAL_LANES, usualRule } from '@tfr/rules/programme';
+import { earlierRounds } from '@tfr/rules/schedule';
 import { Fragment, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

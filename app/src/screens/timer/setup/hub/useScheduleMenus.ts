@@ -1,5 +1,5 @@
 import type { MeetEvent, MeetView, SessionProgramme } from '@tfr/rules';
-import { earlierRounds } from '@tfr/rules/programme';
+import { earlierRounds } from '@tfr/rules/schedule';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../../navigation/types';
 import { eventTitle } from '../../../../utils/wording';

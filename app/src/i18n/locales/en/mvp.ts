@@ -1,0 +1,18 @@
+export const mvp = {
+  share: 'Share the MVP Report',
+  sortBy: 'Sort by',
+  sort: { total: 'Total', trackPoints: 'Track', fieldPoints: 'Field' },
+  relayLegs: 'Count relay legs',
+  relayHint: 'Each runner gets a quarter of the relay’s points.',
+  leader: 'Leading',
+  points_one: 'point',
+  points_other: 'points',
+  winner: 'Top scorer',
+  emptyHint: 'Athletes are ranked as soon as a scoring event is official.',
+  noMatchTitle: 'Nobody has points here',
+  noMatchHint: 'Try another school, gender or order.',
+  teamShare: '{{percent}}% of the team’s score',
+  teamShareDetail: '{{own}} of {{team}}',
+  relayLeg: 'Relay leg: a quarter of {{points}}',
+  athletePage: 'All results',
+} as const;

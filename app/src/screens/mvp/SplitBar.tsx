@@ -1,0 +1,65 @@
+import { formatPoints, type MvpRow } from '@tfr/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components';
+import { radius, spacing, useTheme } from '../../theme';
+
+const PARTS = ['trackPoints', 'fieldPoints'] as const;
+
+interface SplitBarProps {
+  points: Pick<MvpRow, 'trackPoints' | 'fieldPoints' | 'total'>;
+  /** The total that fills the bar. */
+  most: number;
+  height?: number;
+  /** For a row whose own figure is only one of the parts. */
+  withTotal?: boolean;
+}
+
+/** Track and field points as one bar, with both written beneath. */
+export function SplitBar({ points, most, height = 6, withTotal = false }: SplitBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const fills = { trackPoints: colors.accent, fieldPoints: colors.tints.info.text };
+  const figure = (part: keyof typeof points): ReactElement => (
+    <Text
+      variant="caption"
+      tone={points[part] ? 'secondary' : 'muted'}
+      weight={points[part] ? 600 : 400}
+      tabular
+    >
+      {`${t(`mvp.sort.${part}`)} ${formatPoints(points[part])}`}
+    </Text>
+  );
+  return (
+    <View style={styles.block}>
+      <View style={[styles.bar, { height, backgroundColor: colors.sunken }]}>
+        {PARTS.filter((part) => points[part] > 0).map((part) => (
+          <View
+            key={part}
+            testID={part}
+            style={[styles.part, { width: `${(points[part] / most) * 100}%`, backgroundColor: fills[part] }]}
+          />
+        ))}
+      </View>
+      <View style={styles.figures}>
+        {PARTS.map((part) => (
+          <View key={part} style={styles.figure}>
+            <View style={[styles.dot, { backgroundColor: points[part] ? fills[part] : colors.sunken }]} />
+            {figure(part)}
+          </View>
+        ))}
+        {withTotal && figure('total')}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: 6 },
+  bar: { flexDirection: 'row', gap: 2, borderRadius: radius.pill },
+  part: { flexShrink: 1, minWidth: 4, borderRadius: radius.pill },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  figure: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  dot: { width: 8, height: 8, borderRadius: radius.pill },
+});

@@ -1,0 +1,110 @@
+import { venueDay, type MeetEvent } from '@tfr/rules';
+import type { UpNext } from '@tfr/rules/schedule';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, Touchable, type IconName } from '../../components';
+import { radius, spacing, useTheme, type TintName } from '../../theme';
+import { dotted, eventTitle, sentence } from '../../utils/wording';
+import { useOpenEvent } from '../meet/useOpenEvent';
+import { spanWording, timeUnder } from './scheduleWording';
+import type { Schedule } from './useSchedule';
+
+interface NowAndNextProps {
+  schedule: Schedule;
+  timeZone: string;
+  /** Side by side at a fixed height, so that the list under them never moves. */
+  compact: boolean;
+}
+
+export function NowAndNext({ schedule, timeZone, compact }: NowAndNextProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { now, running, next } = schedule;
+  const [current, ...others] = running;
+  if (!current && !next) return null;
+  const today = venueDay(Date.parse(now), timeZone);
+  const time = (instant: string): string => timeUnder(today, instant, timeZone);
+  const toGo = ({ minutesToGo }: UpNext): string =>
+    minutesToGo ? t('schedule.toGo', { span: spanWording(minutesToGo, t) }) : t('schedule.due');
+
+  return (
+    <View style={[styles.tiles, compact && styles.sideBySide]}>
+      {current && (
+        <Tile
+          event={current}
+          compact={compact}
+          tint="info"
+          icon="radio-outline"
+          label={t('schedule.now')}
+          detail={
+            others.length
+              ? t('schedule.andMore', { count: others.length })
+              : t('schedule.since', { time: time(current.startedAt ?? now) })
+          }
+        />
+      )}
+      {next && (
+        <Tile
+          event={next.event}
+          compact={compact}
+          tint="success"
+          icon="play-forward"
+          label={t('schedule.upNext')}
+          detail={dotted(toGo(next), !(current && compact) && time(next.expectedAt))}
+        />
+      )}
+    </View>
+  );
+}
+
+interface TileProps {
+  event: MeetEvent;
+  compact: boolean;
+  tint: TintName;
+  icon: IconName;
+  label: string;
+  detail: string;
+}
+
+function Tile({ event, compact, tint, icon, label, detail }: TileProps): ReactElement {
+  const { t } = useTranslation();
+  const openEvent = useOpenEvent();
+  const { text: color, fill: backgroundColor } = useTheme().colors.tints[tint];
+  const title = eventTitle(event, t);
+  return (
+    <Touchable
+      aria-label={sentence(label, title, detail)}
+      onPress={() => openEvent(event)}
+      style={[styles.tile, compact && styles.compactTile, { backgroundColor, borderColor: color }]}
+    >
+      <View style={styles.label}>
+        <Icon name={icon} size={12} color={color} />
+        <Text variant="caption" weight={700} style={{ color }}>
+          {label}
+        </Text>
+      </View>
+      <Text variant="label" weight={700} numberOfLines={compact ? 2 : undefined} style={styles.title}>
+        {title}
+      </Text>
+      <Text variant="caption" weight={600} tone="secondary" tabular>
+        {detail}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: spacing.sm },
+  sideBySide: { flexDirection: 'row' },
+  tile: {
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radius.md,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
+  compactTile: { flex: 1, minHeight: 86 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { lineHeight: 18 },
+});

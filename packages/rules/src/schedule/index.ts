@@ -1,0 +1,5 @@
+export * from './days';
+export * from './entrants';
+export * from './lateness';
+export * from './now';
+export * from './rounds';
