@@ -100,6 +100,7 @@ test('no text leaves its box, the margins or a story’s clear ends, or touches 
       const strays = lines.filter(
         (line) =>
           line.clipped ||
+          line.text.endsWith('…') ||
           line.x < 64 ||
           line.x + line.width > width - 64 ||
           line.y < clear ||

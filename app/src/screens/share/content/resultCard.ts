@@ -5,14 +5,13 @@ import {
   formatWind,
   markLabel,
   partsOf,
-  recordsBrokenBy,
   type MeetEvent,
   type ResultRow,
 } from '@tfr/rules';
 import { dotted, eventTitle } from '../../../utils/wording';
 import type { CardContent, CardFact, CardFigure, CardRecord, CardSource } from './cardContent';
 import { eventFrame, schoolName } from './common';
-import { placeOf } from './resultRows';
+import { breaksOf, placeOf } from './resultRows';
 
 const MOST_FACTS = 4;
 
@@ -59,10 +58,10 @@ function figureOf({ t }: CardSource, event: MeetEvent, row: ResultRow): CardFigu
   return { value, unit: label.slice(value.length) };
 }
 
-const recordsOf = ({ view, t }: CardSource, row: ResultRow): CardRecord[] =>
-  recordsBrokenBy(view, row.id).map((broken) => ({
-    label: t(`common.recordScope.${broken.scope}`),
-    previous: t('share.card.previous', {
+const recordsOf = (source: CardSource, row: ResultRow): CardRecord[] =>
+  breaksOf(source, row).map((broken) => ({
+    label: source.t(`common.recordScope.${broken.scope}`),
+    previous: source.t('share.card.previous', {
       mark: broken.previousMarkText,
       holder: broken.previousHolder,
       year: broken.previousYear,

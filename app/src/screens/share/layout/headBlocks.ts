@@ -24,14 +24,17 @@ export function placePaints(place: CardPlace | undefined): { fill: Paint; ink: P
 }
 
 export function medal(place: CardPlace, diameter: number): Block {
-  const { fill, ink: paint } = placePaints(place);
+  const paints = placePaints(place);
+  // Any other place is only outlined: filled with a yellow or white accent, it would pass for a medal.
+  const isMedal = paints.fill !== 'accent';
+  const [fill, paint] = isMedal ? [paints.fill, paints.ink] : [paints.ink, paints.fill];
   const face = 'display';
   const numeral = text(String(place.number), { face, paint, size: diameter * 0.58, width: diameter * 0.46 });
   const suffix = text(place.suffix, { face, paint, size: diameter * 0.2, width: diameter * 0.22 });
   const caption = text(place.caption, { face: 'label', paint, size: diameter * 0.12, width: diameter * 0.5 });
   const disc = centredOn(
     shape('disc', diameter, diameter, fill),
-    shape('ring', diameter * 0.9, diameter * 0.9, paint, 0.35),
+    shape('ring', diameter * 0.9, diameter * 0.9, paint, isMedal ? 0.35 : 1),
   );
   return centredOn(
     disc,

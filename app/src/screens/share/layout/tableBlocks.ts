@@ -1,18 +1,35 @@
 // A ranking as a table of rows.
 import type { CardRow } from '../content/cardContent';
-import { accentRoom, cell, centredOn, column, layered, moved, row, shape, text, type Block } from './blocks';
+import {
+  accentRoom,
+  cell,
+  centredOn,
+  column,
+  isCut,
+  layered,
+  moved,
+  row,
+  shape,
+  text,
+  type Block,
+} from './blocks';
 import { placePaints } from './headBlocks';
 import { measure } from './typefaces';
 
 const ROW_GAP = 0.09;
 
-/** The small line under a name. The school takes what room the rest leaves. */
+/** The small line under a name. A school too long to share it gets lines of its own. */
 function detailLine({ record, school, detail }: CardRow, size: number, width: number): Block {
   const style = { face: 'label', paint: 'muted', size, width } as const;
   const badge = text(record, { ...style, paint: 'accent' });
   const figures = text(detail, { ...style, paint: 'ink' });
   const left = width - row(size, [badge, figures]).width - size;
-  return row(size * 0.8, [badge, text(school, { ...style, width: left }), figures], 1);
+  const oneLine = row(size * 0.8, [badge, text(school, { ...style, width: left }), figures], 1);
+  if (!isCut(oneLine)) return oneLine;
+  return column(size * 0.3, [
+    text(school, { ...style, wrappedSize: size * 0.8 }),
+    row(size * 0.8, [badge, figures]),
+  ]);
 }
 
 function placeSlab({ place }: CardRow, width: number, height: number): Block {
