@@ -1,5 +1,5 @@
 import type { CardContent } from '../content/cardContent';
-import { cell, column, layered, moved, row, shape, tag, text, type Block, type Piece } from './blocks';
+import { cell, column, isCut, layered, moved, row, shape, tag, text, type Block, type Piece } from './blocks';
 import { factColumn, factStrip, figure, figureOverUnit, recordLine } from './figureBlocks';
 import { head } from './headBlocks';
 import { podiumSteps } from './podiumBlocks';
@@ -58,8 +58,12 @@ function body(content: CardContent, size: CardSize, scale: Scale): Block | undef
   if (content.kind === 'team') return scoreAndScorers(content, size, scale);
   const steps = content.kind === 'podium' && podiumSteps(content.rows, scale);
   if (steps) return steps;
+
+  // Few rows may be taller. Lower ones have smaller figures, which leaves a long name more room.
+  const heights = content.rows.length > 4 ? [1, 0.85] : [1.2, 1, 0.85];
+  const tables = heights.map((height) => table(content.rows, scale.row * height, TEXT_WIDTH));
   return column(scale.gap * 0.6, [
-    table(content.rows, scale.row * (content.rows.length > 4 ? 1 : 1.2), TEXT_WIDTH),
+    tables.find((one) => !isCut(one)) ?? tables[tables.length - 1],
     text(content.moreRows, { face: 'label', paint: 'muted', size: SMALL_PRINT, width: TEXT_WIDTH }),
   ]);
 }
