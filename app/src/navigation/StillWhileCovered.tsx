@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform } from 'react-native';
 
@@ -9,5 +9,11 @@ import { Platform } from 'react-native';
  */
 export function StillWhileCovered({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
-  return <Freeze freeze={Platform.OS === 'web' && !focused}>{children}</Freeze>;
+  // A moment late, so that a sheet that closes as it opens another screen is gone before the freeze.
+  const [covered, setCovered] = useState(!focused);
+  useEffect(() => {
+    const timer = setTimeout(() => setCovered(!focused));
+    return () => clearTimeout(timer);
+  }, [focused]);
+  return <Freeze freeze={Platform.OS === 'web' && !focused && covered}>{children}</Freeze>;
 }
