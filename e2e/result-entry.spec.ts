@@ -26,6 +26,10 @@ test('an eight-lane heat takes one mark and one keystroke a row', async ({ api, 
     '1 Bea 12.15, 2 Ada 12.41, 3 Faye 12.63, 4 Eve 12.88, 5 Hope 12.99, 6 Cleo 13.02, 7 Gwen 13.50, - Dora DNS',
   );
   expect((await meet.stored('wind')).filter((row) => row.endsWith(' 1.8'))).toHaveLength(8);
+
+  await timerPage.keyboard.press('Shift+Tab');
+  await timerPage.keyboard.press('Enter');
+  await expect(entry.dialog()).toContainText('Points to be awarded');
 });
 
 test('a DQ, its undoing and a corrected mark each move the points', async ({ api, timerPage }) => {
@@ -158,6 +162,34 @@ test('unsent rows wait for their own timer, and go without Result Entry being op
   await switchTo(timer);
   await expect.poll(meet.stored).toEqual(['1 Ada 12.41']);
   expect(server.faults.seen.filter((route) => route === SAVES.route)).toHaveLength(1);
+});
+
+test.describe('with no network at all', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('a closed tab opens again on its rows, beside those of a second tab', async ({
+    api,
+    context,
+    page,
+    timer,
+  }) => {
+    const meet = await meetForEntry(api, {});
+    await signIn(page, timer);
+    const first = await new ResultEntryPage(page).open(meet);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await context.setOffline(true);
+    const second = await new ResultEntryPage(await context.newPage()).open(meet);
+    await second.enterMark(BEA, '1215');
+    await first.enterMark(ADA, '1241');
+    await expect(second.markField(ADA)).toHaveValue('12.41');
+    await Promise.all([first.page.close(), second.page.close()]);
+
+    const reopened = await new ResultEntryPage(await context.newPage()).open(meet);
+    await expect(reopened.page.getByText('2 rows unsent')).toBeVisible();
+    await context.setOffline(false);
+    await reopened.expectAllSaved();
+    expect(await meet.stored()).toEqual(['1 Bea 12.15', '2 Ada 12.41']);
+  });
 });
 
 test('a refusal keeps its row, and a clash shows both values', async ({ api, server, timerPage }) => {

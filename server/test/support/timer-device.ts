@@ -44,7 +44,7 @@ export async function openTimerDevice(
     outbox,
     session,
     storage,
-    sync: async () => desk.follow(...(await fetchMeet())),
+    sync: async () => outbox.caughtUp(meetId, desk.follow(...(await fetchMeet())).snapshot.version),
     unsent: () => countUnsent(outbox.store.getState(), meetId, eventId),
     stopped: () => outbox.store.getState().saves.filter(({ stop }) => stop),
     /** What the screen lists, as "1 10.41". */

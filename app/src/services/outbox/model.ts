@@ -66,8 +66,6 @@ export interface OutboxState {
   ready: boolean;
   /** Something could not be written to the device, or read from it. */
   deviceFailed: boolean;
-  /** The last try got no answer. */
-  unreachable: boolean;
 }
 
 export const EMPTY_OUTBOX: OutboxState = {
@@ -75,7 +73,6 @@ export const EMPTY_OUTBOX: OutboxState = {
   drafts: {},
   ready: false,
   deviceFailed: false,
-  unreachable: false,
 };
 
 export const isUnsent = (save: Save): boolean => save.savedVersion === undefined;

@@ -167,7 +167,7 @@ export class Outbox {
 
   private noteAnswer(answered: boolean): void {
     this.failures = answered ? 0 : this.failures + 1;
-    this.publish({ unreachable: !answered });
+
     this.retryLater();
   }
 

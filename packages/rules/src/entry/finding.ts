@@ -16,8 +16,7 @@ const plainBib = (bib: string): string =>
     .toLowerCase()
     .replace(/^#?0*(?=.)/, '');
 
-export const hasBib = (athlete: Athlete, typed: string): boolean =>
-  athlete.bib !== null && plainBib(athlete.bib) === plainBib(typed);
+const bibOf = oncePer((athlete: Athlete) => (athlete.bib === null ? undefined : plainBib(athlete.bib)));
 
 export const suits = (athlete: Athlete, gender: EventGender): boolean =>
   gender === 'mixed' || athlete.gender === 'mixed' || athlete.gender === gender;
@@ -35,12 +34,12 @@ export function findAthletes(query: string, roster: Roster, { gender, expected }
     return matchesAll([...own, ...(school ? schoolWords(school) : [])], typedWords);
   };
   const doubt = (athlete: Athlete): number =>
-    (hasBib(athlete, query) ? 0 : 4) + (expected?.has(athlete.id) ? 0 : 2) + (suits(athlete, gender) ? 0 : 1);
+    (bibOf(athlete) === typedBib ? 0 : 4) +
+    (expected?.has(athlete.id) ? 0 : 2) +
+    (suits(athlete, gender) ? 0 : 1);
 
   return roster.athletes
-    .filter(
-      (athlete) => (athlete.bib !== null && plainBib(athlete.bib).startsWith(typedBib)) || byName(athlete),
-    )
+    .filter((athlete) => bibOf(athlete)?.startsWith(typedBib) || byName(athlete))
     .map((athlete) => ({ athlete, doubt: doubt(athlete) }))
     .sort((a, b) => a.doubt - b.doubt || ascending(a.athlete.last, b.athlete.last))
     .map(({ athlete }) => athlete);
@@ -51,7 +50,8 @@ export function findAthletes(query: string, roster: Roster, { gender, expected }
  * or the only match for a name. Part of a bib is never enough, since 41 is not 412.
  */
 export function certainAthlete(query: string, matches: Athlete[], hints: FindingHints): Athlete | undefined {
-  const candidates = /\d/.test(query) ? matches.filter((athlete) => hasBib(athlete, query)) : matches;
+  const typedBib = plainBib(query);
+  const candidates = /\d/.test(query) ? matches.filter((athlete) => bibOf(athlete) === typedBib) : matches;
   const narrowings = [
     candidates,
     candidates.filter((athlete) => hints.expected?.has(athlete.id)),

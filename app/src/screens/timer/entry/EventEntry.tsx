@@ -1,8 +1,8 @@
 import type { MeetSnapshot } from '@tfr/contract/feed';
 import { partsOf, type MeetEvent } from '@tfr/rules';
-import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton, Screen } from '../../../components';
 import type { Outbox } from '../../../services/outbox/outbox';
@@ -37,8 +37,9 @@ export function EventEntry({ outbox, snapshot, event, refetch, onOpenEvent }: Ev
   const { colors } = useTheme();
   const [context] = useState(() => ({ desk: new Desk(outbox, snapshot, event), cursor: new Cursor() }));
   const { desk, cursor } = context;
-  useLayoutEffect(() => desk.follow(snapshot, event), [desk, snapshot, event]);
-  const sheet = useStore(outbox.store, (state) => desk.sheetOf(state, snapshot, event));
+
+  const sheet = useStore(outbox.store, () => desk.follow(snapshot, event).sheet);
+  useEffect(() => outbox.caughtUp(snapshot.meet.id, snapshot.version), [outbox, snapshot, sheet]);
   useEffect(() => keepTextInReach(desk), [desk, sheet]);
   const detailed = sheet.lineByKey.get(useStore(cursor.store, ({ detailsOf }) => detailsOf ?? ''));
   const [shown, show] = useState<'publish' | 'history'>();
@@ -83,21 +84,25 @@ export function EventEntry({ outbox, snapshot, event, refetch, onOpenEvent }: Ev
     <DeskContext value={context}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Screen title={eventTitle(event, t)} subtitle={snapshot.meet.name} actions={actions}>
-          {parts.length === 0 && event.status !== 'official' && (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={[styles.adder, { backgroundColor: colors.surface, borderColor: colors.border }]}
-              contentContainerStyle={styles.adderContent}
-            >
-              <Adder sheet={sheet} />
-            </ScrollView>
-          )}
-          {parts.length ? (
-            <MultiOverview sheet={sheet} parts={parts} onOpen={onOpenEvent} />
-          ) : (
-            <LineList sheet={sheet} header={<SheetHeader sheet={sheet} />} />
-          )}
-          <EntryFooter sheet={sheet} onPublish={startPublishing} />
+          <View style={styles.footerFirst}>
+            <EntryFooter sheet={sheet} onPublish={startPublishing} />
+            <View style={styles.fill}>
+              {parts.length === 0 && event.status !== 'official' && (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  style={[styles.adder, { backgroundColor: colors.surface, borderColor: colors.border }]}
+                  contentContainerStyle={styles.adderContent}
+                >
+                  <Adder sheet={sheet} />
+                </ScrollView>
+              )}
+              {parts.length ? (
+                <MultiOverview sheet={sheet} parts={parts} onOpen={onOpenEvent} />
+              ) : (
+                <LineList sheet={sheet} header={<SheetHeader sheet={sheet} />} />
+              )}
+            </View>
+          </View>
         </Screen>
       </KeyboardAvoidingView>
       {detailed && (
@@ -120,6 +125,8 @@ export function EventEntry({ outbox, snapshot, event, refetch, onOpenEvent }: Ev
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // In the order of Tab, Publish then comes just before the finder, and not after every line.
+  footerFirst: { flex: 1, flexDirection: 'column-reverse' },
   adder: { flexGrow: 0, borderBottomWidth: 1 },
   adderContent: { ...column, gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

@@ -6,7 +6,7 @@ import { Chip, ChipRow, EventStatusBadge, Notice } from '../../../components';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useOutboxState } from '../../../hooks/useOutbox';
 import { lineOf } from '../../../services/outbox/changes';
-import { spacing } from '../../../theme';
+import { spacing, TOUCH_TARGET } from '../../../theme';
 import { errorMessage } from '../../../utils/errorMessage';
 import { useDesk, useDraft } from './desk/context';
 import type { EntrySheet } from './desk/entrySheet';
@@ -63,6 +63,6 @@ export function SheetHeader({ sheet }: { sheet: EntrySheet }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 44, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  status: { flexGrow: 1, alignItems: 'flex-start' },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  status: { flexGrow: 1, minHeight: TOUCH_TARGET, alignItems: 'flex-start', justifyContent: 'center' },
 });

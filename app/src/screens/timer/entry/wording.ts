@@ -63,7 +63,7 @@ export function extrasOf(row: TypedRow, roster: Roster, t: TFunction): string[] 
   ].flatMap((part) => part || []);
 }
 
-/** The typed fields of a row that is shown beside `other`. Heat and lane are said only where they differ. */
+/** The typed fields of a row that is shown beside `other`. Details are said only where they differ. */
 export function rowInWords(
   row: TypedRow | null,
   other: TypedRow | null,
@@ -71,6 +71,7 @@ export function rowInWords(
   t: TFunction,
 ): string {
   if (!row) return t('entry.line.noRow');
+  const inBoth = other ? extrasOf(other, roster, t) : [];
   const { markText, place, tied, wind, heat, lane, multiPoints } = row;
   return sentence(
     markText,
@@ -80,6 +81,6 @@ export function rowInWords(
     heat !== undefined && other && heat !== other.heat && t('entry.heat', { heat }),
     lane !== undefined && other && lane !== other.lane && t('entry.lane', { lane }),
     multiPoints !== undefined && t('common.pts', { count: multiPoints, points: multiPoints }),
-    ...extrasOf(row, roster, t),
+    ...extrasOf(row, roster, t).filter((extra) => !inBoth.includes(extra)),
   );
 }

@@ -4,7 +4,7 @@ import type { LengthUnit } from '@tfr/rules/entry';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { changedFields, essentials, replay, saysTheSame } from '../../../../services/outbox/changes';
-import type { Draft, Newcomers, OutboxState, RowChange } from '../../../../services/outbox/model';
+import type { Draft, Newcomers, RowChange } from '../../../../services/outbox/model';
 import type { Outbox } from '../../../../services/outbox/outbox';
 import { newId } from '../../../../utils/newId';
 import { buildSheet, type EntrySheet } from './entrySheet';
@@ -42,23 +42,22 @@ export class Desk {
     private event: MeetEvent,
   ) {}
 
-  /** Takes a newer copy of the meet. */
-  follow(snapshot: MeetSnapshot, event: MeetEvent): void {
-    this.snapshot = snapshot;
-    this.event = event;
-    this.outbox.caughtUp(event.meetId, snapshot.version);
-  }
-
-  get sheet(): EntrySheet {
-    return this.sheetOf(this.outbox.store.getState(), this.snapshot, this.event);
+  /** Takes a copy of the meet, unless it has a newer one. */
+  follow(snapshot: MeetSnapshot, event: MeetEvent): this {
+    if (snapshot.version >= this.snapshot.version) [this.snapshot, this.event] = [snapshot, event];
+    return this;
   }
 
   /** The same object until something on it changes, which a keystroke does not. */
-  sheetOf({ saves, drafts }: OutboxState, snapshot: MeetSnapshot, event: MeetEvent): EntrySheet {
-    const blanks = Object.values(drafts).flatMap(
-      (draft) => (draft.eventId === event.id && draft.blank) || [],
-    );
-    const from = [snapshot, saves, ...blanks];
+  get sheet(): EntrySheet {
+    const { snapshot, event } = this;
+    const saves = this.outbox.store
+      .getState()
+      .saves.filter(
+        ({ meetId, savedVersion = Infinity }) => meetId === event.meetId && savedVersion > snapshot.version,
+      );
+    const blanks = this.drafts.flatMap(({ blank }) => blank ?? []);
+    const from = [snapshot, ...saves, ...blanks];
     if (!this.built || !shallow(this.built.from, from)) {
       this.built = { from, sheet: buildSheet(snapshot, event, saves, blanks) };
     }

@@ -30,7 +30,7 @@ export function changeLine(
   const line = sheet.lineByKey.get(key);
   if (!line) return undefined;
   const row = { ...line.row, ...fields };
-  if (windIsPerHeat(sheet) && (!line.result || row.heat !== line.row.heat))
+  if (windIsPerHeat(sheet.event) && (!line.result || row.heat !== line.row.heat))
     row.wind = windOfHeat(desk, row.heat);
   const [problem] = hasResult(row) ? checkRow(sheet.event, row) : [];
   if (problem) return problem.message;

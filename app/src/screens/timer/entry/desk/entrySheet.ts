@@ -63,15 +63,13 @@ const byHeatAndLane = (a: Line, b: Line): number =>
 const byFinish = (a: Line, b: Line): number =>
   a.result && b.result ? resultOrder(a.result, b.result) : Number(!a.result) - Number(!b.result);
 
+/** `ofMeet` are the saves that `snapshot` does not show yet. */
 export function buildSheet(
   snapshot: MeetSnapshot,
   event: MeetEvent,
-  allSaves: Save[],
+  ofMeet: Save[],
   blanks: TypedRow[],
 ): EntrySheet {
-  const ofMeet = allSaves.filter(
-    (save) => save.meetId === event.meetId && (save.savedVersion ?? Infinity) > snapshot.version,
-  );
   const saves = ofMeet.filter((save) => save.eventId === event.id);
   const roster = rosterWithSaves(snapshot, ofMeet);
   const stored = snapshot.results[event.id]?.rows.map(typedOf) ?? [];

@@ -1,13 +1,12 @@
-import { formatWind, measureOf, windCounts } from '@tfr/rules';
+import { formatWind, measureOf, windCounts, type MeetEvent } from '@tfr/rules';
 import { readKeyedWind } from '@tfr/rules/entry';
 import { t } from 'i18next';
 import type { Desk } from './desk';
-import type { EntrySheet } from './entrySheet';
+
 import { windSlot } from './slots';
 
 /** A jump has a reading of its own. */
-export const windIsPerHeat = ({ event }: EntrySheet): boolean =>
-  windCounts(event) && measureOf(event) === 'time';
+export const windIsPerHeat = (event: MeetEvent): boolean => windCounts(event) && measureOf(event) === 'time';
 
 export function windOfHeat(desk: Desk, heat: number | undefined): number | undefined {
   const measured = desk.sheet.rows.find((row) => row.heat === heat && row.wind !== undefined);

@@ -88,7 +88,7 @@ export function DetailsSheet({ line, sheet, onClose }: DetailsSheetProps): React
             inputMode="decimal"
           />
         ))}
-        {windCounts(event) && !windIsPerHeat(sheet) && (
+        {windCounts(event) && !windIsPerHeat(event) && (
           <WindField
             label={t('entry.wind.label')}
             value={texts.wind ?? ''}

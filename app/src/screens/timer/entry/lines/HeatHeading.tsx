@@ -22,7 +22,7 @@ export function HeatHeading({ heat, sheet }: HeatHeadingProps): ReactElement {
   const { event, rows, lines } = sheet;
   const unnumbered = t(lines.some(({ row }) => row.heat) ? 'entry.noHeat' : 'entry.results');
   const title = heat ? t(event.kind === 'field' ? 'entry.flight' : 'entry.heat', { heat }) : unnumbered;
-  if (!windIsPerHeat(sheet)) return <SectionHeading title={title} />;
+  if (!windIsPerHeat(event)) return <SectionHeading title={title} />;
 
   const wind = rows.find((row) => row.heat === heat && row.wind !== undefined)?.wind;
   const saved = wind === undefined ? '' : formatWind(wind);

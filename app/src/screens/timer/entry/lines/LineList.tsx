@@ -13,15 +13,26 @@ type Item = Line | { key: string; heat: number | undefined };
 
 // Far enough that the next line is always drawn, and takes the focus before the next key arrives.
 const DRAW_DISTANCE = 500;
+const ROOM_ABOVE = 0.25;
 
 function itemsOf(sheet: EntrySheet): Item[] {
   const { event, lines } = sheet;
-  const hasHeadings = event.kind !== 'xc' && (windIsPerHeat(sheet) || lines.some(({ row }) => row.heat));
+  const hasHeadings = event.kind !== 'xc' && (windIsPerHeat(event) || lines.some(({ row }) => row.heat));
   return lines.flatMap((line, index) => {
     const { heat } = line.row;
     const opensHeat = hasHeadings && (index === 0 || lines[index - 1]?.row.heat !== heat);
     return opensHeat ? [{ key: windSlot(heat), heat }, line] : [line];
   });
+}
+
+function scrollNearTop(list: FlashListRef<Item>, index: number): void {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  const layout = index >= startIndex && index <= endIndex && list.getLayout(index);
+  // scrollToIndex renders its way there in several steps, which is too slow for every Enter.
+  if (!layout) return void list.scrollToIndex({ index, viewPosition: ROOM_ABOVE });
+  const offset =
+    list.getFirstItemOffset() + layout.y - (list.getWindowSize().height - layout.height) * ROOM_ABOVE;
+  list.scrollToOffset({ offset: Math.max(0, offset), animated: false });
 }
 
 export function LineList({ sheet, header }: { sheet: EntrySheet; header: ReactNode }): ReactElement {
@@ -33,7 +44,7 @@ export function LineList({ sheet, header }: { sheet: EntrySheet; header: ReactNo
   useEffect(() => {
     const reveal = (key: string): void => {
       const index = itemsOf(desk.sheet).findIndex((item) => item.key === key);
-      if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.25 });
+      if (index >= 0 && list.current) scrollNearTop(list.current, index);
     };
     // A frame later, a line that was just added is in the list.
     return cursor.onMove((key) => requestAnimationFrame(() => reveal(key)));
@@ -50,7 +61,7 @@ export function LineList({ sheet, header }: { sheet: EntrySheet; header: ReactNo
       // The keys stop a reused cell from carrying the focus over to another athlete.
       renderItem={({ item }) =>
         'row' in item ? (
-          <LineRow key={item.key} line={item} sheet={sheet} />
+          <LineRow key={item.key} line={item} event={sheet.event} roster={sheet.roster} />
         ) : (
           <HeatHeading key={item.key} heat={item.heat} sheet={sheet} />
         )

@@ -1,17 +1,26 @@
-import { competitorName, findById, formatWind, measureOf, schoolIdOf } from '@tfr/rules';
+import {
+  competitorName,
+  findById,
+  formatWind,
+  measureOf,
+  schoolIdOf,
+  type MeetEvent,
+  type Roster,
+} from '@tfr/rules';
 import { needsHandPoints } from '@tfr/rules/scoring';
+import { dequal } from 'dequal/lite';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { Notice, PlaceDisc, RowSurface, SchoolMark, Text } from '../../../../components';
-import { haptics } from '../../../../services/device/haptics';
 import { lineOf } from '../../../../services/outbox/changes';
 import { spacing } from '../../../../theme';
 import { dotted, pointsText, sentence } from '../../../../utils/wording';
 import { useCursorStop, useDesk, useDraft } from '../desk/context';
 import { windIsPerHeat } from '../desk/wind';
-import type { EntrySheet, Line } from '../desk/entrySheet';
+import type { Line } from '../desk/entrySheet';
 import { detailsSlot, pointsSlot } from '../desk/slots';
 import { KeypadField } from '../KeypadField';
 import { MarkQuestion } from '../MarkQuestion';
@@ -20,18 +29,26 @@ import { HandPoints } from './HandPoints';
 import { LineActions } from './LineActions';
 import { LineState } from './LineState';
 import { StopNotice } from './StopNotice';
+import { useLineKeys } from './useLineKeys';
 import { useMarkTyping } from './useMarkTyping';
 
 interface LineRowProps {
   line: Line;
-  sheet: EntrySheet;
+  event: MeetEvent;
+  roster: Roster;
 }
 
-export const LineRow = memo(function LineRow({ line, sheet }: LineRowProps): ReactElement {
+// Each save builds the sheet anew, and changes few of its lines.
+const looksTheSame = (a: LineRowProps, b: LineRowProps): boolean =>
+  shallow(a.roster, b.roster) &&
+  shallow({ ...a.event, version: 0 }, { ...b.event, version: 0 }) &&
+  dequal(a.line, b.line);
+
+export const LineRow = memo(function LineRow({ line, event, roster }: LineRowProps): ReactElement {
   const { t } = useTranslation();
-  const { desk, cursor } = useDesk();
+  const { cursor } = useDesk();
   const { key, row, result, unsent } = line;
-  const { event, roster } = sheet;
+
   const typing = useMarkTyping(line);
   const input = useCursorStop(key);
   const hasUnsavedDetails = !!useDraft(detailsSlot(key));
@@ -42,32 +59,15 @@ export const LineRow = memo(function LineRow({ line, sheet }: LineRowProps): Rea
   const [name, measure] = [competitorName(row, roster), measureOf(event)];
   const asksPoints = event.kind === 'multi_part' && needsHandPoints(event);
 
+  const { finish, moveOn, onKeyPress } = useLineKeys(key, typing, asksPoints);
   const showsPoints = isOpen && ((asksPoints && result?.status === 'ok') || hasUnsavedPoints);
-
-  const moveOn = (): void => {
-    const { lines } = desk.sheet;
-    cursor.moveOn(key, lines[lines.findIndex((each) => each.key === key) + 1]?.key);
-  };
-  const finish = (answer?: string): void => {
-    if (!typing.commit(answer)) return haptics.error();
-    const wantsPoints = asksPoints && desk.sheet.lineByKey.get(key)?.result?.status === 'ok';
-    if (wantsPoints) cursor.focus(pointsSlot(key));
-    else moveOn();
-  };
-  // After a mark, Tab goes on like Enter. From an untouched field it walks through the line's buttons.
-  const finishOnTab = (press: TextInputKeyPressEvent): void => {
-    const { key: pressed, shiftKey } = press.nativeEvent as { key: string; shiftKey?: boolean };
-    if (pressed !== 'Tab' || shiftKey || !typing.reading || typing.isAsking) return;
-    press.preventDefault();
-    finish();
-  };
 
   const lane = measure === 'time' ? row.lane : undefined;
   const detail = dotted(!!lane && t('entry.lane', { lane }), whoIs(row, roster, t, !!lane));
   const extras = dotted(
     result?.placeTyped && event.kind !== 'xc' && t('entry.line.placeTyped'),
     row.wind !== undefined &&
-      !windIsPerHeat(sheet) &&
+      !windIsPerHeat(event) &&
       t('entry.wind.reading', { wind: formatWind(row.wind) }),
     event.kind === 'multi_part' &&
       !showsPoints &&
@@ -112,7 +112,7 @@ export const LineRow = memo(function LineRow({ line, sheet }: LineRowProps): Rea
               onFocus={() => cursor.arriveAt(key, Platform.OS !== 'web')}
               onBlur={() => typing.commit()}
               onSubmitEditing={() => finish()}
-              onKeyPress={finishOnTab}
+              onKeyPress={onKeyPress}
               containerStyle={styles.mark}
               style={styles.digits}
             />
@@ -137,7 +137,7 @@ export const LineRow = memo(function LineRow({ line, sheet }: LineRowProps): Rea
       </View>
     </RowSurface>
   );
-});
+}, looksTheSame);
 
 const styles = StyleSheet.create({
   surface: { padding: spacing.sm },
