@@ -23,8 +23,6 @@ export const entry = {
   results: 'Results',
   lane: 'Lane {{lane}}',
   bib: '#{{bib}}',
-  mile: 'Mile {{mile}}',
-  km: '{{km}} km',
   wind: {
     label: 'Wind',
     ofHeat: 'Wind, {{heat}}',

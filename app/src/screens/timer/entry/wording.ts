@@ -1,16 +1,9 @@
-import {
-  competitorName,
-  athleteName,
-  findById,
-  formatWind,
-  markOf,
-  METRES_PER_MILE,
-  schoolIdOf,
-} from '@tfr/rules';
+import { competitorName, athleteName, findById, formatWind, markOf, schoolIdOf } from '@tfr/rules';
 import type { Competitor, Measure, Roster, TypedRow } from '@tfr/rules';
 import type { KeyedMark } from '@tfr/rules/entry';
 import type { TFunction } from 'i18next';
 import { dotted, sentence } from '../../../utils/wording';
+import { splitName } from '../../cross-country/raceWording';
 
 /** A mark with its unit, so that 45.06 and 45-06 cannot be mistaken for each other. */
 export function spelledOut(markText: string, measure: Measure, t: TFunction): string {
@@ -33,11 +26,6 @@ export function doubtAbout(reading: KeyedMark, measure: Measure, t: TFunction): 
   return t('entry.mark.eitherOf', { choices: choices.join(t('entry.mark.or')) });
 }
 
-export const splitPointName = (mile: number, t: TFunction): string =>
-  Number.isInteger(mile * 4)
-    ? t('entry.mile', { mile })
-    : t('entry.km', { km: Number(((mile * METRES_PER_MILE) / 1000).toFixed(2)) });
-
 /** "#412 · Alder High". */
 export function whoIs(competitor: Competitor, roster: Roster, t: TFunction, isShort = false): string {
   const bib = findById(roster.athletes, competitor.athleteId)?.bib;
@@ -57,7 +45,7 @@ export function extrasOf(row: TypedRow, roster: Roster, t: TFunction): string[] 
   return [
     row.exhibition && t('entry.line.exhibition'),
     row.nonScoring && t('entry.line.nonScoring'),
-    ...(row.splits ?? []).map(({ mile, elapsedText }) => `${splitPointName(mile, t)} ${elapsedText}`),
+    ...(row.splits ?? []).map(({ mile, elapsedText }) => `${splitName(mile, t)} ${elapsedText}`),
     runners.length > 0 && t('entry.line.runners', { names: runners.join(', ') }),
     row.note,
   ].flatMap((part) => part || []);

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, Chip, ChipRow, Segmented, Sheet } from '../../../../components';
 import { spacing } from '../../../../theme';
+import { splitName } from '../../../cross-country/raceWording';
 import { splitPoints } from '../desk/chute';
 import type { EntrySheet } from '../desk/entrySheet';
 import { KeypadField } from '../KeypadField';
-import { splitPointName } from '../wording';
 
 const MILES_PER_KM = 1000 / METRES_PER_MILE;
 
@@ -26,7 +26,7 @@ export function ChutePoints({ sheet, mile, bibsOnly, onChange }: ChutePointsProp
   const points = splitPoints(sheet, mile ? [Number(mile)] : []);
   const options = [
     { value: '', label: t('entry.chute.finish') },
-    ...points.map((point) => ({ value: String(point), label: splitPointName(point, t) })),
+    ...points.map((point) => ({ value: String(point), label: splitName(point, t) })),
   ];
   return (
     <>

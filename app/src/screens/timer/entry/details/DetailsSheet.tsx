@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Sheet, SwitchRow } from '../../../../components';
+import { splitName } from '../../../cross-country/raceWording';
 import { FieldRow, TextInput } from '../../form';
 import { SubmitContext } from '../../form/field';
 import { splitPoints } from '../desk/chute';
@@ -14,7 +15,7 @@ import { windIsPerHeat } from '../desk/wind';
 import type { EntrySheet, Line } from '../desk/entrySheet';
 import { detailsSlot } from '../desk/slots';
 import { WindField } from '../WindField';
-import { nameOf, splitPointName } from '../wording';
+import { nameOf } from '../wording';
 import { AthleteSearch } from './AthleteSearch';
 import { idsIn, splitField } from './detailFields';
 import { RelayRunners } from './RelayRunners';
@@ -83,7 +84,7 @@ export function DetailsSheet({ line, sheet, onClose }: DetailsSheetProps): React
             key={mile}
             control={control}
             name={splitField(mile)}
-            label={splitPointName(mile, t)}
+            label={splitName(mile, t)}
             hint={readsAs(mile)}
             inputMode="decimal"
           />
