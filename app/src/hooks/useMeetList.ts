@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { MeetSummary } from '@tfr/contract';
+import type { AnswerOf, MeetSummary } from '@tfr/contract';
+import { allPages } from '../services/api/allPages';
 import { callApi } from '../services/api/request';
 import { useServerQuery } from './useServerQuery';
 
@@ -9,18 +10,16 @@ export interface DayRange {
   to?: string;
 }
 
-const REFRESH_MS = 60_000;
-
-async function fetchAllPages(range: DayRange, signal: AbortSignal): Promise<MeetSummary[]> {
-  const meets: MeetSummary[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await callApi('GET /meets', { query: { ...range, cursor }, signal });
-    meets.push(...page.meets);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return meets;
+export interface NearQuestion {
+  lat: number;
+  lng: number;
+  radiusMi: number;
+  lookbackDays: number;
 }
+
+export type NearMeet = AnswerOf<'GET /meets/near'>['meets'][number];
+
+const REFRESH_MS = 60_000;
 
 /** A range such as "this week" moves with the date, and the meets of yesterday's are still worth showing. */
 function knownMeetsIn({ from, to }: DayRange, lists: MeetSummary[][]): MeetSummary[] | undefined {
@@ -32,13 +31,28 @@ function knownMeetsIn({ from, to }: DayRange, lists: MeetSummary[][]): MeetSumma
 }
 
 /** Public meets with a day in the range, by start date. Each range is stored for offline use. */
-export function useMeetList(range: DayRange = {}): UseQueryResult<MeetSummary[]> {
+export function useMeetList(range: DayRange = {}, enabled = true): UseQueryResult<MeetSummary[]> {
   return useServerQuery({
     key: ['meets', range],
-    fetch: (signal) => fetchAllPages(range, signal),
+    fetch: (signal) => allPages((cursor) => callApi('GET /meets', { query: { ...range, cursor }, signal })),
+    enabled,
     isPublic: true,
     offline: true,
     makeDo: (lists) => knownMeetsIn(range, lists),
+    refetchInterval: REFRESH_MS,
+  });
+}
+
+/** Public meets around a position, by start date. Offline, a new position makes do with the last answer. */
+export function useNearMeets(question: NearQuestion): UseQueryResult<NearMeet[]> {
+  return useServerQuery({
+    key: ['near meets', question],
+    fetch: (signal) =>
+      allPages((cursor) => callApi('GET /meets/near', { query: { ...question, cursor }, signal })),
+    isPublic: true,
+    offline: true,
+    keepPrevious: true,
+    makeDo: ([latest]) => latest?.filter(({ distanceMi }) => distanceMi <= question.radiusMi),
     refetchInterval: REFRESH_MS,
   });
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { FollowingScreen } from '../screens/following/FollowingScreen';
 import { MeetHomeScreen } from '../screens/meet/MeetHomeScreen';
 import { MeetsScreen } from '../screens/meets/MeetsScreen';
 import { MedalReportScreen } from '../screens/reports/MedalReportScreen';
@@ -9,6 +10,8 @@ import { EventResultsScreen } from '../screens/results/EventResultsScreen';
 import { AthleteScreen } from '../screens/schools/AthleteScreen';
 import { SchoolScreen } from '../screens/schools/SchoolScreen';
 import { TeamScoreDetailScreen } from '../screens/scores/TeamScoreDetailScreen';
+import { MeetSearchScreen } from '../screens/search/MeetSearchScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { lazyComponent } from './lazyComponent';
 import { setupRoutes } from './setupRoutes';
@@ -27,15 +30,15 @@ interface Route<Name extends RouteName> {
 
 export const routes: { [Name in RouteName]: Route<Name> } = {
   Meets: { path: '', screen: MeetsScreen },
-  Search: { path: 'search' },
-  Following: { path: 'following' },
+  Search: { path: 'search', screen: SearchScreen },
+  Following: { path: 'following', screen: FollowingScreen },
 
   MeetHome: { path: 'meets/:meetId', screen: MeetHomeScreen, parent: 'Meets' },
   EventResults: { path: 'events/:eventId', screen: EventResultsScreen },
   TeamScoreDetail: { path: 'meets/:meetId/scores/:gender/:schoolId', screen: TeamScoreDetailScreen },
   School: { path: 'meets/:meetId/schools/:schoolId', screen: SchoolScreen },
   Athlete: { path: 'meets/:meetId/athletes/:athleteId', screen: AthleteScreen },
-  MeetSearch: { path: 'meets/:meetId/search' },
+  MeetSearch: { path: 'meets/:meetId/search', screen: MeetSearchScreen },
 
   MedalReport: { path: 'meets/:meetId/reports/medals', screen: MedalReportScreen },
   PodiumReport: { path: 'meets/:meetId/reports/podium', screen: PodiumReportScreen },

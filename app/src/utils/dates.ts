@@ -1,5 +1,5 @@
 // Days and times as the reader's locale writes them. A meet's are always the venue's.
-import type { Day, Instant } from '@tfr/rules';
+import { venueDay, type Day, type Instant } from '@tfr/rules';
 import { hourCycle } from '../services/device/clockForm';
 
 // Building a formatter costs far more than using one.
@@ -11,6 +11,9 @@ function format(when: string | number, options: Intl.DateTimeFormatOptions): str
   formatters.set(key, formatter);
   return formatter.format(new Date(when));
 }
+
+/** By the phone's own clock. */
+export const today = (): Day => venueDay(Date.now(), new Intl.DateTimeFormat().resolvedOptions().timeZone);
 
 /** "Fri, May 14", or whichever parts are asked for. */
 export const formatDay = (

@@ -48,9 +48,20 @@ function MeetHome({ view, chosenTab }: { view: MeetView; chosenTab?: MeetTab }):
     <Screen
       title={meet.name}
       actions={
-        meet.published && (
-          <IconButton icon="qr-code-outline" label={t('meet.link.title')} onPress={() => setSharing(true)} />
-        )
+        <>
+          <IconButton
+            icon="search-outline"
+            label={t('finding.search.inMeet')}
+            onPress={() => navigation.navigate('MeetSearch', { meetId: meet.id })}
+          />
+          {meet.published && (
+            <IconButton
+              icon="qr-code-outline"
+              label={t('meet.link.title')}
+              onPress={() => setSharing(true)}
+            />
+          )}
+        </>
       }
       headerExtension={
         <>

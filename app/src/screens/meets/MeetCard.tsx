@@ -7,8 +7,12 @@ import { radius, spacing, useTheme } from '../../theme';
 import { formatDay, formatDays } from '../../utils/dates';
 import { dotted, sentence } from '../../utils/wording';
 
+const WHOLE_MILES_FROM = 10;
+
+export type ListedMeet = MeetSummary & { distanceMi?: number };
+
 interface MeetCardProps {
-  meet: MeetSummary;
+  meet: ListedMeet;
   onPress: () => void;
 }
 
@@ -17,9 +21,20 @@ export function MeetCard({ meet, onPress }: MeetCardProps): ReactElement {
   const { text: color, fill } = useTheme().colors.tints[meet.status === 'final' ? 'neutral' : 'success'];
   const days = formatDays(meet.startDate, meet.endDate);
   const level = t(`common.level.${meet.level}`);
+  const { distanceMi } = meet;
+  const distance =
+    distanceMi !== undefined &&
+    t('finding.near.away', { miles: distanceMi < WHOLE_MILES_FROM ? distanceMi : Math.round(distanceMi) });
   return (
     <Card
-      aria-label={sentence(meet.name, meet.venue, days, level, t(`common.meetStatus.${meet.status}`))}
+      aria-label={sentence(
+        meet.name,
+        meet.venue,
+        distance,
+        days,
+        level,
+        t(`common.meetStatus.${meet.status}`),
+      )}
       onPress={onPress}
       style={styles.card}
     >
@@ -33,7 +48,7 @@ export function MeetCard({ meet, onPress }: MeetCardProps): ReactElement {
       </View>
       <View style={styles.texts}>
         <Text variant="heading">{meet.name}</Text>
-        <Text tone="secondary">{meet.venue}</Text>
+        <Text tone="secondary">{dotted(meet.venue, distance)}</Text>
         <View style={styles.facts}>
           <MeetStatusBadge status={meet.status} />
           <Text variant="caption" tone="muted">

@@ -1,81 +1,67 @@
-import type { MeetSummary } from '@tfr/contract';
-import { addDays } from '@tfr/rules';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyState,
-  ErrorState,
-  IconButton,
-  List,
-  LoadingState,
-  Screen,
-  SectionHeading,
-} from '../../components';
-import { useMeetList } from '../../hooks/useMeetList';
+import { HeaderBand, IconButton, Notice, Screen, Segmented } from '../../components';
+import { usePosition } from '../../hooks/usePosition';
 import { useServerAddress } from '../../hooks/useServerAddress';
 import type { ScreenPropsOf } from '../../navigation/types';
-import { spacing } from '../../theme';
-import { MeetCard } from './MeetCard';
+import { Calendar } from './Calendar';
+import { NearMe } from './NearMe';
+import { NoServer } from './NoServer';
+import { Unlocated } from './Unlocated';
 
-const GROUPS = ['live', 'upcoming', 'final'] as const;
-const RECENT_DAYS = 60;
-
-type Item = (typeof GROUPS)[number] | MeetSummary;
-
-const grouped = (meets: MeetSummary[]): Item[] =>
-  GROUPS.flatMap((status) => {
-    const group = meets.filter((meet) => meet.status === status);
-    return group.length ? [status, ...(status === 'final' ? group.reverse() : group)] : [];
-  });
+type Segment = 'near' | 'calendar';
 
 export function MeetsScreen({ navigation }: ScreenPropsOf<'Meets'>): ReactElement {
   const { t } = useTranslation();
   const { address } = useServerAddress();
-  const [from] = useState(() => addDays(new Date().toISOString().slice(0, 10), -RECENT_DAYS));
-  const { data, error, refetch } = useMeetList({ from });
-  const openSettings = (): void => navigation.navigate('Settings');
+  const [wanted, setWanted] = useState<Segment>('near');
+  // A link to a meet opens over this screen, and must not bring up the permission prompt.
+  const location = usePosition(useIsFocused() && address !== null && wanted === 'near');
+  const { answer } = location;
+  const isDenied = wanted === 'near' && answer?.status === 'denied';
 
-  function whenEmpty(): ReactElement {
-    if (!address) {
-      return (
-        <EmptyState
-          icon="server-outline"
-          title={t('meet.list.noServerTitle')}
-          message={t('meet.list.noServerHint')}
-          action={{ label: t('meet.list.openSettings'), onPress: openSettings }}
-        />
-      );
+  function choose(segment: Segment): void {
+    setWanted(segment);
+    if (segment === 'near' && answer?.status === 'denied') location.retry();
+  }
+
+  function body(): ReactElement {
+    if (!address) return <NoServer />;
+    if (wanted === 'calendar' || isDenied) {
+      const [title, message] = [t('finding.near.deniedTitle'), t('finding.near.deniedHint')];
+      return <Calendar notice={isDenied && <Notice icon="location" title={title} message={message} />} />;
     }
-    if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
-    return (
-      <EmptyState
-        icon="calendar-outline"
-        title={t('meet.list.emptyTitle')}
-        message={t('meet.list.emptyHint')}
-      />
-    );
+    if (answer?.status !== 'found') return <Unlocated {...location} />;
+    return <NearMe position={answer.position} onOpenCalendar={() => choose('calendar')} />;
   }
 
   return (
     <Screen
       root
       title={t('common.tabs.meets')}
-      actions={<IconButton icon="settings-outline" label={t('settings.title')} onPress={openSettings} />}
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+      headerExtension={
+        <HeaderBand>
+          <Segmented
+            label={t('finding.segments.label')}
+            options={[
+              { value: 'near', icon: 'location-outline', label: t('finding.segments.near') },
+              { value: 'calendar', icon: 'calendar-outline', label: t('finding.segments.calendar') },
+            ]}
+            value={isDenied ? 'calendar' : wanted}
+            onChange={choose}
+          />
+        </HeaderBand>
+      }
     >
-      <List
-        data={grouped(data ?? [])}
-        gap={spacing.md}
-        keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-        getItemType={(item) => typeof item}
-        empty={whenEmpty()}
-        renderItem={({ item }) =>
-          typeof item === 'string' ? (
-            <SectionHeading title={t(`meet.list.${item}`)} />
-          ) : (
-            <MeetCard meet={item} onPress={() => navigation.navigate('MeetHome', { meetId: item.id })} />
-          )
-        }
-      />
+      {body()}
     </Screen>
   );
 }

@@ -20,14 +20,14 @@ export async function locationPermission(): Promise<LocationPermission> {
 }
 
 /** Asks for permission if need be. The time-out starts once the user has answered. */
-export async function locate(): Promise<LocationAnswer> {
+export async function locate(timeOutMs = TIME_OUT_MS): Promise<LocationAnswer> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     const { status } = await Location.requestForegroundPermissionsAsync();
     if (status !== Location.PermissionStatus.GRANTED) return { status: 'denied' };
     const fix = await Promise.race([
       Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
-      new Promise<undefined>((resolve) => (timer = setTimeout(() => resolve(undefined), TIME_OUT_MS))),
+      new Promise<undefined>((resolve) => (timer = setTimeout(() => resolve(undefined), timeOutMs))),
     ]);
     if (!fix) return { status: 'timed_out' };
     return { status: 'found', position: { lat: fix.coords.latitude, lng: fix.coords.longitude } };

@@ -18,3 +18,4 @@ export { reports } from './reports';
 export { schools } from './schools';
 export { schedule } from './schedule';
 export { mvp } from './mvp';
+export { finding } from './finding';

@@ -1,14 +1,4 @@
 export const meet = {
-  list: {
-    live: 'Live now',
-    upcoming: 'Coming up',
-    final: 'Recent',
-    emptyTitle: 'No meets yet',
-    emptyHint: 'A meet appears here as soon as its timer publishes it.',
-    noServerTitle: 'Choose a server',
-    noServerHint: 'Enter the address from the meet’s link, or ask its timer for it.',
-    openSettings: 'Open Settings',
-  },
   title: 'Meet',
   missingTitle: 'This is no longer here',
   missingHint: 'The link may be wrong, or the timer may have removed it or not published it yet.',
