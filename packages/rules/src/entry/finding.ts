@@ -1,7 +1,7 @@
 import type { Roster } from '../model/competitor';
 import type { Athlete, EventGender } from '../model/entered';
 import { athleteWords, beginsAWord, matchesAll, schoolWords, searchWords } from '../search/words';
-import { findById } from '../util/collections';
+import { findById, oncePer } from '../util/collections';
 import { ascending } from '../util/compare';
 
 export interface FindingHints {
