@@ -38,6 +38,9 @@ test.describe('on an empty database', () => {
 
     await desk.press('Back');
     await expect(desk.row('Men 1600m')).toContainText('Scored');
+    await desk.press('Import and export');
+    await expect(timerPage.getByRole('heading', { name: 'Import and export' })).toBeVisible();
+    await desk.press('Back');
     await desk.press('View as a spectator');
     await expect(timerPage.getByRole('tab', { name: 'Team Scores' })).toBeVisible();
     await desk.press('Back');
@@ -192,7 +195,9 @@ test('a pasted roster shows its bad lines and makes no twins; athletes are enter
 
   await desk.tab('Events');
   await desk.menu('Men 100m', 'Entries');
-  await desk.box('Name, bib or school').pressSequentially('13\n1\n');
+  await desk.box('Name, bib or school').pressSequentially('13\n99\n');
+  await expect(desk.text('nobody was added')).toBeVisible();
+  await page.keyboard.type('1\n');
   await desk.press('All 2 of Birch High');
   await expectAccessible(page);
   await desk.tab('Start list');
@@ -365,4 +370,28 @@ test('a timer changes their password, and is warned of unsent rows on signing ou
   await expect(page.getByRole('dialog')).toContainText('1 row is not sent yet');
   await desk.confirm('Sign out anyway');
   await expect(desk.button('Sign in')).toBeVisible();
+});
+
+test("an edit changes only its own fields, so another device's edit stands", async ({
+  timerPage: page,
+  api,
+}) => {
+  const meet = await createSmallMeet(api);
+  const desk = new MeetSetupPage(page);
+  await desk.open(meet.id);
+
+  await desk.menu('Men 100m', 'Edit event');
+  await desk.type('Division', 'JV');
+  await api('POST /events/:id/delay', { id: meet.eventId, body: { scheduledAt: `${DAY}T16:00:00Z` } });
+  await desk.save();
+
+  await desk.press('Edit meet');
+  await desk.type('First day', '2127-12-01');
+  await expect(desk.box('Last day')).toHaveValue('2127-12-02');
+  await api('PUT /meets/:id', { id: meet.id, body: { venue: 'Birch Field' } });
+  await desk.save();
+
+  const snapshot = await meet.snapshot();
+  expect(snapshot.meet).toMatchObject({ venue: 'Birch Field', startDate: '2127-12-01' });
+  expect(snapshot.events).toMatchObject([{ division: 'JV', scheduledAt: '2127-12-01T17:00:00.000Z' }]);
 });

@@ -2,7 +2,7 @@ export const setup = {
   title: 'Meet Setup',
   tabs: { events: 'Events', schools: 'Schools', athletes: 'Athletes', scoring: 'Scoring' },
   spectatorView: 'View as a spectator',
-  import: 'Timing files',
+
   draft: 'This is a draft. Only you can see it.',
   gone: 'This is no longer in the meet',
   goneHint: 'It may have been deleted on another device. Go back to see the meet as it is now.',
@@ -212,6 +212,8 @@ export const setup = {
     lanes: 'Lanes per heat, filled in the order you add',
     noLanes: 'No lanes',
     searchHint: 'A bib, then Enter, adds its athlete.',
+    added: '{{name}} is entered.',
+    unsure: '“{{query}}” is no single athlete for this event, so nobody was added.',
     all: 'All {{count}}',
     allOf: 'All {{count}} of {{name}}',
     team: 'Team {{letter}}',

@@ -85,7 +85,6 @@ function MyMeets({ passwordChanged }: { passwordChanged: boolean }): ReactElemen
         <List
           data={data.meets}
           keyExtractor={(meet) => meet.id}
-          maintainVisibleContentPosition={{ disabled: true }}
           header={
             <>
               {passwordChanged && <Notice tint="success" message={t('myMeets.password.changed')} />}

@@ -11,8 +11,9 @@ import { EditorScreen, useEditor, useStableIds } from '../../form';
 import { FieldFrame } from '../../form/FieldFrame';
 import { meetScreen, named, type MeetScreenProps } from '../meetScreen';
 import { optionsOf } from '../options';
-import { AthleteChooser, RelayChooser } from './Choosers';
+import { AthleteChooser } from './AthleteChooser';
 import { EnteredList } from './EnteredList';
+import { RelayChooser } from './RelayChooser';
 import { draftOf, entryOf, entryProblems, withEntered, type DraftEntry } from './startList';
 
 const LANE_COUNTS = [0, 4, 6, 8, 9];

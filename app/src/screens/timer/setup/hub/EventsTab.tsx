@@ -84,6 +84,11 @@ export function EventsTab({ view }: { view: MeetView }): ReactElement {
     onPress: () => navigate('SessionForm', { meetId }),
   };
 
+  const files: Action = {
+    label: t('files.title'),
+    icon: 'document-attach-outline',
+    onPress: () => navigate('Import', { meetId }),
+  };
   const firstStep = sessions[0]
     ? {
         label: t('setup.event.add'),
@@ -109,7 +114,7 @@ export function EventsTab({ view }: { view: MeetView }): ReactElement {
           />
         </Notice>
       )}
-      <Toolbar actions={[template, addSession]} />
+      <Toolbar actions={[template, addSession, files]} />
       {canFilter && (
         <Segmented
           label={t('setup.tabs.events')}
@@ -130,7 +135,6 @@ export function EventsTab({ view }: { view: MeetView }): ReactElement {
         data={items}
         keyExtractor={(item) => item.id}
         getItemType={(item) => ('events' in item ? 'session' : 'event')}
-        maintainVisibleContentPosition={{ disabled: true }}
         header={header}
         renderItem={({ item }) =>
           'events' in item ? (

@@ -28,11 +28,6 @@ function MeetSetup({ snapshot, meetId, tab }: MeetScreenProps<'MeetSetup'>): Rea
       actions={
         <>
           <IconButton
-            icon="document-attach-outline"
-            label={t('files.title')}
-            onPress={() => navigation.navigate('Import', { meetId })}
-          />
-          <IconButton
             icon="eye-outline"
             label={t('setup.spectatorView')}
             onPress={() => navigation.push('MeetHome', { meetId })}

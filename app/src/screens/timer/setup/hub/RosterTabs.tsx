@@ -35,7 +35,6 @@ export function SchoolsTab({ view: { meet, schools, athletes } }: { view: MeetVi
     <List
       data={findSchools(query, schools)}
       keyExtractor={(school) => school.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       header={
         <>
           <Toolbar actions={actions} />
@@ -94,7 +93,6 @@ export function AthletesTab({ view: { meet, schools, athletes } }: { view: MeetV
       data={items}
       keyExtractor={rosterKey}
       getItemType={rosterType}
-      maintainVisibleContentPosition={{ disabled: true }}
       header={
         <>
           <Toolbar actions={[add, paste]} />

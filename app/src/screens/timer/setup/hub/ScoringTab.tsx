@@ -50,7 +50,6 @@ export function ScoringTab({ view: { meet, records } }: { view: MeetView }): Rea
     <List
       data={records}
       keyExtractor={(record) => record.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       header={header}
       empty={
         <EmptyState

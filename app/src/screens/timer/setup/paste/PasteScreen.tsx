@@ -12,6 +12,7 @@ import { meetScreen, type MeetScreenProps } from '../meetScreen';
 import { optionsOf } from '../options';
 import { planAthletes, planSchools, type PastedLine, type PasteProblem } from './planPaste';
 
+const SCHOOLS_NAMED = 12;
 const TINTS = { new: 'success', changed: 'info', known: 'neutral' } as const;
 
 function problemText(problem: PasteProblem, t: TFunction): string {
@@ -97,7 +98,12 @@ function Paste({ snapshot, kind: asked }: MeetScreenProps<'Paste'>): ReactElemen
       {kind === 'athletes' && batch.schools.length > 0 && (
         <Notice
           title={t('setup.paste.newSchools', { count: batch.schools.length })}
-          message={batch.schools.map((school) => school.name).join(', ')}
+          message={
+            batch.schools
+              .slice(0, SCHOOLS_NAMED)
+              .map((school) => school.name)
+              .join(', ') + (batch.schools.length > SCHOOLS_NAMED ? '…' : '')
+          }
         />
       )}
       {lines.length > 0 && count === 0 && <Notice tint="success" message={t('setup.paste.nothingNew')} />}
