@@ -54,6 +54,8 @@ export function readTimingText(source: string): TimingFile {
       'This is not a timing file: it has no Lynx header, no Hy-Tek results or entries, and no CSV headings such as Name and School',
     );
   }
+  const lists = [file.events, file.roster, file.schools, file.runningOrder, file.problems];
+  if (!lists.some((list) => list?.length)) throw new FileRefused('The file has headings and no rows');
   file.problems.sort((a, b) => a.line - b.line);
   return file;
 }

@@ -1,4 +1,5 @@
 // The lines under a row: relay runners, splits, a series of attempts, or bar heights and their tries.
+import { LIMITS } from '@tfr/contract/limits';
 import type { Attempt, Measure } from '@tfr/rules';
 import type { FileRow } from '../model';
 import { checkedMark, markOrNone } from '../text/marks';
@@ -33,6 +34,7 @@ function addSplits(row: FileRow, text: string): boolean {
 }
 
 function addAttempts(row: FileRow, words: string[]): boolean {
+  if ((row.attempts?.length ?? 0) > LIMITS.attemptsPerResult) return false;
   const untried = row.attempts?.filter(({ tries }) => tries === undefined) ?? [];
   if (untried.length && words.every((word) => TRIES.test(word))) {
     // Tries sit under their heights; a height with none under it was never attempted.

@@ -1,5 +1,8 @@
 import { Parser } from 'htmlparser2';
+import { FileRefused } from '../model';
 
+/** The parser slows down with each tag that is left open. */
+const DEEPEST = 10_000;
 const UNSEEN = new Set(['script', 'style', 'title', 'xml']);
 const BLOCKS = new Set(['br', 'div', 'p', 'pre', 'tr', 'li', 'h1', 'h2', 'h3', 'h4']);
 
@@ -14,7 +17,7 @@ export interface TextLine {
 export function linesOfHtml(html: string): TextLine[] {
   const lines: TextLine[] = [];
   let current: TextLine = { line: 1, text: '' };
-  let [line, counted, preDepth, unseenDepth] = [1, 0, 0, 0];
+  let [line, counted, depth, preDepth, unseenDepth] = [1, 0, 0, 0, 0];
   // A page with no <pre> and no <br> can only mean its own line ends.
   const keepsLines = !/<(pre|br)[\s>/]/i.test(html) && html.split(/<p[\s>]/i, 5).length < 5;
   const endLine = (): void => {
@@ -22,6 +25,9 @@ export function linesOfHtml(html: string): TextLine[] {
     current = { line, text: '' };
   };
   const enter = (tag: string, step: 1 | -1): void => {
+    depth += step;
+    if (depth > DEEPEST)
+      throw new FileRefused(`The page leaves more than ${DEEPEST.toLocaleString('en-US')} tags open`);
     if (UNSEEN.has(tag)) unseenDepth = Math.max(0, unseenDepth + step);
     if (tag === 'pre') preDepth = Math.max(0, preDepth + step);
     if (BLOCKS.has(tag) && current.text) endLine();

@@ -17,6 +17,8 @@ export interface Search {
 
 /** Reports cut a name at 17 characters, of which at least this many are letters. */
 const SHORTEST_CUT = 13;
+/** No real meet has more with one name or one bib, and comparing them all would take too long. */
+const MOST_SHARERS = 50;
 
 const spellingsOf = ({ first, last }: Pick<Athlete, 'first' | 'last'>): string[] => [
   squashed(`${first} ${last}`),
@@ -188,7 +190,8 @@ export class Athletes {
       ...known.spellings.map((spelling) => spelling.slice(0, SHORTEST_CUT)),
       ...(bib ? [`#${bib}`] : []),
     ]) {
-      this.index.set(key, (this.index.get(key) ?? new Set()).add(known));
+      const sharers = this.index.get(key) ?? new Set();
+      if (sharers.size < MOST_SHARERS) this.index.set(key, sharers.add(known));
     }
     return known;
   }

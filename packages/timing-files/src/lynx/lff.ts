@@ -26,6 +26,7 @@ function readCompetitor({ line, cells }: CellLine, event: FileEvent, heights?: s
     throw new Unreadable('The line ends before its school; the file may be cut short');
   const [, bib = '', order = '', eventPlace, ...names] = cells;
   const entrant = readEntrant(line, [bib, order, ...names], event);
+  if (!bib && !order && !names[0]) throw new Unreadable('The line names nobody');
   const series = cells.slice(FIRST_ATTEMPT);
   const status = series.find((cell) => /^(dns|dnf|dq|scr|nh|nm|nd)$/i.test(cell));
   if (status) return { ...entrant, mark: status.toUpperCase() };

@@ -24,7 +24,7 @@ function readFinisher({ line, cells }: CellLine, event: FileEvent): FileRow {
     ...readEntrant(line, cells.slice(1), event),
     gender: genderOf(gender),
     place,
-    mark: checkedMark(isStatus ? placeOrStatus : time, 'time'),
+    mark: checkedMark(isStatus ? placeOrStatus : time || (place ? 'NT' : ''), 'time'),
     wind: event.wind,
     splits: readSplits(splits),
   };

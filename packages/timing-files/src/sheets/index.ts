@@ -13,7 +13,12 @@ export function readSheet(text: string): TimingFile | undefined {
   if (!layout) return undefined;
   if (layout.mark) {
     const { rows, problems } = readResults(text);
-    return { format: 'csv', events: eventsOf(rows, problems, 'overall'), problems };
+    const isNamed = rows.some(({ event }) => event);
+    const results = readEach(rows, problems, (row) => {
+      if (isNamed && !row.event) throw new Unreadable('The line names no event');
+      return row;
+    });
+    return { format: 'csv', events: eventsOf(results, problems, 'overall'), problems };
   }
   if (layout.event) {
     const { rows, problems } = readEntries(text);

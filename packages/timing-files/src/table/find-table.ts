@@ -64,6 +64,8 @@ export function findTable(typed: string, kind: TableKind): FoundTable {
       eventTitle = alone;
       return [];
     }
+    // Merged cells give a result's event only on its first row.
+    if (kind === 'results') eventTitle = cells[layout.event?.[0] ?? -1] || eventTitle;
     const event = eventTitle;
     const cell = (column: Column): string =>
       layout[column]?.map((position) => cells[position]).find(Boolean) ?? (column === 'event' ? event : '');

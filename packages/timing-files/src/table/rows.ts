@@ -71,6 +71,7 @@ export function rosterLine(source: TableLine): RosterLine {
 
 export function entryLine(source: TableLine): EntryLine {
   const { cell } = source;
+  if (/^(sub|grand )?totals?:?$/i.test(cell('event'))) throw new Unreadable('A line of totals is no result');
   const entrant = person(source);
   if (!entrant.last && !entrant.bib && !entrant.school) {
     throw new Unreadable('The line names no athlete, bib or school');

@@ -8,7 +8,11 @@ export interface CellLine {
 
 export const SEPARATORS = ['\t', ',', ';', '|'];
 
-export const withPlainLineEnds = (text: string): string => text.replace(/\r*\n|\r/g, '\n');
+// Far past any name or mark, which the limits then refuse, and short enough to search quickly.
+const LONGEST_CELL = 200;
+const LONGEST_SPLITS = 2_000;
+
+export const withPlainLineEnds = (text: string): string => text.replace(/\r{0,2}\n|\r/g, '\n');
 
 export const tidy = (text: string): string =>
   text
@@ -33,7 +37,9 @@ export function splitCells(
     step: ({ data, errors }) => {
       const line = nextLine;
       nextLine += data.join('').split('\n').length;
-      const cells = data.map(tidy);
+      const cells = data.map((cell) =>
+        tidy(cell.slice(0, /^ ?[\d:]+[.,]\d+ ?[(,]/.test(cell.slice(0, 20)) ? LONGEST_SPLITS : LONGEST_CELL)),
+      );
       if (errors.length) problems.push({ line, message: brokenQuote(line, nextLine - 1) });
       else if (cells.some(Boolean)) lines.push({ line, cells });
     },

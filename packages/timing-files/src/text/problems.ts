@@ -26,5 +26,6 @@ export function readEach<Line extends { line: number }, Row>(
 
 const LONGEST_QUOTE = 60;
 
+/** Safe to print: a file's control characters never reach a terminal. */
 export const quoted = (text: string): string =>
-  `"${text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text}"`;
+  `"${text.slice(0, LONGEST_QUOTE).replace(/\p{Cc}/gu, ' ')}${text.length > LONGEST_QUOTE ? '…' : ''}"`;

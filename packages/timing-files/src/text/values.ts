@@ -36,16 +36,20 @@ export function readPosition(text = '', what: string): number | undefined {
   return Number(digits) || undefined;
 }
 
-/** Spreadsheets add and drop leading zeros, so "007" is 7. Bib 0 means none. */
+/** Spreadsheets add and drop leading zeros and group thousands, so "007" is 7. Bib 0 means none. */
 export const readBib = (text = ''): string | undefined =>
-  text.replace(/^#?0*/, '').replace(/^(\d*)[.,]0+$/, '$1') || undefined;
+  text
+    .replace(/^#?0*/, '')
+    .replace(/^(\d{1,3})[ ,.](\d{3})$/, '$1$2')
+    .replace(/^(\d*)[.,]0+$/, '$1') || undefined;
 
 /** Blank is unmeasured, not calm. */
 export function readWind(text = ''): number | undefined {
   if (/^(nwi|n\/?a|-*)$/i.test(text)) return undefined;
   const [reading] =
-    /^[+-]?\d{1,2}(?:\.\d+)?(?![\d.])/.exec(text.replace(/^([^.,]*),(?=\d)/, '$1.').replace(/[–−]/, '-')) ??
-    [];
+    /^[+-]?\d{1,2}(?:\.\d+)?(?=$|[ ,(mw])/i.exec(
+      text.replace(/^([^.,]*),(?=\d)/, '$1.').replace(/[–−]/, '-'),
+    ) ?? [];
   if (!reading) throw new Unreadable(`The wind ${quoted(text)} is not a number like +1.2`);
   return Number(reading) + 0;
 }
