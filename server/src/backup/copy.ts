@@ -14,6 +14,7 @@ export const TABLES = Object.keys({
   meets: true,
   items: true,
   changes: true,
+  search_terms: true,
 } satisfies Record<TableName, true>) as [TableName, ...TableName[]];
 
 export type Batch = { [Table in TableName]: { table: Table; rows: Tables[Table][] } }[TableName];
