@@ -4,5 +4,5 @@ export { enterMeet, saveArrivals, setUpMeet } from '../../server/src/demo/player
 export { createSmallMeet, newRow } from '../../server/test/support';
 export { expectAccessible } from './axe';
 export { test } from './fixtures';
-export { enlargeText } from './large-text';
+export { enlargeText, expectNothingClipped } from './large-text';
 export { signIn } from './sign-in';

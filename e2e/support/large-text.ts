@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 // Text, so that no bundler's helpers end up in it. React keeps each element's props on its DOM node.
 const scaleText = (scale: number) => `
@@ -9,7 +9,8 @@ const scaleText = (scale: number) => `
   function cap(node) {
     let fiber = node[Object.keys(node).find((key) => key.startsWith('__reactFiber'))]?.return;
     for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
-      const most = fiber.memoizedProps?.maxFontSizeMultiplier;
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      const most = allowFontScaling === false ? 1 : maxFontSizeMultiplier;
       if (most < ${scale}) node.style.webkitTextSizeAdjust = most * 100 + '%';
     }
   }
@@ -28,4 +29,19 @@ export async function enlargeText(page: Page, scale: number) {
     const body = script.replaceAll('fontScale:1,', `fontScale:${scale},`);
     await route.fulfill({ contentType: 'text/javascript', body });
   });
+}
+
+/** Fails on text under the header that runs out of its own box or off the side of the screen. */
+export async function expectNothingClipped(page: Page) {
+  const clipped = await page
+    .locator('[role=main] [dir]:visible')
+    .evaluateAll((texts) =>
+      texts
+        .filter(
+          (text) =>
+            text.scrollWidth > text.clientWidth + 1 || text.getBoundingClientRect().right > innerWidth,
+        )
+        .map((text) => text.textContent),
+    );
+  expect(clipped).toEqual([]);
 }

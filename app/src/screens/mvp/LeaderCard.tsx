@@ -2,7 +2,7 @@ import { formatPoints, type MvpLine } from '@tfr/rules';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Badge, Card, Icon, PlaceDisc, SchoolMark, Text } from '../../components';
 import { useIsFollowed } from '../../hooks/useFollows';
 import { fixedColors, radius, spacing, useTheme } from '../../theme';
@@ -10,6 +10,9 @@ import { dotted, ordinal, sentence } from '../../utils/wording';
 import { partName } from '../multi/partName';
 import type { ScorerProps } from './scorer';
 import { SplitBar } from './SplitBar';
+
+/** With less room than this beside them, the points go under the name. */
+const NAME_WIDTH = 160;
 
 interface LeaderCardProps extends ScorerProps {
   lines: MvpLine[];
@@ -30,14 +33,16 @@ export function LeaderCard({ scorer, sort, most, lines, isFinal, onPress }: Lead
     >
       <LinearGradient colors={[gold.fill, colors.surface]} locations={[0, 0.7]} style={styles.glow} />
       <View style={styles.top}>
-        <View style={styles.who}>
+        <View style={[styles.who, { flexBasis: NAME_WIDTH * PixelRatio.getFontScale() }]}>
           <View style={styles.line}>
             <PlaceDisc place={1} tied={scorer.tied} medal />
             <Text variant="label" weight={700} style={[styles.shrink, { color: gold.text }]}>
               {dotted(t(isFinal ? 'mvp.winner' : 'mvp.leader'), sort !== 'total' && t(`mvp.sort.${sort}`))}
             </Text>
           </View>
-          <Text variant="headline">{scorer.name}</Text>
+          <Text variant="headline" maxFontSizeMultiplier={1.4}>
+            {scorer.name}
+          </Text>
           <View style={styles.line}>
             {scorer.school && <SchoolMark colour={scorer.school.colour} />}
             <Text tone="secondary" style={styles.shrink}>
@@ -69,7 +74,7 @@ const styles = StyleSheet.create({
   card: { borderColor: fixedColors.medals[0] },
   glow: { position: 'absolute', inset: 0, borderRadius: radius.lg - 1 },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  who: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: spacing.xs },
+  who: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrink: { flexShrink: 1 },
   total: { alignItems: 'center' },

@@ -3,8 +3,8 @@ import { finalOf, schoolEntrants, startListOf } from '@tfr/rules/schedule';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { EventStatusBadge, Icon, IconButton, RankingLine, Text, Touchable } from '../../components';
-import { radius, spacing, TOUCH_TARGET, useTheme } from '../../theme';
+import { EventStatusBadge, Icon, RankingLine, Text, Touchable } from '../../components';
+import { radius, spacing, useTheme } from '../../theme';
 import { dotted, eventTitle, sentence } from '../../utils/wording';
 import { eventLeader } from '../meet/eventLeader';
 import { partName } from '../multi/partName';
@@ -110,13 +110,13 @@ export const EventSlot = memo(function EventSlot(props: EventSlotProps): ReactEl
           {entrants.length > 0 && <EntrantLines entrants={entrants} style={[styles.section, rule]} />}
         </Touchable>
         {isWaiting && (
-          <IconButton
-            icon="calendar-outline"
-            tone="muted"
-            label={t('schedule.calendar.add', { name: title })}
+          <Touchable
+            aria-label={t('schedule.calendar.add', { name: title })}
             onPress={() => onCalendar(event)}
             style={styles.calendar}
-          />
+          >
+            <Icon name="calendar-outline" size={18} tone="muted" />
+          </Touchable>
         )}
         {final && (
           <Touchable
@@ -149,13 +149,13 @@ const styles = StyleSheet.create({
   body: { gap: spacing.sm, padding: spacing.md },
   top: { gap: spacing.xs },
   sideBySide: { flexDirection: 'row', gap: spacing.sm },
-  besideButton: { paddingRight: TOUCH_TARGET - spacing.lg },
+  besideButton: { paddingRight: spacing.xxl },
   texts: { gap: spacing.xs },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
   struck: { textDecorationLine: 'line-through' },
   section: { paddingTop: spacing.sm },
-  calendar: { position: 'absolute', top: 0, right: 0 },
+  calendar: { position: 'absolute', top: 0, right: 0, alignItems: 'center', justifyContent: 'center' },
   final: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { venueDay, type MeetEvent } from '@tfr/rules';
-import type { UpNext } from '@tfr/rules/schedule';
+import { minutesBetween, type UpNext } from '@tfr/rules/schedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +23,10 @@ export function NowAndNext({ schedule, timeZone, compact }: NowAndNextProps): Re
   const [current, ...others] = running;
   if (!current && !next) return null;
   const today = venueDay(Date.parse(now), timeZone);
-  const time = (instant: string): string => timeUnder(today, instant, timeZone);
+  const onFor = ({ startedAt }: MeetEvent): string => {
+    const minutes = Math.floor(minutesBetween(startedAt ?? now, now));
+    return minutes > 0 ? t('schedule.onFor', { span: spanWording(minutes, t) }) : t('schedule.justBegun');
+  };
   const toGo = ({ minutesToGo }: UpNext): string =>
     minutesToGo ? t('schedule.toGo', { span: spanWording(minutesToGo, t) }) : t('schedule.due');
 
@@ -36,11 +39,7 @@ export function NowAndNext({ schedule, timeZone, compact }: NowAndNextProps): Re
           tint="info"
           icon="radio-outline"
           label={t('schedule.now')}
-          detail={
-            others.length
-              ? t('schedule.andMore', { count: others.length })
-              : t('schedule.since', { time: time(current.startedAt ?? now) })
-          }
+          detail={others.length ? t('schedule.andMore', { count: others.length }) : onFor(current)}
         />
       )}
       {next && (
@@ -50,7 +49,7 @@ export function NowAndNext({ schedule, timeZone, compact }: NowAndNextProps): Re
           tint="success"
           icon="play-forward"
           label={t('schedule.upNext')}
-          detail={dotted(toGo(next), !(current && compact) && time(next.expectedAt))}
+          detail={dotted(toGo(next), !(current && compact) && timeUnder(today, next.expectedAt, timeZone))}
         />
       )}
     </View>
@@ -97,7 +96,7 @@ const styles = StyleSheet.create({
   tiles: { gap: spacing.sm },
   sideBySide: { flexDirection: 'row' },
   tile: {
-    justifyContent: 'center',
+    justifyContent: 'space-between',
     gap: 2,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,

@@ -1,9 +1,9 @@
-import type { MeetEvent, MeetView } from '@tfr/rules';
+import type { Day, MeetEvent, MeetView } from '@tfr/rules';
 import type { ScheduleFilter } from '@tfr/rules/schedule';
-import { Suspense, useState, type ReactElement } from 'react';
+import { Suspense, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { EmptyState, List, LoadingState, Sheet, Text } from '../../components';
+import { EmptyState, LoadingState, Sheet } from '../../components';
 import { lazyComponent } from '../../navigation/lazyComponent';
 import { column, spacing, useTheme } from '../../theme';
 import { useMeetChoice } from '../meet/useMeetChoice';
@@ -11,9 +11,10 @@ import { useOpenEvent } from '../meet/useOpenEvent';
 import { DayHeading } from './DayHeading';
 import { EventSlot } from './EventSlot';
 import { NowAndNext } from './NowAndNext';
-import { indexOfEvent, type ScheduleItem } from './scheduleItems';
+import { indexOfDay, indexOfEvent, type ScheduleItem } from './scheduleItems';
+import { ScheduleList } from './ScheduleList';
 import { ScheduleToolbar } from './ScheduleToolbar';
-import { useDaysInView } from './useDaysInView';
+import { SessionHeading } from './SessionHeading';
 import { useSchedule } from './useSchedule';
 
 const AddToCalendar = lazyComponent('AddToCalendar');
@@ -41,25 +42,41 @@ function Schedule({ view }: { view: MeetView }): ReactElement {
   const [toCalendar, setToCalendar] = useState<MeetEvent | 'meet'>();
 
   const schedule = useSchedule(view, filter);
-  const { items, late } = schedule;
+  const { days, late } = schedule;
+  // The day in view is always named above the list, so with nothing between them the first needs no heading.
+  const items = useMemo(() => schedule.items.slice(isPinned ? 1 : 0), [schedule.items, isPinned]);
   const current = schedule.running[0] ?? schedule.next?.event;
   const nowIndex = indexOfEvent(items, current);
-  // Where Now and Up next scroll with the list, it opens at them.
-  const openingIndex = isPinned ? nowIndex : 0;
-  const { list, topDay, chosenDay, look, goToDay, goToIndex } = useDaysInView(items, openingIndex);
+
+  // A jump opens the list afresh, since scrolling over rows that were never measured misses its mark.
+  const [jump, setJump] = useState<{ count: number; to?: Day | 'now' }>({ count: 0 });
+  const goTo = (to: Day | 'now'): void => setJump({ count: jump.count + 1, to });
+  // Where Now and Up next scroll with the list, it first opens at them.
+  const { to = isPinned ? 'now' : undefined } = jump;
+  const opensAt = to && (to === 'now' ? nowIndex : indexOfDay(items, to));
+
+  const [topDay, setTopDay] = useState<Day>();
+  const [bottomDay, setBottomDay] = useState<Day>();
+  const day = days.find((each) => each === topDay) ?? items[nowIndex]?.day;
+
+  function changeFilter(next: ScheduleFilter | undefined): void {
+    setFilter(next);
+    if (isPinned) goTo('now');
+  }
 
   const top = (
     <>
       <NowAndNext schedule={schedule} timeZone={view.meet.timeZone} compact={isPinned} />
       <ScheduleToolbar
         view={view}
-        days={schedule.days}
-        day={chosenDay}
+        days={days}
+        // A short last day cannot reach the top.
+        day={to && to === bottomDay ? to : day}
         filter={filter}
         compact={isPinned}
-        onDay={goToDay}
-        onNow={current && (() => goToIndex(nowIndex))}
-        onFilter={setFilter}
+        onDay={goTo}
+        onNow={current && (() => goTo('now'))}
+        onFilter={changeFilter}
         onCalendar={() => setToCalendar('meet')}
       />
     </>
@@ -86,26 +103,24 @@ function Schedule({ view }: { view: MeetView }): ReactElement {
     <>
       <View style={[styles.pinned, { borderColor: colors.border }]}>
         {isPinned && <View style={styles.top}>{top}</View>}
-        {topDay && items.length > 0 && <DayHeading day={topDay} late={late} />}
+        {day && <DayHeading day={day} late={late} />}
       </View>
-      <List
-        // Another filter is another list, which opens at its own now.
-        key={isPinned ? JSON.stringify(filter) : 'scrolling'}
-        ref={list}
-        data={items}
-        keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
-        initialScrollIndex={openingIndex || undefined}
+      <ScheduleList
+        key={jump.count}
+        items={items}
+        opensAt={opensAt}
+        onDaysInView={(first, last) => {
+          setTopDay(first);
+          setBottomDay(last);
+        }}
         renderItem={renderItem}
-        onScroll={look}
-        onCommitLayoutEffect={look}
         header={!isPinned && top}
         empty={
           <EmptyState
             icon="options-outline"
             title={t('schedule.noMatchTitle')}
             message={filter.schoolId && t('schedule.noMatchHint')}
-            action={{ label: t('schedule.clearFilters'), onPress: () => setFilter(undefined) }}
+            action={{ label: t('schedule.clearFilters'), onPress: () => changeFilter(undefined) }}
           />
         }
       />
@@ -124,31 +139,7 @@ function Schedule({ view }: { view: MeetView }): ReactElement {
   );
 }
 
-function SessionHeading({ name, count }: { name: string; count: number }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.session}>
-      <Text role="heading" aria-level={3} variant="label" tone="secondary" style={styles.sessionName}>
-        {name}
-      </Text>
-      <Text variant="caption" tone="secondary">
-        {t('schedule.eventCount', { count })}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   pinned: { ...column, paddingHorizontal: spacing.md, borderBottomWidth: 1 },
   top: { gap: 2, paddingTop: spacing.sm, marginBottom: -spacing.xs },
-  session: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    paddingTop: spacing.xs,
-    paddingHorizontal: spacing.xs,
-  },
-  sessionName: { flexShrink: 1 },
 });

@@ -1,19 +1,22 @@
 import { GENDERS, type Day, type MeetView } from '@tfr/rules';
 import { ARENAS, type ScheduleFilter } from '@tfr/rules/schedule';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip, IconButton } from '../../components';
 import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { SchoolFilter } from '../meet/SchoolFilter';
+
+/** On a narrower screen the word would push the days out of sight. */
+const NAMES_FILTER_FROM = 360;
 
 interface ScheduleToolbarProps {
   view: MeetView;
   days: Day[];
   day: Day | undefined;
   filter: ScheduleFilter;
-  /** Whether the days scroll sideways, or run onto further lines. */
+  /** Whether chips scroll sideways, or run onto further lines. */
   compact: boolean;
   onDay: (day: Day) => void;
   onNow: (() => void) | undefined;
@@ -26,6 +29,16 @@ export function ScheduleToolbar(props: ScheduleToolbarProps): ReactElement {
   const { t } = useTranslation();
   const count = Object.values(filter).filter(Boolean).length;
   const [showsFilters, setShowsFilters] = useState(count > 0);
+  const filterLabel = count ? t('schedule.filtersOn', { count }) : t('schedule.filters');
+  const isNarrow = useWindowDimensions().width < NAMES_FILTER_FROM;
+  const inLine = (chips: ReactNode): ReactNode =>
+    compact ? (
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+        {chips}
+      </ScrollView>
+    ) : (
+      chips
+    );
   const toggle = <Key extends 'gender' | 'arena'>(
     key: Key,
     value: ScheduleFilter[Key],
@@ -55,23 +68,29 @@ export function ScheduleToolbar(props: ScheduleToolbarProps): ReactElement {
       {onNow && <Chip aria-label={t('schedule.goToNow')} label={t('schedule.now')} onPress={onNow} />}
     </>
   );
+  const filters = (
+    <>
+      <SchoolFilter
+        schools={view.schools}
+        value={filter.schoolId}
+        onChange={(schoolId) => onFilter({ ...filter, schoolId })}
+      />
+      {GENDERS.map((gender) => toggle('gender', gender, t(`common.gender.${gender}`)))}
+      {ARENAS.map((arena) => toggle('arena', arena, t(`schedule.arena.${arena}`)))}
+    </>
+  );
 
   return (
     <View>
       <View style={[styles.row, !compact && styles.wrap]}>
-        {compact ? (
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
-            {jumps}
-          </ScrollView>
-        ) : (
-          jumps
-        )}
+        {inLine(jumps)}
         <Chip
           role="button"
           aria-checked={undefined}
           aria-expanded={showsFilters}
           icon={showsFilters ? 'chevron-up' : 'options-outline'}
-          label={count ? t('schedule.filtersOn', { count }) : t('schedule.filters')}
+          aria-label={filterLabel}
+          label={compact && isNarrow ? String(count || '') : filterLabel}
           selected={count > 0}
           onPress={() => setShowsFilters(!showsFilters)}
         />
@@ -82,17 +101,7 @@ export function ScheduleToolbar(props: ScheduleToolbarProps): ReactElement {
           onPress={onCalendar}
         />
       </View>
-      {showsFilters && (
-        <View style={[styles.row, styles.wrap]}>
-          {GENDERS.map((gender) => toggle('gender', gender, t(`common.gender.${gender}`)))}
-          {ARENAS.map((arena) => toggle('arena', arena, t(`schedule.arena.${arena}`)))}
-          <SchoolFilter
-            schools={view.schools}
-            value={filter.schoolId}
-            onChange={(schoolId) => onFilter({ ...filter, schoolId })}
-          />
-        </View>
-      )}
+      {showsFilters && <View style={[styles.row, !compact && styles.wrap]}>{inLine(filters)}</View>}
     </View>
   );
 }

@@ -15,17 +15,14 @@ function slotItems({ event, parts }: Slot, sessionId: string, day: Day): Schedul
   ];
 }
 
-/** The list's rows. The first day needs no heading among them, since the current day's is always above the list. */
 export const scheduleItems = (days: ScheduleDay[]): ScheduleItem[] =>
-  days
-    .flatMap(({ day, sessions }): ScheduleItem[] => [
-      { type: 'day', key: day, day },
-      ...sessions.flatMap(({ id, name, slots }): ScheduleItem[] => [
-        { type: 'session', key: id, day, name, count: sum(slots.map(({ parts }) => parts.length || 1)) },
-        ...slots.flatMap((slot) => slotItems(slot, id, day)),
-      ]),
-    ])
-    .slice(1);
+  days.flatMap(({ day, sessions }): ScheduleItem[] => [
+    { type: 'day', key: day, day },
+    ...sessions.flatMap(({ id, name, slots }): ScheduleItem[] => [
+      { type: 'session', key: id, day, name, count: sum(slots.map(({ parts }) => parts.length || 1)) },
+      ...slots.flatMap((slot) => slotItems(slot, id, day)),
+    ]),
+  ]);
 
 /** Where to scroll to for an event: its row, or the headings directly over it. */
 export function indexOfEvent(items: ScheduleItem[], event: MeetEvent | undefined): number {
