@@ -143,8 +143,7 @@ test('filters by gender, track or field, and school', async ({ page, api, timedM
   await expectAccessible(page);
 
   await listed.click();
-  await expect(page.getByText('Start list')).toBeVisible();
-  await expect(page.getByText('Ben Oak')).toBeVisible();
+  await expect(page.getByRole('group', { name: /^Ben Oak, Birch High, .*Lane 3/ })).toBeVisible();
 });
 
 test('groups a multi, links a prelim to its final, and shows winners', async ({ page, timedMeet }) => {
@@ -179,7 +178,7 @@ test.describe('offline', () => {
     await page.goto(meet.link);
     await expect(row(page, 'Men 3200m')).toBeVisible();
     await page.waitForFunction(() => navigator.serviceWorker.controller);
-    await page.waitForFunction((id) => Object.keys(localStorage).some((key) => key.includes(id)), meet.id);
+    await page.waitForFunction(() => JSON.stringify(localStorage).includes('Men 3200m'));
     await context.setOffline(true);
     await page.reload();
     await expect(page.getByText(/^Offline, updated/)).toBeVisible();
