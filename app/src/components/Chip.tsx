@@ -70,7 +70,7 @@ export function ChipRow<Value>({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 2 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { haptics } from '../services/device/haptics';
 import { radius, spacing, useTheme } from '../theme';
 import type { ChoiceProps } from './choice';
@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
   const { colors, isDark } = useTheme();
+  // In large text, equal widths would break words.
+  const isLarge = PixelRatio.getFontScale() > 1.4;
   const raised = {
     backgroundColor: isDark ? colors.tints.neutral.fill : colors.surface,
     boxShadow: colors.shadow,
@@ -27,7 +29,7 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
               haptics.tap();
               onChange(option.value);
             }}
-            style={styles.segment}
+            style={[styles.segment, isLarge ? styles.fitted : styles.equal]}
           >
             <View style={[styles.thumb, selected && raised]}>
               {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
@@ -43,8 +45,10 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.md },
-  segment: { flex: 1, padding: spacing.xs },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.md },
+  segment: { padding: spacing.xs },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, maxWidth: '100%' },
   thumb: {
     flexGrow: 1,
     flexWrap: 'wrap',

@@ -58,7 +58,13 @@ export function Sheet({
             ]}
           >
             <View style={styles.header}>
-              <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+              <Text
+                role="heading"
+                aria-level={2}
+                variant="title"
+                maxFontSizeMultiplier={1.5}
+                style={styles.title}
+              >
                 {title}
               </Text>
               <IconButton icon="close" label={t('common.close')} tone="secondary" onPress={onClose} />
@@ -91,6 +97,6 @@ const styles = StyleSheet.create({
   },
   tall: { height: '85%' },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
 });

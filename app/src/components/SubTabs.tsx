@@ -31,7 +31,7 @@ export function SubTabs<Value>({ label, options, value, onChange }: ChoiceProps<
                 variant="caption"
                 weight={600}
                 tone={tone}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.3}
                 style={styles.label}
               >
                 {option.label}
