@@ -5,6 +5,7 @@ import { recordFinish, recordSplit } from '../../app/src/screens/timer/entry/des
 import {
   addLine,
   changeLine,
+  saveTypedMark,
   setMark,
   setTied,
   toggleStatus,
@@ -380,6 +381,19 @@ describe('two devices on one account', () => {
     await phone.outbox.sendAgain(phone.stopped()[0].id);
     expect(await meet.stored()).toEqual(['1 Ada 12.11']);
   });
+});
+
+it('takes typed totals for a multi with no parts', async () => {
+  await startEvent({ name: 'Heptathlon', kind: 'multi' });
+  for (const [id, text] of [
+    [ada, '4395'],
+    [bea, '4510'],
+  ]) {
+    phone.desk.keepTyping(markSlot(id), id, { text });
+    saveTypedMark(phone.desk, id);
+  }
+  await settle(phone);
+  expect(await meet.stored('multiPoints')).toEqual(['1 Bea 4510', '2 Ada 4395']);
 });
 
 describe('a chute', () => {

@@ -1,4 +1,4 @@
-import { formatWind, measureOf, windCounts, type MeetEvent } from '@tfr/rules';
+import { formatWind, measureOf, windCounts, type MeetEvent, type TypedRow } from '@tfr/rules';
 import { readKeyedWind } from '@tfr/rules/entry';
 import { t } from 'i18next';
 import type { Desk } from './desk';
@@ -8,10 +8,11 @@ import { windSlot } from './slots';
 /** A jump has a reading of its own. */
 export const windIsPerHeat = (event: MeetEvent): boolean => windCounts(event) && measureOf(event) === 'time';
 
-export function windOfHeat(desk: Desk, heat: number | undefined): number | undefined {
-  const measured = desk.sheet.rows.find((row) => row.heat === heat && row.wind !== undefined);
-  return measured?.wind ?? readKeyedWind(desk.draft(windSlot(heat))?.fields.text ?? '');
-}
+export const storedWind = (rows: TypedRow[], heat: number | undefined): number | undefined =>
+  rows.find((row) => row.heat === heat && row.wind !== undefined)?.wind;
+
+export const windOfHeat = (desk: Desk, heat: number | undefined): number | undefined =>
+  storedWind(desk.sheet.rows, heat) ?? readKeyedWind(desk.draft(windSlot(heat))?.fields.text ?? '');
 
 /** The reading goes on each row of the heat. Until it has one, the text waits on the device. */
 export function setHeatWind(desk: Desk, heat: number | undefined): void {

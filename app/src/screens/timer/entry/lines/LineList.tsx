@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'r
 import { useTranslation } from 'react-i18next';
 import { EmptyState, List } from '../../../../components';
 import { useDesk } from '../desk/context';
-import { windIsPerHeat } from '../desk/wind';
+import { storedWind, windIsPerHeat } from '../desk/wind';
 import type { EntrySheet, Line } from '../desk/entrySheet';
 import { windSlot } from '../desk/slots';
 import { HeatHeading } from './HeatHeading';
@@ -50,6 +50,10 @@ export function LineList({ sheet, header }: { sheet: EntrySheet; header: ReactNo
     return cursor.onMove((key) => requestAnimationFrame(() => reveal(key)));
   }, [cursor, desk]);
 
+  const titleOf = (heat: number | undefined): string => {
+    if (heat) return t(sheet.event.kind === 'field' ? 'entry.flight' : 'entry.heat', { heat });
+    return t(sheet.lines.some(({ row }) => row.heat) ? 'entry.noHeat' : 'entry.results');
+  };
   const hint = sheet.event.kind === 'xc' ? 'chute' : sheet.event.relay ? 'relays' : 'athletes';
   return (
     <List
@@ -63,7 +67,14 @@ export function LineList({ sheet, header }: { sheet: EntrySheet; header: ReactNo
         'row' in item ? (
           <LineRow key={item.key} line={item} event={sheet.event} roster={sheet.roster} />
         ) : (
-          <HeatHeading key={item.key} heat={item.heat} sheet={sheet} />
+          <HeatHeading
+            key={item.key}
+            heat={item.heat}
+            title={titleOf(item.heat)}
+            wind={storedWind(sheet.rows, item.heat)}
+            takesWind={windIsPerHeat(sheet.event)}
+            isOfficial={sheet.event.status === 'official'}
+          />
         )
       }
       header={header}
