@@ -1,4 +1,6 @@
 // Small invented files, one of each format.
+import fc from 'fast-check';
+
 const lines = (...texts: string[]) => `${texts.join('\r\n')}\r\n`;
 
 export const LIF = lines(
@@ -71,3 +73,26 @@ export const REPORT = lines(
 );
 
 export const FIXTURES = { LIF, LFF, EVT, PPL, SCH, ENTRIES, CSV, REPORT };
+
+const scraps = fc.constantFrom(
+  ...',;"\t\n ()-.:#<>=\0',
+  '0',
+  '1',
+  '99999',
+  'DQ',
+  '1) ',
+  '__proto__',
+  '9'.repeat(3_000),
+  'x'.repeat(100),
+);
+
+/** The text with a few stretches cut out or replaced. */
+export const damaged = (text: string) =>
+  fc
+    .array(fc.tuple(fc.nat(text.length), fc.nat(12), fc.oneof(scraps, fc.string())), { maxLength: 8 })
+    .map((cuts) =>
+      cuts.reduce(
+        (whole, [at, length, scrap]) => whole.slice(0, at) + scrap + whole.slice(at + length),
+        text,
+      ),
+    );

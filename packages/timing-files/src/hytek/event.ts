@@ -16,6 +16,14 @@ const PART_TITLE = /^([^:]*athlon[^:]*): *#(\d+) +(.+)/i;
 const SUBHEADING =
   /^[\s.]*(?:(?:section|heat|flight) +(\d+)\b *)?((?:semi-?|quarter-?)?finals?|preliminaries|prelims|semis)?[ .]*(?:wind: *(\S+).*)?(?:\(.*)?$/i;
 
+const NO_TITLE = 'This result is under no event title that can be read';
+
+/** Results in a report's preamble or among its team tables. */
+export const strayResults = (lines: TextLine[]): LineProblem[] =>
+  lines.flatMap(({ line, text }) =>
+    ROW_START.test(text) && /\d[:-]\d\d\.\d|\d\.\d\d +\d/.test(text) ? { line, message: NO_TITLE } : [],
+  );
+
 /** One title's results. They make several events where the rounds are printed together. */
 export function readEventBlock(
   [title, ...lines]: TextLine[],
@@ -31,6 +39,7 @@ export function readEventBlock(
   let section: { round?: Round; heat?: number; wind?: number } = {};
   let row: FileRow | undefined;
   let hasRows = false;
+  let [isAfterUnreadLine, isLost] = [false, false];
   const events = new Map<Round, FileEvent>();
 
   const currentEvent = (): FileEvent => {
@@ -52,6 +61,7 @@ export function readEventBlock(
       heading = newHeading;
       hasRows = false;
     } else if (heat || round) {
+      isAfterUnreadLine &&= !heat;
       section = {
         round: roundOf(round ?? '') ?? section.round,
         heat: Number(heat) || undefined,
@@ -66,10 +76,17 @@ export function readEventBlock(
       // If this row cannot be read, its runners and attempts must not go to the row above.
       [row, hasRows] = [undefined, true];
       row = readRow(source, measure, heading, isSchool);
+      // A new winner below a line that made no sense: that line was the title of another event.
+      if (isAfterUnreadLine && (row.place === 1 || isLost)) {
+        isLost = true;
+        throw new Unreadable(NO_TITLE);
+      }
+      isAfterUnreadLine = false;
       row.heat ??= section.heat;
       row.wind ??= section.wind;
       currentEvent().rows.push(row);
     } else if (hasRows) {
+      isAfterUnreadLine = true;
       // Whatever comes before the first row is record lines and notices.
       throw new Unreadable(`${quoted(source.text.trim())} is neither a result nor part of one`);
     }

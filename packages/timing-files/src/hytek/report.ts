@@ -1,10 +1,9 @@
 // Hy-Tek's printed results, as text or HTML.
 import { readDiscipline } from '@tfr/rules';
 import { FileRefused, type FileEvent, type TeamTable, type TimingFile } from '../model';
-import type { LineProblem } from '../text/problems';
 import { schoolKey } from '../text/schools';
 import { splitBlocks, type Block } from './blocks';
-import { readEventBlock } from './event';
+import { readEventBlock, strayResults } from './event';
 import { isHtml, linesOfHtml } from './html';
 import { mergeBlocks } from './merge-blocks';
 import { spellSchoolsOut } from './school-names';
@@ -24,7 +23,9 @@ export function readHytekReport(text: string): TimingFile | undefined {
   const keys = teamTables.flatMap(({ teams }) => teams.map(({ school }) => schoolKey(school)));
   const knownStarts = new Set(keys.map((key) => key.slice(0, SHORTEST_CUT_NAME)));
   const isSchool = (name: string): boolean => knownStarts.has(schoolKey(name).slice(0, SHORTEST_CUT_NAME));
-  const problems: LineProblem[] = [];
+  const problems = blocks.flatMap(({ kind, lines: within }) =>
+    kind === 'event' ? [] : strayResults(within),
+  );
   const printed = blocks.flatMap((block) =>
     block.kind === 'event' ? readEventBlock(block.lines, problems, isSchool) : [],
   );

@@ -64,7 +64,8 @@ export class Athletes {
       recalled && isFree(recalled)
         ? recalled
         : this.match({ ...person, gender }, key, spellings, isFree, search);
-    if (!recalled) this.planning.remember(key, known.athlete.id);
+    // A bib alone is not remembered, since it may pass to someone else.
+    if (!recalled && person.last) this.planning.remember(key, known.athlete.id);
     if (person.bib) this.bibs.set(known.athlete.id, person.bib);
     search.taken?.add(known.athlete.id);
     return known.athlete.id;

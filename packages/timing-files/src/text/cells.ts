@@ -11,6 +11,7 @@ export const SEPARATORS = ['\t', ',', ';', '|'];
 // Far past any name or mark, which the limits then refuse, and short enough to search quickly.
 const LONGEST_CELL = 200;
 const LONGEST_SPLITS = 2_000;
+const START_LENGTH = 20_000;
 
 export const withPlainLineEnds = (text: string): string => text.replace(/\r{0,2}\n|\r/g, '\n');
 
@@ -30,7 +31,7 @@ export function splitCells(
 ): CellLine[] {
   const lines: CellLine[] = [];
   let nextLine = 1;
-  Papa.parse<string[]>(text, {
+  Papa.parse<string[]>(maxLines ? text.slice(0, START_LENGTH) : text, {
     delimiter: separator,
     newline: '\n',
     preview: maxLines,
