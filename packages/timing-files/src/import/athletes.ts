@@ -15,6 +15,7 @@ export interface Search {
   taken?: Set<string>;
 }
 
+const DETAILS = athleteFields.omit({ schoolId: true });
 /** Reports cut a name at 17 characters, of which at least this many are letters. */
 const SHORTEST_CUT = 13;
 /** No real meet has more with one name or one bib, and comparing them all would take too long. */
@@ -201,5 +202,3 @@ export class Athletes {
     return [...new Set(keys.flatMap((key) => [...(this.index.get(key) ?? [])]))];
   }
 }
-
-const DETAILS = athleteFields.omit({ schoolId: true });

@@ -1,24 +1,10 @@
-import { eventFields } from '@tfr/contract';
-import { LIMITS } from '@tfr/contract/limits';
-import { EVENT_GENDERS, ROUNDS, scheduleOrder, sessionOrder, venueDay } from '@tfr/rules';
-import type { EventGender, MeetEvent, Round, Session } from '@tfr/rules';
-import { venueInstant } from '@tfr/rules/venue-time';
-import { FileRefused } from '../model';
+import { EVENT_GENDERS, ROUNDS, scheduleOrder, type MeetEvent, type Session } from '@tfr/rules';
 import { Unreadable } from '../text/problems';
 import { squashed } from '../text/titles';
-import { eventLabel, hasDiscipline, qualifierOf, traitsOf, type Wanted } from './event-traits';
-import { checked, LEAVE_OUT, NEW, type Planning } from './planning';
+import { eventLabel, hasDiscipline, qualifierOf, type Wanted } from './event-traits';
+import { newEvent, sessionFor } from './new-event';
+import { LEAVE_OUT, NEW, type Planning } from './planning';
 import { chooseRound } from './rounds';
-
-const FIRST_START = '09:00';
-const NOT_BEGUN = {
-  movedFrom: null,
-  status: 'scheduled',
-  startedAt: null,
-  publishedAt: null,
-  correctedAt: null,
-  version: 0,
-} as const;
 
 /** Finds each of a file's events in the meet, and makes those that are missing. */
 export class Events {
@@ -168,7 +154,9 @@ export class Events {
       this.edit(event, { round }, `Becomes the ${round}, since a later round follows it`);
     }
     if (choice.use) return this.get(choice.use.id);
-    return this.add(wanted, wanted.gender ?? rounds[0]?.gender ?? 'mixed', choice.create, rounds[0]);
+    const session = sessionFor(this.planning.input, this.newSessions);
+    const place = { session, round: choice.create ?? 'final', otherRound: rounds[0] };
+    return this.edit(newEvent(this.planning, this.all(), wanted, place), {});
   }
 
   private mayDemote(event: MeetEvent, key: string): boolean {
@@ -179,55 +167,5 @@ export class Events {
         { id: 'demote', label: 'Make it an earlier round, which gives no points' },
       ]),
     );
-  }
-
-  private add(
-    wanted: Wanted,
-    gender: EventGender,
-    round: Round = 'final',
-    otherRound?: MeetEvent,
-  ): MeetEvent {
-    const { meet, file, newId } = this.planning.input;
-    const events = this.all();
-    if (events.length >= LIMITS.eventsPerMeet)
-      throw new FileRefused(`A meet holds at most ${LIMITS.eventsPerMeet} events`);
-    const session = this.session();
-    const last = events
-      .filter(({ sessionId }) => sessionId === session.id)
-      .sort(scheduleOrder)
-      .at(-1);
-    const traits = traitsOf(wanted, file.format, events);
-    const fields = checked(eventFields, {
-      ...traits,
-      ...(otherRound && { name: otherRound.name, division: otherRound.division }),
-      ...{ gender, round, sessionId: session.id, order: (last?.order ?? 0) + 1 },
-      // No file says when its events are.
-      scheduledAt: last?.scheduledAt ?? venueInstant(session.day, FIRST_START, meet.meet.timeZone),
-    });
-    const event = this.edit({ id: newId(), meetId: meet.meet.id, ...fields, ...NOT_BEGUN }, {});
-    this.planning.remember(`scoring|${event.id}`, String(event.scoring));
-    this.planning.tell(
-      'added',
-      'event',
-      event.scoring || round !== 'final' || wanted.parent ? 'New event' : 'New event, not scored',
-      eventLabel(event),
-    );
-    return event;
-  }
-
-  /** Today's last session, or else the meet's first. */
-  private session(): Session {
-    const {
-      meet: { meet, sessions },
-      now,
-      newId,
-    } = this.planning.input;
-    const today = venueDay(Date.parse(now), meet.timeZone);
-    const inOrder = [...sessions, ...this.newSessions].sort(sessionOrder);
-    const session = inOrder.findLast(({ day }) => day === today) ?? inOrder[0];
-    if (session) return session;
-    const first = { id: newId(), day: meet.startDate, name: 'Main session', order: 0 };
-    this.newSessions.push(first);
-    return first;
   }
 }

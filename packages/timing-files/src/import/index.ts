@@ -22,6 +22,7 @@ export interface ImportPlan {
   preview: Omit<ImportPreview, 'id'>;
 }
 
+const MOST_HEATS = 5_000;
 const MOST_LINES = 5_000;
 const MOST_PROBLEMS = 1_000;
 
@@ -96,7 +97,6 @@ function refusePastLimits({ file: { events, roster = [] } }: ImportInput): void 
   }
 }
 
-const MOST_HEATS = 5_000;
 /** What needs a look comes first. */
 const KIND_ORDER: PreviewLine['kind'][] = ['note', 'kept', 'removed', 'changed', 'added'];
 

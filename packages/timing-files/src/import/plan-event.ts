@@ -25,6 +25,8 @@ export interface NamedTarget {
   sources: { source: FileEvent; named: Named[] }[];
 }
 
+/** A row with its runners or attempts. */
+const NEAR_LINES = 4;
 const NO_ROWS: MergedRows = { rows: [], deleteIds: [], lines: [], memory: [] };
 
 export class EventPlanner {
@@ -121,5 +123,3 @@ export class EventPlanner {
     return this.planning.ask(`official|${event.id}`, text, options, this.planning.input.official);
   }
 }
-
-const NEAR_LINES = 4;

@@ -1,9 +1,9 @@
 import type { ImportPreview } from '@tfr/contract';
+import { ApiError } from '@tfr/contract/client';
 import { LIMITS } from '@tfr/contract/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../hooks/useApiMutation';
-import { hasStatus } from '../../../services/api/errors';
 import { pickFile, type PickedFile } from '../../../services/device/pickFile';
 import { errorMessage } from '../../../utils/errorMessage';
 
@@ -69,7 +69,7 @@ export function useImport(meetId: string): Importer {
       });
     } catch (error) {
       // The meet has moved on, so the timer needs to see what the file would do now.
-      if (hasStatus(error, 409)) await show(file, draft);
+      if (error instanceof ApiError && error.status === 409) await show(file, draft);
       throw error;
     }
     setDraft(undefined);
