@@ -81,5 +81,5 @@ function createServices(db: Db, now: () => number): Services {
   const accounts = new Accounts(db, now);
   const meets = new Meets(db, now);
   const access = new Access(db, accounts, meets);
-  return { db, accounts, access, meets, feed: new Feed(meets.cache), reads: new ReadCache(), now };
+  return { db, accounts, access, meets, feed: new Feed(meets.cache, db), reads: new ReadCache(), now };
 }

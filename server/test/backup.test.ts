@@ -1,5 +1,5 @@
 import { createClient } from '@tfr/contract/client';
-import { epochOf } from '@tfr/contract/feed';
+import { epochOf, patchMeet } from '@tfr/contract/feed';
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtemp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
@@ -123,6 +123,13 @@ describe('a restore under a running server', () => {
     }
     await meet.save([newRow(meet.cy, '11.30')]);
     expect(await feeds[0].next()).toMatchObject({ type: 'patch', from: reload.version });
+
+    // Patches that are rebuilt from the log must fit, though most of the log is of an older epoch.
+    const copy = await meet.snapshot();
+    await meet.save([newRow(meet.dev, '11.40')]);
+    server.services.meets.cache.forget(meet.id);
+    const patch = await (await openFeed(server.url, meet.id, { held: copy.version })).next();
+    expect(patchMeet(copy, patch)).toEqual(await meet.snapshot());
   });
 
   it('lets no save from before it overwrite unseen, and takes the new rows among them', async () => {

@@ -40,6 +40,7 @@ describe('the feed', () => {
     const feed = await openFeed(server.url, meet.id, { held: snapshot.version });
 
     const steps = fc.sample(fc.tuple(fc.nat(11), fc.nat(1), fc.nat(3), fc.nat(9)), { seed, numRuns: 80 });
+    const copies = new Map();
     for (const [step, e, a, n] of steps) {
       const [to, id, query] = [events[e], rowIds[e][a], CONFIRMED];
       const save = () =>
@@ -74,6 +75,8 @@ describe('the feed', () => {
           }),
       ];
       await (others[step] ?? save)().catch((error) => expect([409, 422]).toContain(error.status));
+      const copy = await meet.snapshot();
+      copies.set(copy.version, copy);
     }
 
     server.services.meets.cache.forget(meet.id);
@@ -81,6 +84,13 @@ describe('the feed', () => {
     const stored = await meet.snapshot();
     expect(stored.version - snapshot.version).toBeGreaterThan(20);
     expect(applied(snapshot, await feed.until(stored.version))).toEqual(stored);
+
+    // Having forgotten its patches, as after a restart, the server rebuilds the last 50 from its log.
+    for (const [held, copy] of copies) {
+      const missed = await (await openFeed(server.url, meet.id, { held })).until(stored.version);
+      if (stored.version - held > 50) expect(types(missed)).toEqual(['reload']);
+      else expect(applied(copy, missed)).toEqual(stored);
+    }
   });
 
   it('catches up a listener that missed versions, and has one that it cannot reload', async () => {
@@ -229,7 +239,7 @@ describe('a channel', () => {
     const { meets } = server.services;
     const state = await meets.get((await createSmallMeet(api)).id);
     vi.useFakeTimers();
-    const [feed, { socket, writes }] = [new Feed(meets.cache), reader()];
+    const [feed, { socket, writes }] = [new Feed(meets.cache, server.services.db), reader()];
     feed.listen(state, socket, undefined);
     vi.advanceTimersByTime(30_000);
     expect(writes.slice(1).map(String)).toEqual([':\n\n', ':\n\n']);

@@ -8,16 +8,19 @@ const BYTES_IN_ALL = 16 * 1024 * 1024;
 
 const sizeOf = (frames: Frame[]): number => sum(frames.map(({ bytes }) => bytes.length));
 
-/** Each meet's last messages, with no gap between them, for phones that missed a few. */
+/** Each meet's last messages, in order, for phones that missed a few. */
 export class RecentFrames {
   private readonly rings = new LRUCache<string, Frame[]>({ maxSize: BYTES_IN_ALL, sizeCalculation: sizeOf });
 
   add(meetId: string, frame: Frame): void {
     const known = this.rings.get(meetId) ?? [];
-    const ring = known.at(-1)?.version === frame.version - 1 ? [...known, frame] : [frame];
-    let bytes = sizeOf(ring);
-    while (ring.length > FRAMES_PER_MEET || bytes > BYTES_PER_MEET) bytes -= ring.shift()?.bytes.length ?? 0;
-    this.rings.set(meetId, ring);
+    this.keep(meetId, known.at(-1)?.version === frame.version - 1 ? [...known, frame] : [frame]);
+  }
+
+  addEarlier(meetId: string, frames: Frame[]): void {
+    const known = this.rings.get(meetId) ?? [];
+    const firstKnown = known[0]?.version ?? Infinity;
+    this.keep(meetId, [...frames.filter(({ version }) => version < firstKnown), ...known]);
   }
 
   /** The frames that lead from one version to another. Undefined when they are not all held. */
@@ -28,5 +31,11 @@ export class RecentFrames {
 
   forget(meetId: string): void {
     this.rings.delete(meetId);
+  }
+
+  private keep(meetId: string, ring: Frame[]): void {
+    let bytes = sizeOf(ring);
+    while (ring.length > FRAMES_PER_MEET || bytes > BYTES_PER_MEET) bytes -= ring.shift()?.bytes.length ?? 0;
+    this.rings.set(meetId, ring);
   }
 }

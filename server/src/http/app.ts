@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { LIMITS } from '@tfr/contract/limits';
 import fastify, {
@@ -10,6 +9,7 @@ import fastify, {
   type FastifyServerOptions,
 } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { answerError } from './errors';
 
 export interface HttpOptions {
@@ -47,7 +47,8 @@ export async function createApp({ logger, trustProxy }: HttpOptions): Promise<Fa
     exposedHeaders: ['etag', 'retry-after', 'content-disposition'],
     maxAge: PREFLIGHT_SECONDS,
   });
-  await app.register(helmet, {
+  // Built once: Fastify's plug-in for helmet would parse the policy again for each request.
+  const addSafetyHeaders = helmet({
     // A meet may be served over plain HTTP on a stadium's own network. A TLS proxy can add these.
     strictTransportSecurity: false,
     crossOriginOpenerPolicy: false,
@@ -61,6 +62,7 @@ export async function createApp({ logger, trustProxy }: HttpOptions): Promise<Fa
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => addSafetyHeaders(request.raw, reply.raw, () => done()));
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(swagger, {
     openapi: {

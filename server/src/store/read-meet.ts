@@ -45,6 +45,29 @@ export async function readChanges(db: Db, meetId: string, from: number, to: numb
   return lines.map(toEdit);
 }
 
+/** The edits that take a meet from the end of `edits` back to `version`, where they start. */
+export async function readUndoing(
+  db: Db,
+  meetId: string,
+  version: number,
+  edits: StoredEdit[],
+): Promise<StoredEdit[]> {
+  const log = db.selectFrom('changes').where('meet_id', '=', meetId);
+  const earlier = await log
+    .select(ITEM_COLUMNS)
+    .where('version', '<=', version)
+    .where('id', 'in', log.select('id').where('version', '>', version))
+    .orderBy('version')
+    .execute();
+  const byItem = <Line extends { kind: string; id: string }>(lines: Line[]): Map<string, Line> =>
+    new Map(lines.map((line) => [`${line.kind} ${line.id}`, line]));
+  const lastLines = byItem(earlier);
+  return [...byItem(edits)].map(([item, edit]) => {
+    const line = lastLines.get(item);
+    return line ? toEdit(line) : { ...edit, value: null };
+  });
+}
+
 export async function readVersions(db: Db, meetIds: string[]): Promise<Map<string, number>> {
   if (!meetIds.length) return new Map();
   const meets = await db.selectFrom('meets').select(['id', 'version']).where('id', 'in', meetIds).execute();

@@ -21,7 +21,7 @@ export async function createTestStore({
   return { location: { dataDir }, remove: () => rm(dataDir, { recursive: true }) };
 }
 
-async function postgresStore(adminUrl: string): Promise<TestStore> {
+export async function postgresStore(adminUrl: string): Promise<TestStore> {
   async function run(statement: string): Promise<void> {
     const admin = new pg.Client(adminUrl);
     await admin.connect();
