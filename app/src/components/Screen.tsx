@@ -4,6 +4,8 @@ import { useContext, useEffect, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { watchBackButton } from '../services/device/backButton';
+import { useKeyboardHeight } from '../services/device/keyboard';
 import { column, spacing, useTheme } from '../theme';
 import { ConnectionBanner } from './ConnectionBanner';
 import { IconButton } from './IconButton';
@@ -15,6 +17,7 @@ export interface ScreenProps {
   subtitle?: string;
   /** A tab's first screen: a larger title and no way back. */
   root?: boolean;
+  /** For the header's Back and Android's, in place of going back one screen. */
   onBack?: () => void;
   /** IconButtons, on the right of the header. */
   actions?: ReactNode;
@@ -34,9 +37,18 @@ export function Screen(props: ScreenProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+  useEffect(() => {
+    if (!onBack) return undefined;
+    return watchBackButton(() => {
+      if (!navigation?.isFocused()) return false;
+      onBack();
+      return true;
+    });
+  }, [navigation, onBack]);
+  const clear = { paddingLeft: left, paddingRight: right, paddingBottom: useKeyboardHeight() };
 
   return (
-    <View style={[styles.fill, { backgroundColor: colors.page, paddingLeft: left, paddingRight: right }]}>
+    <View style={[styles.fill, { backgroundColor: colors.page }, clear]}>
       <LinearGradient
         colors={[colors.washStart, colors.washMiddle, colors.washEnd]}
         start={TOP_LEFT}

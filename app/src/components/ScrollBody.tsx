@@ -8,7 +8,6 @@ export function ScrollBody({ contentContainerStyle, ...rest }: ScrollViewProps):
   const paddingBottom = useBottomClearance() + spacing.lg;
   return (
     <ScrollView
-      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
       {...rest}

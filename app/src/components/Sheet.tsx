@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../services/device/keyboard';
 import { radius, spacing, useReducedMotion, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { InterruptibleSheet } from './Interruption';
@@ -19,31 +20,34 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-export function Sheet({
-  visible,
-  title,
-  onClose,
-  scroll = true,
-  footer,
-  children,
-}: SheetProps): ReactElement | null {
+export function Sheet(props: SheetProps): ReactElement | null {
+  return props.visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
-  // Unmounting, unlike fading out, lets iOS present the next sheet or screen at once.
-  if (!visible) return null;
+  const keyboard = useKeyboardHeight();
+  // iOS may refuse to present the next sheet while this one fades out, so there it only fades in.
+  const [fades, setFades] = useState(true);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={reducedMotion ? 'none' : 'fade'}
+      animationType={fades && !reducedMotion ? 'fade' : 'none'}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onShow={() => setFades(Platform.OS !== 'ios')}
       onRequestClose={onClose}
     >
       <InterruptibleSheet>
-        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.scrim, { backgroundColor: colors.scrim, paddingBottom: keyboard }]}
+        >
           <Pressable
             aria-hidden
             tabIndex={-1}
@@ -54,7 +58,7 @@ export function Sheet({
             style={[
               styles.sheet,
               !scroll && styles.tall,
-              { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+              { backgroundColor: colors.surface, paddingBottom: keyboard > 0 ? 0 : insets.bottom },
             ]}
           >
             <View style={styles.header}>
@@ -78,7 +82,7 @@ export function Sheet({
             )}
             {!!footer && <View style={styles.content}>{footer}</View>}
           </View>
-        </KeyboardAvoidingView>
+        </View>
       </InterruptibleSheet>
     </Modal>
   );

@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../services/device/keyboard';
 
-/** The height that covers the bottom of the screen: the tab bar, or where there is none, the home bar. */
+/** What covers the bottom of a screen: the tab bar, or else the home bar. A keyboard hides them both. */
 export function useBottomClearance(): number {
   const { bottom } = useSafeAreaInsets();
-  return useContext(BottomTabBarHeightContext) ?? bottom;
+  const bars = useContext(BottomTabBarHeightContext) ?? bottom;
+  return useKeyboardHeight() > 0 ? 0 : bars;
 }

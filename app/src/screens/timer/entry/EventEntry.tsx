@@ -2,7 +2,7 @@ import type { MeetSnapshot } from '@tfr/contract/feed';
 import { partsOf, type MeetEvent } from '@tfr/rules';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton, Screen } from '../../../components';
 import type { Outbox } from '../../../services/outbox/outbox';
@@ -82,29 +82,28 @@ export function EventEntry({ outbox, snapshot, event, refetch, onOpenEvent }: Ev
 
   return (
     <DeskContext value={context}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Screen title={eventTitle(event, t)} subtitle={snapshot.meet.name} actions={actions}>
-          <View style={styles.footerFirst}>
-            <EntryFooter sheet={sheet} onPublish={startPublishing} />
-            <View style={styles.fill}>
-              {parts.length === 0 && event.status !== 'official' && (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  style={[styles.adder, { backgroundColor: colors.surface, borderColor: colors.border }]}
-                  contentContainerStyle={styles.adderContent}
-                >
-                  <Adder sheet={sheet} />
-                </ScrollView>
-              )}
-              {parts.length ? (
-                <MultiOverview sheet={sheet} parts={parts} onOpen={onOpenEvent} />
-              ) : (
-                <LineList sheet={sheet} header={<SheetHeader sheet={sheet} />} />
-              )}
-            </View>
+      <Screen title={eventTitle(event, t)} subtitle={snapshot.meet.name} actions={actions}>
+        <View style={styles.footerFirst}>
+          <EntryFooter sheet={sheet} onPublish={startPublishing} />
+          <View style={styles.fill}>
+            {parts.length === 0 && event.status !== 'official' && (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={[styles.adder, { backgroundColor: colors.surface, borderColor: colors.border }]}
+                contentContainerStyle={styles.adderContent}
+              >
+                <Adder sheet={sheet} />
+              </ScrollView>
+            )}
+            {parts.length ? (
+              <MultiOverview sheet={sheet} parts={parts} onOpen={onOpenEvent} />
+            ) : (
+              <LineList sheet={sheet} header={<SheetHeader sheet={sheet} />} />
+            )}
           </View>
-        </Screen>
-      </KeyboardAvoidingView>
+        </View>
+      </Screen>
+
       {detailed && (
         <DetailsSheet
           key={detailed.key}

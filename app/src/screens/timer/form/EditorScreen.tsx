@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Notice, Screen, useBottomClearance, type ScreenProps } from '../../../components';
 import { column, spacing, useTheme } from '../../../theme';
 import { errorMessage } from '../../../utils/errorMessage';
@@ -32,29 +32,27 @@ export function EditorScreen(props: EditorScreenProps): ReactElement {
   const paddingBottom = useBottomClearance();
   const message = problem ?? (editor.error ? errorMessage(editor.error) : undefined);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Screen {...screen}>
-        <View style={styles.fill}>{children}</View>
-        <View
-          style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom }]}
-        >
-          <View style={styles.footer}>
-            {!!message && <Notice tint="error" message={message} />}
-            <View style={styles.buttons}>
-              {otherButton}
-              <Button
-                label={submitLabel}
-                busy={editor.busy}
-                disabled={!canSubmit}
-                onPress={onSubmit}
-                style={styles.fill}
-              />
-            </View>
+    <Screen {...screen}>
+      <View style={styles.fill}>{children}</View>
+      <View
+        style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom }]}
+      >
+        <View style={styles.footer}>
+          {!!message && <Notice tint="error" message={message} />}
+          <View style={styles.buttons}>
+            {otherButton}
+            <Button
+              label={submitLabel}
+              busy={editor.busy}
+              disabled={!canSubmit}
+              onPress={onSubmit}
+              style={styles.fill}
+            />
           </View>
         </View>
-        {editor.dialog}
-      </Screen>
-    </KeyboardAvoidingView>
+      </View>
+      {editor.dialog}
+    </Screen>
   );
 }
 

@@ -80,7 +80,7 @@ export function FormScreen<Typed extends FieldValues, Parsed>(
         )
       }
     >
-      <ScrollBody automaticallyAdjustKeyboardInsets={false}>
+      <ScrollBody>
         {round > 0 && <Notice tint="success" message={t('form.savedAddNext', { count: round })} />}
         <SubmitContext key={round} value={onNext ? submitAndStay : submit}>
           {children}
