@@ -87,6 +87,11 @@ test("opens at what is on, jumps between days, and keeps the reader's place", as
     const sessionId = n < 40 ? meet.sessionId : meet.secondDay;
     races.push(await meet.addEvent({ name: `Men Race ${n}.`, scheduledAt, sessionId }));
   }
+  // Winners make the rows above uneven.
+  for (const to of races.slice(0, 24).filter((_, n) => n % 3 !== 0)) {
+    await meet.save([newRow(meet.cy, '12.00')], { to });
+    await meet.publish(to);
+  }
   await setTime(at('13:11'));
   await meet.save([newRow(meet.ada, '11.20')], { to: races[25] });
   await page.goto(meet.link);
