@@ -53,7 +53,7 @@ function Schedule({ view }: { view: MeetView }): ReactElement {
   const goTo = (to: Day | 'now'): void => setJump({ count: jump.count + 1, to });
   // Where Now and Up next scroll with the list, it first opens at them.
   const { to = isPinned ? 'now' : undefined } = jump;
-  const opensAt = to && (to === 'now' ? nowIndex : indexOfDay(items, to));
+  const opensAt = to === 'now' ? nowIndex : to ? indexOfDay(items, to) : undefined;
 
   const [topDay, setTopDay] = useState<Day>();
   const [bottomDay, setBottomDay] = useState<Day>();
