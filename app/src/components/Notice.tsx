@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { radius, spacing, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -23,6 +23,10 @@ interface NoticeProps {
 
 export function Notice({ tint = 'info', icon, title, message, children }: NoticeProps): ReactElement {
   const { text: color, fill } = useTheme().colors.tints[tint];
+  // iOS has no live regions, and a failed save must be heard.
+  useEffect(() => {
+    if (tint === 'error' && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [tint, message]);
   return (
     <View
       role={tint === 'error' ? 'alert' : 'status'}

@@ -2,7 +2,7 @@ import type { Meet } from '@tfr/rules';
 import { setStringAsync } from 'expo-clipboard';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 import { Button, Notice, Text } from '../../components';
@@ -11,7 +11,8 @@ import { shareFile } from '../../services/device/shareFile';
 import { canShareLink, shareLink } from '../../services/device/shareLink';
 import { fixedColors, radius, spacing } from '../../theme';
 
-const PRINT_SIZE = { width: 1200, height: 1200 };
+// Given a size, iOS enlarges only the canvas and leaves the code small in its corner.
+const PRINT_SIZE = Platform.OS === 'ios' ? undefined : { width: 1200, height: 1200 };
 
 const pngOf = (svg: Svg): Promise<Uint8Array<ArrayBuffer>> =>
   new Promise((resolve) =>

@@ -42,7 +42,17 @@ export const omissible = <Value extends z.ZodType>(
 export const timeZone = z
   .string()
   .max(64)
-  .refine(isTimeZone, 'Must be an IANA time zone, like America/Chicago');
+  .refine(isTimeZone, 'Must be an IANA time zone, like America/Chicago')
+  .overwrite(listedName);
+
+/** iOS knows a zone by its region and city, and has refused aliases such as US/Eastern. */
+function listedName(zone: string): string {
+  const isRegional = /^(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//.test(
+    zone,
+  );
+  if (isRegional || !isTimeZone(zone)) return zone;
+  return new Intl.DateTimeFormat('en-US', { timeZone: zone }).resolvedOptions().timeZone;
+}
 
 function isTimeZone(zone: string): boolean {
   try {

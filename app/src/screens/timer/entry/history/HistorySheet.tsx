@@ -64,7 +64,7 @@ export function HistorySheet({
         ))}
       {data?.steps.length === 0 && <EmptyState icon="time-outline" title={t('entry.history.empty')} />}
       {!!obstacle && !!data?.steps.length && <Notice tint="neutral" message={obstacle} />}
-      {olderThan && (
+      {!!olderThan && (
         <Button variant="plain" label={t('entry.history.newest')} onPress={() => setOlderThan(undefined)} />
       )}
       {data?.steps.map((step, index) => {
