@@ -42,7 +42,7 @@ export const REPORT = lines(
   '',
   'Event 1  Girls 100 Meter Dash',
   '==========================================================================================',
-  '        Meet: M 12.22  4/24/2031   Olive Lark, Cedar',
+  '2031 Champion: M 12.22  4/24/2031   Olive Lark, Cedar',
   '    Name                    Year School                  Seed     Finals  Wind H# Points',
   '==========================================================================================',
   'Finals',

@@ -39,6 +39,8 @@ export function readEventBlock(
   let section: { round?: Round; heat?: number; wind?: number } = {};
   let row: FileRow | undefined;
   let hasRows = false;
+  // Above a heading, even a line that starts with a number is a record.
+  const isHeadless = !lines.some(({ text }) => readHeading(text));
   let [isAfterUnreadLine, isLost] = [false, false];
   const events = new Map<Round, FileEvent>();
 
@@ -71,7 +73,7 @@ export function readEventBlock(
       return;
     } else if (
       ROW_START.test(source.text) &&
-      (heading.figures || hasRows || /\d[.:-]\d\d/.test(source.text))
+      (heading.figures || hasRows || (isHeadless && /\d[.:-]\d\d/.test(source.text)))
     ) {
       // If this row cannot be read, its runners and attempts must not go to the row above.
       [row, hasRows] = [undefined, true];

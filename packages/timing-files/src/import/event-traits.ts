@@ -13,23 +13,6 @@ import type { FileEvent, FileFormat } from '../model';
 import { tidy } from '../text/cells';
 import { readTitle, squashed, type Title } from '../text/titles';
 
-export type PlannedEvent = Pick<
-  MeetEvent,
-  | 'id'
-  | 'sessionId'
-  | 'name'
-  | 'gender'
-  | 'kind'
-  | 'round'
-  | 'division'
-  | 'relay'
-  | 'parentMultiId'
-  | 'distanceMiles'
-  | 'scoring'
-  | 'order'
-  | 'scheduledAt'
->;
-
 export interface Wanted {
   source: FileEvent;
   title: Title;
@@ -85,10 +68,7 @@ export function traitsOf(
   wanted: Wanted,
   format: FileFormat,
   events: MeetEvent[],
-): Pick<
-  PlannedEvent,
-  'name' | 'kind' | 'division' | 'relay' | 'parentMultiId' | 'distanceMiles' | 'scoring'
-> {
+): Pick<MeetEvent, 'name' | 'kind' | 'division' | 'relay' | 'parentMultiId' | 'distanceMiles' | 'scoring'> {
   const { source, title, discipline, parent } = wanted;
   const isRace =
     source.crossCountry ||
@@ -133,7 +113,7 @@ function withoutDivision({ name, qualifier }: Title, division: string | null): s
 
 const GENDER_LABELS: Record<EventGender, string> = { men: 'Men', women: 'Women', mixed: 'Mixed' };
 
-export const eventLabel = ({ gender, name, division, round }: PlannedEvent): string =>
+export const eventLabel = ({ gender, name, division, round }: MeetEvent): string =>
   [readTitle(name).gender ? '' : GENDER_LABELS[gender], name, division, round === 'final' ? '' : `(${round})`]
     .filter(Boolean)
     .join(' ');

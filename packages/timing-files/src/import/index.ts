@@ -1,12 +1,11 @@
 // Plans an import: a file, a meet and the timer's answers give the changes, a preview and any questions.
 import type { ImportPreview, PreviewLine } from '@tfr/contract';
 import { LIMITS } from '@tfr/contract/limits';
-import { athleteName, findById, groupBy, sum, type Athlete, type Session } from '@tfr/rules';
+import { athleteName, findById, groupBy, sum, type Athlete, type MeetEvent, type Session } from '@tfr/rules';
 import { FileRefused } from '../model';
 import { readEach } from '../text/problems';
 import { Athletes } from './athletes';
 import { Competitors } from './competitors';
-import type { PlannedEvent } from './event-traits';
 import { Events } from './events';
 import { matchEvents } from './match-events';
 import { EventPlanner, type EventPlan, type NamedTarget } from './plan-event';
@@ -15,7 +14,7 @@ import { applyRunningOrder } from './running-order';
 import { Schools, type PlannedSchool } from './schools';
 
 export interface ImportPlan {
-  setup: { sessions: Session[]; events: PlannedEvent[]; schools: PlannedSchool[]; athletes: Athlete[] };
+  setup: { sessions: Session[]; events: MeetEvent[]; schools: PlannedSchool[]; athletes: Athlete[] };
   results: EventPlan[];
   /** For the next import's `recall`. An empty value forgets. */
   remembered: Map<string, string>;
