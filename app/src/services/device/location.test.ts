@@ -1,9 +1,9 @@
 import * as Location from 'expo-location';
-import { locate, locationPermission } from './location';
+import { locate } from './location';
 
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
-  getForegroundPermissionsAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
@@ -44,8 +44,9 @@ it('gives up on a fix that never comes', async () => {
   expect(await answer).toEqual({ status: 'timed_out' });
 });
 
-it('reads the permission without asking', async () => {
-  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({ status: 'undetermined' } as never);
-  expect(await locationPermission()).toBe('unasked');
+it('does not ask again once permitted', async () => {
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValueOnce({ granted: true } as never);
+  position.mockResolvedValue({ coords: { latitude: 44.04, longitude: -123.07 } } as never);
+  expect((await locate()).status).toBe('found');
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });

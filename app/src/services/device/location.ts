@@ -5,26 +5,24 @@ export interface Position {
   lng: number;
 }
 
-export type LocationPermission = 'granted' | 'denied' | 'unasked';
-
 export type LocationAnswer =
   { status: 'found'; position: Position } | { status: 'denied' | 'unavailable' | 'timed_out' };
 
 const TIME_OUT_MS = 15_000;
 
-/** Reads the permission without asking for it. */
-export async function locationPermission(): Promise<LocationPermission> {
-  const { status } = await Location.getForegroundPermissionsAsync();
-  if (status === Location.PermissionStatus.GRANTED) return 'granted';
-  return status === Location.PermissionStatus.DENIED ? 'denied' : 'unasked';
+// Asking again is not free on Android: it pauses the app, and offers an approximate position's upgrade.
+async function isPermitted(): Promise<boolean> {
+  if ((await Location.getForegroundPermissionsAsync()).granted) return true;
+  // A browser that is permitted but finds no position says so in `status` alone.
+  const { status } = await Location.requestForegroundPermissionsAsync();
+  return status === Location.PermissionStatus.GRANTED;
 }
 
 /** Asks for permission if need be. The time-out starts once the user has answered. */
 export async function locate(timeOutMs = TIME_OUT_MS): Promise<LocationAnswer> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
-    const { status } = await Location.requestForegroundPermissionsAsync();
-    if (status !== Location.PermissionStatus.GRANTED) return { status: 'denied' };
+    if (!(await isPermitted())) return { status: 'denied' };
     const fix = await Promise.race([
       Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
       new Promise<undefined>((resolve) => (timer = setTimeout(() => resolve(undefined), timeOutMs))),
