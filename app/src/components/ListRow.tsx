@@ -4,6 +4,7 @@ import { spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { RowSurface, type RowSurfaceProps } from './RowSurface';
 import { Text } from './Text';
+import { textRoom } from './textRoom';
 
 interface ListRowProps extends RowSurfaceProps {
   title: string;
@@ -27,7 +28,7 @@ export function ListRow({
     <RowSurface {...surface}>
       <View style={styles.line}>
         {icon ? <Icon name={icon} tone="accentText" /> : leading}
-        <View style={styles.texts}>
+        <View style={[styles.texts, textRoom(trailing ? 100 : 0)]}>
           <Text variant="label">{title}</Text>
           {!!detail && (
             <Text variant="caption" tone="secondary">
@@ -43,6 +44,12 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  texts: { gap: 2 },
 });

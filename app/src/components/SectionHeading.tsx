@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { Text } from './Text';
+import { textRoom } from './textRoom';
 
 interface SectionHeadingProps {
   title: string;
@@ -13,7 +14,7 @@ interface SectionHeadingProps {
 export function SectionHeading({ title, detail, action }: SectionHeadingProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+      <Text role="heading" aria-level={2} variant="heading" style={textRoom(110)}>
         {title}
       </Text>
       {!!detail && (
@@ -29,10 +30,10 @@ export function SectionHeading({ title, detail, action }: SectionHeadingProps): 
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1 },
 });

@@ -27,5 +27,6 @@ export { SubTabs } from './SubTabs';
 export { SwitchRow } from './SwitchRow';
 export { Text, type TextProps, type Tone } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
+export { atTextSize, textRoom } from './textRoom';
 export { Touchable, type TouchableProps } from './Touchable';
 export { useBottomClearance } from './useBottomClearance';
