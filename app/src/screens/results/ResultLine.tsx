@@ -17,6 +17,8 @@ export interface ResultLineProps {
   medal: boolean;
   /** In a multi's part, the points shown are those of the combined-events table. */
   isPart?: boolean;
+  /** At a cross country meet, where place points count for no team and would be taken for its score. */
+  hidesPoints?: boolean;
   /** Its heat or lane, in words. */
   position?: string;
   onPress?: (row: ResultRow) => void;
@@ -41,7 +43,7 @@ export const ResultLine = memo(function ResultLine(props: ResultLineProps): Reac
   const series = row.attempts?.map(({ mark, tries }) => (tries ? `${mark} ${tries}` : mark)).join(', ');
   const hasBadges = records.length > 0 || exhibition;
 
-  const earned = isPart ? (row.multiPoints ?? 0) : row.points;
+  const earned = isPart ? (row.multiPoints ?? 0) : props.hidesPoints ? 0 : row.points;
 
   const label = sentence(
     placeWording(row, t),
@@ -60,7 +62,7 @@ export const ResultLine = memo(function ResultLine(props: ResultLineProps): Reac
     series && t('results.attempts', { series }),
   );
   const points = earned > 0 && (
-    <Text variant="caption" weight={600} tone="accentText" tabular>
+    <Text variant="caption" weight={600} tone={isPart ? 'secondary' : 'accentText'} tabular>
       {pointsText(earned, t, 'pts')}
     </Text>
   );

@@ -2,6 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import {
   awardsMedals,
   findById,
+  isCrossCountryMeet,
   recordsBrokenBy,
   type MeetEvent,
   type MeetView,
@@ -34,7 +35,8 @@ export function ResultSheet({ view, event, row, onClose, children }: ResultSheet
   const standing =
     gender !== 'mixed' &&
     view.standings[gender].find((team) => team.schoolId === schoolId && (team.division ?? null) === division);
-  const award = awardWording({ event, row }, view.meet, t);
+  const hidesPoints = isCrossCountryMeet(view.events);
+  const award = !hidesPoints && awardWording({ event, row }, view.meet, t);
 
   function leaveFor<Name extends RouteName>(name: Name, params: RouteParams[Name]): void {
     onClose();
@@ -49,6 +51,7 @@ export function ResultSheet({ view, event, row, onClose, children }: ResultSheet
         breaks={recordsBrokenBy(view, row.id)}
         medal={awardsMedals(event)}
         isPart={event.kind === 'multi_part'}
+        hidesPoints={hidesPoints}
       />
       {children}
       {!!award && <Text tone="secondary">{award}</Text>}

@@ -1,5 +1,6 @@
 import {
   awardsMedals,
+  isCrossCountryMeet,
   recordsBrokenBy,
   type MeetEvent,
   type MeetView,
@@ -53,6 +54,7 @@ export function ResultsByEvent({ view, lines, actionFor, ...frame }: ResultsByEv
         breaks={recordsBrokenBy(view, item.row.id)}
         medal={awardsMedals(event)}
         isPart={event.kind === 'multi_part'}
+        hidesPoints={isCrossCountryMeet(view.events)}
         onPress={() => openEvent(event)}
       />
     );
