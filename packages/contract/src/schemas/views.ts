@@ -90,7 +90,7 @@ export const resultRow = entry.extend({
   handPoints: optionalNumber,
 }) satisfies z.ZodType<rules.ResultRow>;
 
-export const xcTeam = z.object({
+const xcTeam = z.object({
   schoolId: id,
   finishers: z.int(),
   place: figure,
@@ -107,9 +107,9 @@ export const eventResults = z.object({ rows: z.array(resultRow), teams: z.array(
 const table = z.array(
   z.object({ schoolId: id, place: figure, points: z.number(), division: z.string().optional() }),
 );
-export const standings = z.object({ men: table, women: table }) satisfies z.ZodType<rules.Standings>;
+const standings = z.object({ men: table, women: table }) satisfies z.ZodType<rules.Standings>;
 
-export const standingRecord = recordFields.extend({
+const standingRecord = recordFields.extend({
   id,
   division: maybeText,
   holder: z.string(),

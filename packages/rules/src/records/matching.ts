@@ -6,7 +6,7 @@ import { plainWords } from '../util/names';
 // Wide enough to take 3.1 miles for 5 km, and too narrow to take 3 miles for it.
 const SAME_COURSE_TOLERANCE = 0.01;
 
-export const disciplineOfStandard = oncePer(({ eventName }: RecordStandard) => readDiscipline(eventName));
+const disciplineOfStandard = oncePer(({ eventName }: RecordStandard) => readDiscipline(eventName));
 
 const phrase = (name: string): string => ` ${plainWords(name).join(' ')} `;
 

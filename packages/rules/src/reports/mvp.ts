@@ -7,7 +7,7 @@ import type { ReportFilter, ResultLine } from './filter';
 import { scoringLines } from './team-score';
 
 export const MVP_SORTS = ['total', 'trackPoints', 'fieldPoints'] as const;
-export const MVP_RANKS = 20;
+const MVP_RANKS = 20;
 const RELAY_LEGS = 4;
 
 export interface MvpOptions extends ReportFilter {

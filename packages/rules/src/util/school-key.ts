@@ -17,3 +17,7 @@ export const schoolKey = (name: string): string =>
     .map((word) => SHORT_FORMS.get(word) ?? word)
     .join(' ')
     .replace(HIGH_SCHOOL, '') || name;
+
+/** The ways that timers and their files write "no school". */
+export const isUnattachedName = (name: string): boolean =>
+  /^(unatt|unat?\b|individual$|none$|-*$)/i.test(name);

@@ -1,7 +1,7 @@
 // Hy-Tek's printed results, as text or HTML.
 import { readDiscipline } from '@tfr/rules';
 import { FileRefused, type FileEvent, type TeamTable, type TimingFile } from '../model';
-import { schoolKey } from '../text/schools';
+import { cutNameKey } from '../text/schools';
 import { splitBlocks, type Block } from './blocks';
 import { readEventBlock, strayResults } from './event';
 import { isHtml, linesOfHtml } from './html';
@@ -20,9 +20,9 @@ export function readHytekReport(text: string): TimingFile | undefined {
   const blocks = splitBlocks(lines);
   const teamTables = readTables(blocks);
 
-  const keys = teamTables.flatMap(({ teams }) => teams.map(({ school }) => schoolKey(school)));
+  const keys = teamTables.flatMap(({ teams }) => teams.map(({ school }) => cutNameKey(school)));
   const knownStarts = new Set(keys.map((key) => key.slice(0, SHORTEST_CUT_NAME)));
-  const isSchool = (name: string): boolean => knownStarts.has(schoolKey(name).slice(0, SHORTEST_CUT_NAME));
+  const isSchool = (name: string): boolean => knownStarts.has(cutNameKey(name).slice(0, SHORTEST_CUT_NAME));
   const problems = blocks.flatMap(({ kind, lines: within }) =>
     kind === 'event' ? [] : strayResults(within),
   );

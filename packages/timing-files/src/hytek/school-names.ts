@@ -1,7 +1,7 @@
 // Rows cut a school's name short or use a nickname, while relays and team tables spell it out.
-import { groupBy, plainWords } from '@tfr/rules';
+import { isUnattachedName, groupBy, plainWords } from '@tfr/rules';
 import type { FileEvent, FilePerson, FileRow, TeamTable } from '../model';
-import { isUnattached, schoolKey } from '../text/schools';
+import { cutNameKey } from '../text/schools';
 import { squashed } from '../text/titles';
 import { PointsLedger } from './points-ledger';
 
@@ -22,7 +22,7 @@ export function spellSchoolsOut(events: FileEvent[], tables: TeamTable[]): void 
   const relays = rows.filter(({ relay }) => relay);
   const spelledOut = groupBy([...tables.flatMap(({ teams }) => teams), ...relays], ({ school }) => school);
   const spellings = groupBy(
-    rows.filter(({ relay, school }) => !relay && !isUnattached(school)),
+    rows.filter(({ relay, school }) => !relay && !isUnattachedName(school)),
     ({ school }) => school,
   );
   if (spellings.size + spelledOut.size > MOST_SPELLINGS) return;
@@ -35,7 +35,7 @@ export function spellSchoolsOut(events: FileEvent[], tables: TeamTable[]): void 
   );
 
   const unsure = [...spellings].flatMap(([spelling, group]) => {
-    const [text, key] = [squashed(spelling), schoolKey(spelling)];
+    const [text, key] = [squashed(spelling), cutNameKey(spelling)];
     const same = schools.filter((school) => school.key === key);
     const longer = schools.filter((school) => school.key !== key && school.text.startsWith(text));
     const isCut = spelling.length >= ROW_WIDTH;
@@ -82,7 +82,7 @@ function distinctSchools(
 ): { name: string; text: string; key: string }[] {
   const schools: { name: string; text: string; key: string }[] = [];
   for (const [name, items] of [...named].sort(([a], [b]) => b.length - a.length)) {
-    const [text, key] = [squashed(name), schoolKey(name)];
+    const [text, key] = [squashed(name), cutNameKey(name)];
     const fuller = schools.find(
       (school) => school.key === key || (name.length >= TABLE_WIDTH && school.text.startsWith(text)),
     );

@@ -1,8 +1,9 @@
+import { isUnattachedName } from '@tfr/rules';
 import { fields } from '@tfr/contract';
 import { LIMITS } from '@tfr/contract/limits';
 import type { School } from '@tfr/rules';
 import { FileRefused, type FilePerson } from '../model';
-import { isUnattached, schoolKey } from '../text/schools';
+import { cutNameKey } from '../text/schools';
 import { squashed } from '../text/titles';
 import { checked, NEW, type Planning } from './planning';
 
@@ -71,10 +72,10 @@ export class Schools {
   private lookalikes({ school: name, schoolCode }: Named): Known[] {
     const cached = this.lookalikesOf.get(name);
     if (cached) return cached;
-    const [text, key] = [squashed(name), schoolKey(name)];
+    const [text, key] = [squashed(name), cutNameKey(name)];
     const starts = (short: string, long: string): boolean =>
       short.length >= SHORTEST_START && long.startsWith(short);
-    const tests: ((known: Known) => boolean)[] = isUnattached(name)
+    const tests: ((known: Known) => boolean)[] = isUnattachedName(name)
       ? [({ school }) => school.unattached]
       : [
           (known) => known.text === text,
@@ -99,10 +100,10 @@ export class Schools {
     const lookalikes = this.lookalikes(named);
     const [best, rival] = lookalikes;
     if (!best) return this.add(name);
-    if (isUnattached(name)) return best.school;
+    if (isUnattachedName(name)) return best.school;
 
     const isFuller = isCutOf(best.school.name, name);
-    const isSame = best.key === schoolKey(name) || best.school.abbrev === name.toUpperCase();
+    const isSame = best.key === cutNameKey(name) || best.school.abbrev === name.toUpperCase();
     if (!rival && isFuller) return this.edit(best, { name: checked(fields.name, name) });
     if (!rival && (isSame || isCutOf(name, best.school.name))) return best.school;
 
@@ -119,7 +120,7 @@ export class Schools {
     if (this.known.size >= LIMITS.schoolsPerMeet) {
       throw new FileRefused(`A meet holds at most ${LIMITS.schoolsPerMeet.toLocaleString('en-US')} schools`);
     }
-    const unattached = isUnattached(spelling);
+    const unattached = isUnattachedName(spelling);
     const name = unattached ? 'Unattached' : checked(fields.name, spelling);
     const school = { id: this.planning.input.newId(), name, unattached };
     this.note(school, true);
@@ -142,7 +143,7 @@ export class Schools {
   }
 
   private note(school: PlannedSchool, isNew: boolean): void {
-    this.known.set(school.id, { school, isNew, key: schoolKey(school.name), text: squashed(school.name) });
+    this.known.set(school.id, { school, isNew, key: cutNameKey(school.name), text: squashed(school.name) });
   }
 }
 

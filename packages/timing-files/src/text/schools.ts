@@ -3,8 +3,8 @@ import { plainWords } from '@tfr/rules';
 const GENERIC_ENDING = /(?:highschool|highschoo|highscho|highsch|highsc|highs|high|hs)$/;
 const CUT_GENERIC_ENDING = /^(h|hi|hig)$/;
 
-/** Equal for "Alder", "Alder HS", "Alder High School" and "Alder High Sch". */
-export function schoolKey(name: string): string {
+/** For names that a printed column may have cut anywhere: equal for "Alder", "Alder HS", "Alder High School" and "Alder High Sch". */
+export function cutNameKey(name: string): string {
   const words = plainWords(name);
   if (words.length > 1 && CUT_GENERIC_ENDING.test(words.at(-1) ?? '')) words.pop();
   const generic = words.findIndex(
@@ -12,6 +12,3 @@ export function schoolKey(name: string): string {
   );
   return (generic > 0 ? words.slice(0, generic) : words).join('');
 }
-
-export const isUnattached = (name: string): boolean =>
-  /^(unatt|unat?\b|una\b|individual$|none$|-*$)/i.test(name);

@@ -1,6 +1,6 @@
 import type { newSchool } from '@tfr/contract';
 import { LIMITS } from '@tfr/contract/limits';
-import { findById, plainWords, type School } from '@tfr/rules';
+import { findById, isUnattachedName, plainWords, type School } from '@tfr/rules';
 import type { z } from 'zod';
 import type { StoredMeet } from '../edits';
 
@@ -12,7 +12,6 @@ const COLOURS = [
   ...['#1e3a8a', '#7f1d1d', '#4d7c0f', '#4f46e5', '#92400e', '#0f766e', '#a21caf', '#0369a1'],
 ] as const;
 const UNATTACHED_COLOUR = '#64748b';
-const UNATTACHED_NAME = /^(unattached|unatt?|una)\b/;
 const FILLER_WORDS = new Set(['high', 'school', 'hs', 'the', 'of', 'at', 'and']);
 const ABBREV_LENGTH = 4;
 
@@ -26,8 +25,7 @@ export function buildSchools(inputs: SchoolInput[], { schools }: StoredMeet): Sc
 
   return inputs.map(({ id, name, ...given }) => {
     const old = findById(schools, id);
-    const unattached =
-      given.unattached ?? old?.unattached ?? UNATTACHED_NAME.test(plainWords(name).join(' '));
+    const unattached = given.unattached ?? old?.unattached ?? isUnattachedName(name);
     const abbrev = given.abbrev || (given.abbrev === undefined && old?.abbrev) || freeAbbrev(name, abbrevs);
     const colour = given.colour ?? old?.colour ?? (unattached ? UNATTACHED_COLOUR : rarestColour(name, uses));
     abbrevs.add(abbrev);

@@ -10,7 +10,7 @@ export interface Framing {
 }
 
 export const WHOLE_PHOTO: Framing = { zoom: 1, x: 0, y: 0 };
-export const MOST_ZOOM = 4;
+const MOST_ZOOM = 4;
 
 const within = (least: number, value: number, most: number): number => Math.min(Math.max(value, least), most);
 

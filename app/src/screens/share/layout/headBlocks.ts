@@ -23,7 +23,7 @@ export function placePaints(place: CardPlace | undefined): { fill: Paint; ink: P
   return medal ? { fill: medal, ink: 'onFill' } : { fill: 'accent', ink: 'onAccent' };
 }
 
-export function medal(place: CardPlace, diameter: number): Block {
+function medal(place: CardPlace, diameter: number): Block {
   const paints = placePaints(place);
   // Any other place is only outlined: filled with a yellow or white accent, it would pass for a medal.
   const isMedal = paints.fill !== 'accent';

@@ -2,7 +2,7 @@ export const SIZE_NAMES = ['story', 'post', 'square'] as const;
 export type SizeName = (typeof SIZE_NAMES)[number];
 
 // Everything in this folder is in pixels of the finished image.
-export const CARD_WIDTH = 1080;
+const CARD_WIDTH = 1080;
 export const MARGIN = 72;
 export const TEXT_WIDTH = CARD_WIDTH - 2 * MARGIN;
 
