@@ -66,7 +66,7 @@ export function PlaceChart({ points }: { points: PlaceAt[] }): ReactElement {
       </View>
       <View style={styles.axis}>
         {points.map(({ label }) => (
-          <Text key={label} variant="caption" tone="muted" style={styles.tick}>
+          <Text key={label} variant="caption" tone="muted" maxFontSizeMultiplier={1.3} style={styles.tick}>
             {label}
           </Text>
         ))}

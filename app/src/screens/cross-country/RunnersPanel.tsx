@@ -1,4 +1,12 @@
-import { awardsMedals, findById, firstMileOf, recordsBrokenBy, splitMiles, type ResultRow } from '@tfr/rules';
+import {
+  awardsMedals,
+  findById,
+  isCrossCountryMeet,
+  firstMileOf,
+  recordsBrokenBy,
+  splitMiles,
+  type ResultRow,
+} from '@tfr/rules';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, List, SectionHeading } from '../../components';
@@ -57,6 +65,7 @@ export function RunnersPanel({ view, race, results, schoolId, header }: PanelPro
               row={item.row}
               roster={roster}
               miles={miles}
+              hidesPoints={isCrossCountryMeet(view.events)}
               breaks={recordsBrokenBy(view, item.row.id)}
               medal={awardsMedals(race)}
               onPress={open}

@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RowSurface, Text, type TextProps } from '../../components';
+import { atTextSize, RowSurface, Text, textRoom, type TextProps } from '../../components';
 import { spacing, useTheme } from '../../theme';
 import { MISSING, sentence } from '../../utils/wording';
 import { placeWording } from '../results/competitorWording';
@@ -82,29 +82,32 @@ interface ColumnsProps extends Pick<TextProps, 'variant' | 'tone'> {
   emphasis?: boolean;
 }
 
-function Columns({ cells, emphasis, ...look }: ColumnsProps): ReactElement {
+function Columns({ cells: [place, runner, teamPlace, time], emphasis, ...look }: ColumnsProps): ReactElement {
+  const figure = (text: string | undefined, width: number, weight: 400 | 700 = 400): ReactElement => (
+    <Text {...look} tabular weight={weight} style={[styles.figure, { minWidth: atTextSize(width) }]}>
+      {text}
+    </Text>
+  );
   return (
     <View style={styles.columns}>
-      {COLUMNS.map((column, index) => (
-        <Text
-          key={column}
-          {...look}
-          tabular={column !== 'runner'}
-          weight={emphasis && column === 'teamPlace' ? 700 : 400}
-          style={styles[column]}
-        >
-          {cells[index]}
-        </Text>
-      ))}
+      <Text {...look} tabular style={[styles.place, { minWidth: atTextSize(36) }]}>
+        {place}
+      </Text>
+      <Text {...look} style={textRoom(80)}>
+        {runner}
+      </Text>
+      <View style={styles.figures}>
+        {figure(teamPlace, 50, emphasis ? 700 : 400)}
+        {figure(time, 64)}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   rule: { paddingTop: spacing.sm, borderTopWidth: 1 },
-  columns: { flexDirection: 'row', gap: spacing.sm },
-  place: { minWidth: 36, textAlign: 'center' },
-  runner: { flex: 1 },
-  teamPlace: { minWidth: 32, textAlign: 'right' },
-  time: { minWidth: 64, textAlign: 'right' },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.sm },
+  place: { textAlign: 'center' },
+  figures: { flexDirection: 'row', gap: spacing.xs },
+  figure: { textAlign: 'right' },
 });

@@ -31,12 +31,11 @@ export function teamStats(team: XcTeam, t: TFunction): Stat[] {
   ];
 }
 
+export const teamPlaceWording = ({ place, tieBreak }: XcTeam, t: TFunction): string | undefined =>
+  placeWording({ place, tied: tieBreak === 'unbroken' }, t);
+
 /** "2nd, Alder High, 48 points", or that the school has no score. */
 export const teamSentence = (team: XcTeam, name: string, t: TFunction): string =>
   team.score === null
     ? sentence(name, t('race.notScored'), t('race.finishers', { count: team.finishers }))
-    : sentence(
-        placeWording({ place: team.place, tied: team.tieBreak === 'unbroken' }, t),
-        name,
-        pointsText(team.score, t),
-      );
+    : sentence(teamPlaceWording(team, t), name, pointsText(team.score, t));

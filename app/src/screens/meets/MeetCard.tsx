@@ -2,7 +2,7 @@ import type { MeetSummary } from '@tfr/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, MeetStatusBadge, Text } from '../../components';
+import { Card, MeetStatusBadge, Text, textRoom } from '../../components';
 import { radius, spacing, useTheme } from '../../theme';
 import { formatDay, formatDays } from '../../utils/dates';
 import { dotted, sentence } from '../../utils/wording';
@@ -46,7 +46,7 @@ export function MeetCard({ meet, onPress }: MeetCardProps): ReactElement {
           {formatDay(meet.startDate, { day: 'numeric' })}
         </Text>
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, textRoom(130)]}>
         <Text variant="heading">{meet.name}</Text>
         <Text tone="secondary">{dotted(meet.venue, distance)}</Text>
         <View style={styles.facts}>
@@ -61,9 +61,9 @@ export function MeetCard({ meet, onPress }: MeetCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start' },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
   tile: { minWidth: 48, minHeight: 48, padding: spacing.xs, alignItems: 'center', borderRadius: radius.md },
   month: { textTransform: 'uppercase' },
-  texts: { flex: 1, gap: 2 },
+  texts: { gap: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, marginTop: 6 },
 });

@@ -1,7 +1,7 @@
 import type { Day } from '@tfr/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, IconButton, Text, Touchable } from '../../components';
 import { radius, spacing, useTheme } from '../../theme';
 import { formatDay, today } from '../../utils/dates';
@@ -11,6 +11,8 @@ import { monthAfter, monthBefore, monthOf, weeksOf } from './month';
 /** Seven columns leave no room for larger figures. */
 const LARGEST_TEXT = 1.4;
 const MOST_DOTS = 3;
+/** On a narrower screen, seven days of 44 points need the page's gutter too. */
+const KEEPS_GUTTER_FROM = 342;
 
 export const LONG_DAY = { weekday: 'long', month: 'long', day: 'numeric' } as const;
 
@@ -27,8 +29,9 @@ export function MonthGrid({ month, chosenDay, countOn, onMonth, onDay }: MonthGr
   const weeks = weeksOf(month);
   const title = formatDay(month, { month: 'long', year: 'numeric' });
   const now = today();
+  const { width } = useWindowDimensions();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, width < KEEPS_GUTTER_FROM && styles.wide]}>
       <View style={styles.row}>
         <Text role="heading" aria-level={2} aria-live="polite" variant="heading" style={styles.title}>
           {title}
@@ -128,6 +131,7 @@ function DayCell({ day, count, isToday, isChosen, onPress }: DayCellProps): Reac
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, padding: spacing.xs },
+  wide: { marginHorizontal: -spacing.sm, paddingHorizontal: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, paddingLeft: spacing.md },
   today: { justifyContent: 'center', paddingHorizontal: spacing.sm },

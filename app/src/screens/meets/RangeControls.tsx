@@ -2,7 +2,7 @@ import { LOOKBACK_DAYS, RADIUS_MILES } from '@tfr/rules/near-me';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Text } from '../../components';
+import { Card, Text, textRoom } from '../../components';
 import { spacing } from '../../theme';
 import { nearMePrefs } from './nearMePrefs';
 import { Slider } from './Slider';
@@ -12,7 +12,7 @@ const MILES_PER_STEP = 5;
 
 function LabelledSlider(props: SliderProps): ReactElement {
   return (
-    <View style={styles.control}>
+    <View style={textRoom(140)}>
       <View aria-hidden style={styles.labels}>
         <Text tone="secondary">{props.label}</Text>
         <Text variant="label" tabular>
@@ -59,6 +59,5 @@ const styles = StyleSheet.create({
     rowGap: 0,
     paddingBottom: spacing.xs,
   },
-  control: { flexGrow: 1, flexBasis: 120 },
   labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
 });

@@ -2,8 +2,8 @@ import { formatPoints, type MvpLine } from '@tfr/rules';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
-import { Badge, Card, Icon, PlaceDisc, SchoolMark, Text } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Card, Icon, PlaceDisc, SchoolMark, Text, textRoom } from '../../components';
 import { useIsFollowed } from '../../hooks/useFollows';
 import { fixedColors, radius, spacing, useTheme } from '../../theme';
 import { dotted, ordinal, sentence } from '../../utils/wording';
@@ -33,7 +33,7 @@ export function LeaderCard({ scorer, sort, most, lines, isFinal, onPress }: Lead
     >
       <LinearGradient colors={[gold.fill, colors.surface]} locations={[0, 0.7]} style={styles.glow} />
       <View style={styles.top}>
-        <View style={[styles.who, { flexBasis: NAME_WIDTH * PixelRatio.getFontScale() }]}>
+        <View style={[styles.who, textRoom(NAME_WIDTH)]}>
           <View style={styles.line}>
             <PlaceDisc place={1} tied={scorer.tied} medal />
             <Text variant="label" weight={700} style={[styles.shrink, { color: gold.text }]}>
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   card: { borderColor: fixedColors.medals[0] },
   glow: { position: 'absolute', inset: 0, borderRadius: radius.lg - 1 },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  who: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
+  who: { gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrink: { flexShrink: 1 },
   total: { alignItems: 'center' },

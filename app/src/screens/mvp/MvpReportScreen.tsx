@@ -91,7 +91,7 @@ export const MvpReportScreen = withMeet(function MvpReport({ view }) {
               )}
             </View>
             <View style={[styles.chips, styles.sorting]}>
-              <Coverage progress={progress} />
+              {progress.scoringEvents > 0 && <Coverage progress={progress} />}
               <ChipRow
                 wrap
                 label={t('mvp.sortBy')}
@@ -137,7 +137,7 @@ function Coverage({ progress }: { progress: ScoringProgress }): ReactElement {
       <Text variant="caption" weight={600} tone="secondary">
         {t('scores.progress', { scored: scoredEvents, count: scoringEvents })}
       </Text>
-      <Meter height={4} share={scoringEvents && scoredEvents / scoringEvents} />
+      <Meter height={4} share={scoredEvents / scoringEvents} />
     </View>
   );
 }

@@ -2,7 +2,16 @@ import { findById, medalReport, type MedalRow, type MeetView } from '@tfr/rules'
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, List, PlaceDisc, RankingLine, RowSurface, Screen, Text } from '../../components';
+import {
+  EmptyState,
+  List,
+  PlaceDisc,
+  RankingLine,
+  RowSurface,
+  Screen,
+  Text,
+  textRoom,
+} from '../../components';
 import { useIsFollowed } from '../../hooks/useFollows';
 import { useAppNavigation } from '../../navigation/types';
 import { spacing } from '../../theme';
@@ -59,7 +68,7 @@ function MedalLine({ view, row }: { view: MeetView; row: MedalRow }): ReactEleme
       onPress={() => navigation.navigate('School', { meetId: view.meet.id, schoolId: row.schoolId })}
     >
       <View style={styles.counts}>
-        <View style={styles.name}>
+        <View style={textRoom(150)}>
           <RankingLine
             place={row.rank}
             colour={school?.colour}
@@ -67,21 +76,22 @@ function MedalLine({ view, row }: { view: MeetView; row: MedalRow }): ReactEleme
             followed={followed}
           />
         </View>
-        {METALS.map((metal) => (
-          <View key={metal} style={styles.count}>
-            <Text variant="figure" tone={row[metal] ? 'text' : 'muted'}>
-              {row[metal]}
-            </Text>
-          </View>
-        ))}
+        <View style={styles.counts}>
+          {METALS.map((metal) => (
+            <View key={metal} style={styles.count}>
+              <Text variant="figure" maxFontSizeMultiplier={1.5} tone={row[metal] ? 'text' : 'muted'}>
+                {row[metal]}
+              </Text>
+            </View>
+          ))}
+        </View>
       </View>
     </RowSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', alignItems: 'center' },
-  headings: { justifyContent: 'flex-end', paddingTop: spacing.xs, paddingRight: spacing.md + 1 },
-  name: { flex: 1 },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center' },
+  headings: { paddingTop: spacing.xs, paddingRight: spacing.md + 1 },
   count: { width: 44, alignItems: 'center' },
 });

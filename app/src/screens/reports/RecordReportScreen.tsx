@@ -66,7 +66,7 @@ export const RecordReportScreen = withMeet(function RecordReport({ view }) {
 });
 
 const styles = StyleSheet.create({
-  marks: { alignItems: 'flex-end', maxWidth: '50%' },
+  marks: { alignItems: 'flex-end', flexShrink: 1, marginLeft: 'auto' },
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   holder: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Day } from '@tfr/rules';
 import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { List, type ListProps } from '../../components';
 import type { ScheduleItem } from './scheduleItems';
 
@@ -12,9 +13,16 @@ interface ScheduleListProps extends Pick<ListProps<ScheduleItem>, 'renderItem' |
   onDaysInView: (top: Day | undefined, bottom: Day | undefined) => void;
 }
 
-export function ScheduleList({ items, opensAt, onDaysInView, ...rest }: ScheduleListProps): ReactElement {
+export function ScheduleList({
+  items,
+  opensAt,
+  onDaysInView,
+  renderItem,
+  ...rest
+}: ScheduleListProps): ReactElement {
   const list = useRef<FlashListRef<ScheduleItem>>(null);
   const [initialIndex] = useState(opensAt);
+  const [isLoaded, setLoaded] = useState(false);
 
   function look(): void {
     if (!list.current || items.length === 0) return;
@@ -31,9 +39,17 @@ export function ScheduleList({ items, opensAt, onDaysInView, ...rest }: Schedule
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       initialScrollIndex={initialIndex}
+      // While it opens, FlashList moves the rows down to the opening one and leaves the rest where they were,
+      // which can part or overlap them. A change in that row's height makes it place the rest again.
+      renderItem={(info) => (
+        <View style={!isLoaded && info.index === initialIndex && styles.opening}>{renderItem(info)}</View>
+      )}
+      onLoad={() => setLoaded(true)}
       onScroll={look}
       onCommitLayoutEffect={look}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({ opening: { paddingBottom: 4 } });

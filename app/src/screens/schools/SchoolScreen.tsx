@@ -1,17 +1,16 @@
-import { findById, GENDERS, schoolResults, type MeetView, type School } from '@tfr/rules';
+import { findById, schoolResults, type MeetView, type School } from '@tfr/rules';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip, EmptyState, ListRow, Screen, SubTabs } from '../../components';
+import { Chip, EmptyState, Screen, SubTabs } from '../../components';
 import { useFollows } from '../../hooks/useFollows';
-import { useAppNavigation, type RouteParams } from '../../navigation/types';
+import type { RouteParams } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { dotted, pointsText } from '../../utils/wording';
 import { MeetPending } from '../meet/MeetPending';
 import { withMeet } from '../meet/withMeet';
-import { placeWording } from '../results/competitorWording';
 import { ResultsByEvent } from '../results/ResultsByEvent';
 import { Roster } from './Roster';
+import { TeamScores } from './TeamScores';
 
 const PAGES = [
   { value: 'results', icon: 'stopwatch-outline' },
@@ -61,28 +60,12 @@ export const SchoolScreen = withMeet<RouteParams['School']>(function SchoolPage(
 
 function SchoolResults({ view, school }: { view: MeetView; school: School }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const lines = useMemo(() => schoolResults(view, school.id), [view, school]);
-  const scores = GENDERS.flatMap((gender) =>
-    view.standings[gender]
-      .filter(({ schoolId, points }) => schoolId === school.id && points > 0)
-      .map(({ schoolId, division, place, points }) => (
-        <ListRow
-          key={`${gender} ${division}`}
-          icon="trophy-outline"
-          title={dotted(t(`common.gender.${gender}`), division)}
-          detail={dotted(placeWording({ place }, t), pointsText(points, t))}
-          onPress={() =>
-            navigation.navigate('TeamScoreDetail', { meetId: view.meet.id, schoolId, gender, division })
-          }
-        />
-      )),
-  );
   return (
     <ResultsByEvent
       view={view}
       lines={lines}
-      header={scores}
+      header={<TeamScores view={view} schoolId={school.id} />}
       empty={
         <EmptyState
           icon="stopwatch-outline"
