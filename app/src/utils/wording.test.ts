@@ -4,6 +4,8 @@ import { eventTitle, ordinal, pointsText } from './wording';
 const { t } = i18n;
 
 test.each([
+  [{ name: 'Long Jump', kind: 'multi_part' }, 'Women Long Jump · Multi-event'],
+  [{ name: 'Pentathlon Long Jump', kind: 'multi_part' }, 'Women Pentathlon Long Jump'],
   [{ name: '100m' }, 'Women 100m'],
   [{ name: 'Girls 100m' }, 'Girls 100m'],
   [{ name: 'Women’s 100m', round: 'prelim' }, 'Women’s 100m Prelims'],

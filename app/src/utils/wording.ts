@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 
 const NAMES_GENDER = /^(men|women|boy|girl)s?$|^mixed$/;
 const NAMES_ROUND = /^(prelim|semi|heats$|trials$)/;
+const NAMES_MULTI = /athlon$|^(multi|combined$|dec$|hept?$|pent$)/;
 
 /** "Women 100m Prelims · JV": the event's name, with whatever the timer left out of it. */
 export function eventTitle(event: MeetEvent, t: TFunction): string {
@@ -12,7 +13,13 @@ export function eventTitle(event: MeetEvent, t: TFunction): string {
   const gender = !says(NAMES_GENDER) && t(`common.gender.${event.gender}`);
   const round = event.round !== 'final' && !says(NAMES_ROUND) && t(`common.round.${event.round}`);
   const unsaidDivision = plainWords(event.division ?? '').some((word) => !words.includes(word));
-  return dotted([gender, event.name, round].filter(Boolean).join(' '), unsaidDivision && event.division);
+  // A pentathlon's long jump must not pass for the open one.
+  const part = event.kind === 'multi_part' && !says(NAMES_MULTI) && t('multi.part');
+  return dotted(
+    [gender, event.name, round].filter(Boolean).join(' '),
+    part,
+    unsaidDivision && event.division,
+  );
 }
 
 type Part = string | false | null | undefined;
