@@ -173,6 +173,18 @@ describe('the device', () => {
     expect(phone.outbox.store.getState().deviceFailed).toBe(false);
   });
 
+  it('makes room when it is full, and brings back nothing that was dropped meanwhile', async () => {
+    server.faults.fail(SAVES);
+    phone.storage.isFull = true;
+    phone.storage.makeRoom = async () => void (phone.storage.isFull = false);
+    phone.desk.keepTyping(markSlot(ada), ada, { text: '1210' });
+    saveTypedMark(phone.desk, ada);
+    await phone.outbox.flush();
+    const reopened = await open(phone.storage);
+    expect(phone.outbox.store.getState().deviceFailed).toBe(false);
+    expect([reopened.shown()[0], reopened.desk.drafts]).toEqual(['1 12.10', []]);
+  });
+
   it('leaves items of another format alone, and says so', async () => {
     phone.desk.keepTyping(markSlot(bea), bea, { text: '12' });
     const [key] = phone.storage.items.keys();

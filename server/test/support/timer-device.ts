@@ -11,6 +11,7 @@ export function deviceStorage() {
   const storage = {
     items,
     isFull: false,
+    makeRoom: async () => {},
     getAllKeys: async () => [...items.keys()],
     multiGet: async (keys: readonly string[]) => keys.map((key) => [key, items.get(key) ?? null] as const),
     removeItem: async (key: string) => void items.delete(key),
@@ -36,7 +37,13 @@ export async function openTimerDevice(
     const snapshot = await call('GET /meets/:id/snapshot', { id: meetId });
     return [snapshot, findById(snapshot.events, eventId)!] as const;
   };
-  const outbox = new Outbox({ storage, serverAddress, timerId: timer.id, call });
+  const outbox = new Outbox({
+    storage,
+    makeRoom: () => storage.makeRoom(),
+    serverAddress,
+    timerId: timer.id,
+    call,
+  });
   const desk = new Desk(outbox, ...(await fetchMeet()));
   await outbox.open();
   return {

@@ -8,6 +8,7 @@ import { reachability } from '../api/reachability';
 import { callApi } from '../api/request';
 import { currentAddress } from '../api/serverAddress';
 import { session } from '../api/session';
+import { makeRoom } from '../storage/offlineCache';
 import { Outbox, OUTBOX_KEYS } from './outbox';
 
 export const currentOutbox = create<{ outbox: Outbox | null }>(() => ({ outbox: null }));
@@ -22,7 +23,8 @@ function outboxOf(serverAddress: string, timerId: string): Outbox {
     return isOwner ? callApi(route, options) : Promise.reject(new NoAnswerError());
   };
   const key = `${serverAddress} ${timerId}`;
-  const outbox = outboxes.get(key) ?? new Outbox({ storage: AsyncStorage, serverAddress, timerId, call });
+  const outbox =
+    outboxes.get(key) ?? new Outbox({ storage: AsyncStorage, makeRoom, serverAddress, timerId, call });
   outboxes.set(key, outbox);
   return outbox;
 }

@@ -20,6 +20,7 @@ export class DeviceShelf<Item extends { id: string }> {
 
   constructor(
     private readonly storage: DeviceStorage,
+    private readonly makeRoom: () => Promise<void>,
     private readonly prefix: string,
     private readonly onChange: () => void,
   ) {}
@@ -85,9 +86,13 @@ export class DeviceShelf<Item extends { id: string }> {
     const change = ++this.changeCount;
     this.unwritten.set(id, change);
     for (const touched of this.touchedWhileReading) touched.add(id);
-    const text = this.kept.get(id)?.text;
+    // Read at each attempt, so that a second one never undoes a later change.
+    const attempt = (): Promise<void> => {
+      const text = this.kept.get(id)?.text;
+      return text ? this.storage.setItem(this.prefix + id, text) : this.storage.removeItem(this.prefix + id);
+    };
     try {
-      await (text ? this.storage.setItem(this.prefix + id, text) : this.storage.removeItem(this.prefix + id));
+      await attempt().catch(() => this.makeRoom().then(attempt));
       if (this.unwritten.get(id) === change) this.unwritten.delete(id);
       if (this.failedIds.delete(id)) this.onChange();
     } catch {

@@ -12,15 +12,17 @@ export const OUTBOX_KEYS = 'outbox/';
 const RETRY_DELAYS_MS = [1_000, 2_000, 4_000, 8_000];
 const SAVED_KEPT_MS = 24 * 60 * 60 * 1_000;
 
-export interface OutboxSettings {
+interface OutboxSettings {
   storage: DeviceStorage;
+  /** Frees what can be fetched again, when the device refuses a write. */
+  makeRoom: () => Promise<void>;
   serverAddress: string;
   timerId: string;
   /** Calls that server as that timer, and as nobody else. */
   call: ApiClient;
 }
 
-export type NewSave = Omit<Save, 'order' | 'savedVersion'>;
+type NewSave = Omit<Save, 'order' | 'savedVersion'>;
 
 /** One timer's unsent work for one server: on the device first, then sent in order until the server has it. */
 export class Outbox {
@@ -33,12 +35,12 @@ export class Outbox {
   private isOpen = false;
 
   constructor(private readonly settings: OutboxSettings) {
-    const { storage, serverAddress, timerId } = settings;
+    const { storage, makeRoom, serverAddress, timerId } = settings;
     const prefix = `${OUTBOX_KEYS}${encodeURIComponent(serverAddress)}/${timerId}`;
-    this.saves = new DeviceShelf(storage, `${prefix}/save/`, () =>
+    this.saves = new DeviceShelf(storage, makeRoom, `${prefix}/save/`, () =>
       this.publish({ saves: this.saves.items.sort((a, b) => a.order - b.order || ascending(a.id, b.id)) }),
     );
-    this.drafts = new DeviceShelf(storage, `${prefix}/draft/`, () =>
+    this.drafts = new DeviceShelf(storage, makeRoom, `${prefix}/draft/`, () =>
       this.publish({ drafts: Object.fromEntries(this.drafts.items.map((draft) => [draft.id, draft])) }),
     );
   }
@@ -167,7 +169,6 @@ export class Outbox {
 
   private noteAnswer(answered: boolean): void {
     this.failures = answered ? 0 : this.failures + 1;
-
     this.retryLater();
   }
 

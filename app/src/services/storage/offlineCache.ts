@@ -12,6 +12,9 @@ export const offlineCache = new BoundedCache(AsyncStorage, LIMITS, (error) =>
   logger.warn('The offline cache failed', error),
 );
 
+/** On a full device, cached meets give way: they can be fetched again, and what the user typed cannot. */
+export const makeRoom = (): Promise<void> => offlineCache.remove(() => true);
+
 /** A stored answer, and when it was last known to be current. */
 export interface Kept<T> {
   data: T;

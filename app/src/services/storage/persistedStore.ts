@@ -3,7 +3,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { logger } from '../../utils/logger';
 import { currentAddress, serverAddress } from '../api/serverAddress';
 import { watchOtherTabs } from '../device/otherTabs';
-import { offlineCache } from './offlineCache';
+import { makeRoom } from './offlineCache';
 
 interface StoreSettings<State> {
   name: string;
@@ -37,11 +37,10 @@ async function read<State>(key: string): Promise<Partial<State> | null> {
   }
 }
 
-/** On a full device, cached meets give way: they can be fetched again, and this cannot. */
 async function write(key: string, state: () => unknown): Promise<boolean> {
   const attempt = (): Promise<void> => AsyncStorage.setItem(key, JSON.stringify(state()));
   try {
-    await attempt().catch(() => offlineCache.remove(() => true).then(attempt));
+    await attempt().catch(() => makeRoom().then(attempt));
     return true;
   } catch (error) {
     logger.error(`${key} was not stored`, error);
