@@ -7,6 +7,22 @@ const race = (name) => ({ name, kind: 'track', distanceMiles: null });
 const field = (name) => ({ name, kind: 'field', distanceMiles: null });
 const fiveK = { name: 'Varsity Boys', kind: 'xc', distanceMiles: 3.107 };
 
+describe('hand times', () => {
+  it.each([
+    [race('100m'), '109', 'hand', '10.9h'],
+    [race('100m'), '10,9', 'hand', '10.9h'],
+    [race('100m'), '10.9h', 'hand', '10.9h'],
+    [race('800m'), '2152', 'hand', '2:15.2h'],
+    [race('800m'), '2:15.2', 'hand', '2:15.2h'],
+    [race('100m'), 'dnf', 'hand', 'DNF'],
+    [race('100m'), '', 'hand', ''],
+    [race('100m'), '109H', undefined, '10.9h'],
+    [race('1600m'), '4.55.1h', undefined, '4:55.1h'],
+  ])('in %j, %s with the unit %s is %s', (contest, keys, unit, markText) => {
+    expect(readKeyedMark(keys, contest, unit)).toEqual({ kind: 'read', markText });
+  });
+});
+
 describe('digits from a keypad', () => {
   it.each([
     [race('100m'), '1041', '10.41'],

@@ -1,5 +1,5 @@
 import type { Roster } from '../model/competitor';
-import type { Athlete, EventGender } from '../model/entered';
+import type { Athlete, EventGender, RelayTeam } from '../model/entered';
 import { athleteWords, beginsAWord, matchesAll, schoolWords, searchWords } from '../search/words';
 import { findById, oncePer } from '../util/collections';
 import { ascending } from '../util/compare';
@@ -20,6 +20,10 @@ const bibOf = oncePer((athlete: Athlete) => (athlete.bib === null ? undefined : 
 
 export const suits = (athlete: Athlete, gender: EventGender): boolean =>
   gender === 'mixed' || athlete.gender === 'mixed' || athlete.gender === gender;
+
+/** A school's possible relay teams, from A on, with no runners. */
+export const relayTeamsOf = (schoolId: string): RelayTeam[] =>
+  [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'].map((letter) => ({ schoolId, letter, athleteIds: [] }));
 
 /** By bib, or by the first letters of a name and school. The likeliest comes first. */
 export function findAthletes(query: string, roster: Roster, { gender, expected }: FindingHints): Athlete[] {

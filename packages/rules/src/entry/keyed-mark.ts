@@ -5,7 +5,8 @@ import type { TypedRow } from '../model/entered';
 import { distanceSpellings, timeSpellings, type LengthUnit, type Spellings } from './keypad-spellings';
 import { possibleMarks, possibleTimes, type Contest, type MarkRange } from './possible-marks';
 
-export type { LengthUnit };
+/** What bare digits stand for: a unit of length, or times from a stopwatch. */
+export type KeyedUnit = LengthUnit | 'hand';
 
 /** Every `markText` and choice is a spelling that `readMark` takes. */
 export type KeyedMark =
@@ -19,7 +20,7 @@ export type KeyedMark =
 const KEYPAD = /^\d+(\.\d+)*$/;
 
 /** Reads what a timer keyed: 45512 is 4:55.12 in the 1600m, and 210425 is 21-04.25 in the long jump. */
-export const readKeyedMark = (typed: string, contest: Contest, unit?: LengthUnit): KeyedMark =>
+export const readKeyedMark = (typed: string, contest: Contest, unit?: KeyedUnit): KeyedMark =>
   readKeys(typed, measureOf(contest), possibleMarks(contest), unit);
 
 export const readKeyedSplit = (typed: string, mile: number): KeyedMark =>
@@ -32,8 +33,8 @@ export function unitInUse(rows: Pick<TypedRow, 'markText'>[]): LengthUnit | unde
   return units.size === 1 ? [...units][0] : undefined;
 }
 
-function readKeys(typed: string, measure: Measure, [least, most]: MarkRange, unit?: LengthUnit): KeyedMark {
-  const text = typed.trim();
+function readKeys(typed: string, measure: Measure, [least, most]: MarkRange, unit?: KeyedUnit): KeyedMark {
+  const text = typed.trim().replace(/\d$/, unit === 'hand' ? '$&h' : '$&');
   const possible = (spellings: string[]): string[] => {
     const byValue = new Map<number, string>();
     for (const spelling of spellings) {
@@ -62,8 +63,14 @@ function readKeys(typed: string, measure: Measure, [least, most]: MarkRange, uni
     : { kind: 'read', markText: label.text };
 }
 
-function spellingsOf(text: string, measure: Measure, unit: LengthUnit | undefined): Spellings {
+function spellingsOf(text: string, measure: Measure, unit: KeyedUnit | undefined): Spellings {
+  if (measure === 'time' && /\dh$/i.test(text)) {
+    const { likely, unlikely } = spellingsOf(text.slice(0, -1), measure, undefined);
+    return { likely: likely.map((time) => `${time}h`), unlikely: unlikely.map((time) => `${time}h`) };
+  }
   const keys = text.replaceAll(',', '.');
   if (measure === 'points' || !KEYPAD.test(keys)) return { likely: [text], unlikely: [] };
-  return measure === 'time' ? timeSpellings(keys) : distanceSpellings(keys, unit);
+  return measure === 'time'
+    ? timeSpellings(keys)
+    : distanceSpellings(keys, unit === 'hand' ? undefined : unit);
 }

@@ -53,6 +53,14 @@ export function SheetHeader({ sheet }: { sheet: EntrySheet }): ReactElement {
             onChange={(value: string) => desk.keep(UNIT_SLOT, { fields: { unit: value } })}
           />
         )}
+        {measureOf(event) === 'time' && event.kind !== 'xc' && event.status !== 'official' && (
+          <Chip
+            label={t('entry.unit.hand')}
+            icon="stopwatch-outline"
+            selected={unit === 'hand'}
+            onPress={() => (unit ? desk.drop(UNIT_SLOT) : desk.keep(UNIT_SLOT, { fields: { unit: 'hand' } }))}
+          />
+        )}
       </View>
       {unofficial.error && <Notice tint="error" message={errorMessage(unofficial.error)} />}
       {[...lineless, ...ofDeletedEvents].map((save) => (

@@ -7,7 +7,8 @@ import { splitName } from '../../cross-country/raceWording';
 
 /** A mark with its unit, so that 45.06 and 45-06 cannot be mistaken for each other. */
 export function spelledOut(markText: string, measure: Measure, t: TFunction): string {
-  const { text, official } = markOf(markText, measure);
+  const { text, official, handTimed } = markOf(markText, measure);
+  if (handTimed) return t('entry.mark.byHand', { mark: spelledOut(text.slice(0, -1), measure, t) });
   if (official === null || measure === 'points' || text.includes(':')) return text;
   if (measure === 'time') return t('entry.mark.seconds', { mark: text });
   const [feet = '', inches] = text.split('-');
@@ -65,7 +66,7 @@ export function rowInWords(
     markText,
     place !== undefined && t('entry.line.place', { place }),
     tied && t('entry.line.tied'),
-    wind !== undefined && t('entry.wind.reading', { wind: formatWind(wind) }),
+    wind !== undefined && wind !== other?.wind && t('entry.wind.reading', { wind: formatWind(wind) }),
     heat !== undefined && other && heat !== other.heat && t('entry.heat', { heat }),
     lane !== undefined && other && lane !== other.lane && t('entry.lane', { lane }),
     multiPoints !== undefined && t('common.pts', { count: multiPoints, points: multiPoints }),

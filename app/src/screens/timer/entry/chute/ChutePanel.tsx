@@ -51,6 +51,7 @@ function ChuteFields({ sheet }: { sheet: EntrySheet }): ReactElement {
   const finishLabel = t(isInsert ? 'entry.chute.insert' : 'entry.chute.record', { place: ordinal(place, t) });
   // Suggestions for every digit of a bib would make the screen jump all through the race.
   const needsChoice = !runner && (snag?.kind === 'runner' || /\p{L}/u.test(fields.bib));
+  const choices = needsChoice ? lookUp(fields.bib, sheet).matches : [];
   const pick = (athlete: Athlete): void => {
     set({ athleteId: athlete.id, bib: athlete.bib ?? athlete.last });
     chute.submitBib();
@@ -92,18 +93,21 @@ function ChuteFields({ sheet }: { sheet: EntrySheet }): ReactElement {
       <Text role="status" variant="label" tone={runner ? 'text' : 'muted'} tabular style={styles.reading}>
         {dotted(
           runner && athleteName(runner),
-          runner && whoIs({ athleteId: runner.id }, sheet.roster, t),
+          runner && whoIs({ athleteId: runner.id }, sheet.roster, t, true),
           reading.kind === 'read' && spelledOut(reading.markText, 'time', t),
         )}
       </Text>
       {snag?.kind === 'time' && <MarkQuestion reading={snag.reading} measure="time" onAnswer={record} />}
       {snag?.kind === 'problem' && <Notice tint="error" message={snag.message} />}
       {snag?.kind === 'runner' && (
-        <Notice tint="error" message={t('entry.chute.unknown', { query: fields.bib })} />
+        <Notice
+          tint="error"
+          message={t(choices.length ? 'entry.chute.unsure' : 'entry.chute.unknown', { query: fields.bib })}
+        />
       )}
       {needsChoice ? (
         <>
-          <AthleteChoices athletes={lookUp(fields.bib, sheet).matches} roster={sheet.roster} onPick={pick} />
+          <AthleteChoices athletes={choices} roster={sheet.roster} onPick={pick} />
           <Button
             variant="plain"
             icon="person-add-outline"

@@ -18,7 +18,7 @@ type Fields = typeof EMPTY;
 
 type Snag = { kind: 'runner' } | { kind: 'time'; reading: KeyedMark } | { kind: 'problem'; message: string };
 
-export interface Chute {
+interface Chute {
   fields: Fields;
   /** Why the last try recorded nothing. */
   snag: Snag | undefined;

@@ -4,10 +4,8 @@ import { shiftedPlaces } from '@tfr/rules/entry';
 import { checkRow } from '@tfr/rules/scoring';
 import { t } from 'i18next';
 import { dotted, ordinal } from '../../../../utils/wording';
-import type { Desk } from './desk';
+import { NO_TIME, type Desk } from './desk';
 import { blankRow, type EntrySheet } from './entrySheet';
-
-const NO_TIME = 'NT';
 
 export const nextPlace = ({ lines }: EntrySheet): number =>
   Math.max(

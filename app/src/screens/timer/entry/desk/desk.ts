@@ -1,6 +1,6 @@
 import type { MeetSnapshot } from '@tfr/contract/feed';
 import { competitorKey, findById, type EnteredRow, type MeetEvent, type TypedRow } from '@tfr/rules';
-import type { LengthUnit } from '@tfr/rules/entry';
+import type { KeyedUnit } from '@tfr/rules/entry';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { changedFields, essentials, replay, saysTheSame } from '../../../../services/outbox/changes';
@@ -27,6 +27,7 @@ export interface Step {
 }
 
 const UNDO_DEPTH = 50;
+export const NO_TIME = 'NT';
 
 export const hasResult = (row: TypedRow): boolean =>
   !!(row.markText || row.splits?.length || row.attempts?.length);
@@ -98,8 +99,8 @@ export class Desk {
   }
 
   /** The unit that the timer chose, or else the one that the event's marks are in. */
-  get unit(): LengthUnit | undefined {
-    return (this.draft(UNIT_SLOT)?.fields.unit as LengthUnit | undefined) ?? this.sheet.unit;
+  get unit(): KeyedUnit | undefined {
+    return (this.draft(UNIT_SLOT)?.fields.unit as KeyedUnit | undefined) ?? this.sheet.unit;
   }
 
   welcome(newcomers: Newcomers): void {

@@ -14,7 +14,7 @@ import {
   type Roster,
   type TypedRow,
 } from '@tfr/rules';
-import { unitInUse, type LengthUnit } from '@tfr/rules/entry';
+import { unitInUse, type KeyedUnit } from '@tfr/rules/entry';
 import { checkPlaces, deriveEvent } from '@tfr/rules/scoring';
 import { lineOf } from '../../../../services/outbox/changes';
 import { isUnsent, type Save } from '../../../../services/outbox/model';
@@ -40,7 +40,7 @@ export interface EntrySheet {
   lineByKey: Map<string, Line>;
   /** This event's saves that the phone's copy of the meet does not show yet. */
   saves: Save[];
-  unit: LengthUnit | undefined;
+  unit: KeyedUnit | undefined;
 }
 
 // The rules remember how they read a row by its identity.

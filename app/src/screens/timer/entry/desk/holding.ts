@@ -3,7 +3,7 @@ import { checkPlaces } from '@tfr/rules/scoring';
 import { sharesARow } from '../../../../services/outbox/changes';
 import type { RowChange, Save } from '../../../../services/outbox/model';
 
-export interface Holding {
+interface Holding {
   hold: boolean;
   joinIds: string[];
 }

@@ -2,7 +2,6 @@ import { formatWind, measureOf, windCounts, type MeetEvent, type TypedRow } from
 import { readKeyedWind } from '@tfr/rules/entry';
 import { t } from 'i18next';
 import type { Desk } from './desk';
-
 import { windSlot } from './slots';
 
 /** A jump has a reading of its own. */

@@ -1,7 +1,7 @@
 import { LIMITS } from '@tfr/contract/limits';
-import { competitorName, windCounts } from '@tfr/rules';
+import { competitorName, measureOf, windCounts } from '@tfr/rules';
 import { readKeyedSplit } from '@tfr/rules/entry';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Sheet, SwitchRow } from '../../../../components';
@@ -17,7 +17,7 @@ import { detailsSlot } from '../desk/slots';
 import { WindField } from '../WindField';
 import { nameOf } from '../wording';
 import { AthleteSearch } from './AthleteSearch';
-import { idsIn, splitField } from './detailFields';
+import { idsIn, lacksTime, splitField } from './detailFields';
 import { RelayRunners } from './RelayRunners';
 import { useDetailsForm } from './useDetailsForm';
 
@@ -34,7 +34,10 @@ export function DetailsSheet({ line, sheet, onClose }: DetailsSheetProps): React
   const { key, row, result } = line;
   const { event, roster } = sheet;
   const isChute = event.kind === 'xc';
-  const [miles] = useState(() => (isChute ? splitPoints(sheet, []) : []));
+  // On a track, splits come only from timing files.
+  const [miles] = useState(() =>
+    isChute ? splitPoints(sheet, []) : (row.splits ?? []).map(({ mile }) => mile),
+  );
   const { form, save } = useDetailsForm(line, miles, onClose);
   const { control, setValue } = form;
   const texts = useWatch({ control });
@@ -51,6 +54,12 @@ export function DetailsSheet({ line, sheet, onClose }: DetailsSheetProps): React
     const mark = reading.kind === 'read' ? reading.markText : text;
     return mark === text ? undefined : t('entry.mark.reads', { mark });
   };
+  const switchFor = (name: 'noTime' | 'nonScoring'): ComponentProps<typeof SwitchRow> => ({
+    label: t(`entry.details.${name}`),
+    hint: t(`entry.details.${name}Hint`),
+    value: !!texts[name],
+    onChange: (isOn) => setValue(name, isOn ? 'yes' : ''),
+  });
   const whole = { control, inputMode: 'numeric' } as const;
   const footer = (
     <>
@@ -69,6 +78,7 @@ export function DetailsSheet({ line, sheet, onClose }: DetailsSheetProps): React
           hint={t('entry.details.placeHint')}
           placeholder={`${result?.place ?? ''}`}
         />
+        {measureOf(event) === 'time' && lacksTime(row) && <SwitchRow {...switchFor('noTime')} />}
         {!isChute && (
           <FieldRow>
             <TextInput
@@ -129,12 +139,7 @@ export function DetailsSheet({ line, sheet, onClose }: DetailsSheetProps): React
           maxLength={LIMITS.noteLength}
           autoCorrect
         />
-        <SwitchRow
-          label={t('entry.details.nonScoring')}
-          hint={t('entry.details.nonScoringHint')}
-          value={!!texts.nonScoring}
-          onChange={(isOn) => setValue('nonScoring', isOn ? 'yes' : '')}
-        />
+        <SwitchRow {...switchFor('nonScoring')} />
         {result && !row.relay && (
           <AthleteSearch
             label={t('entry.details.otherAthlete')}

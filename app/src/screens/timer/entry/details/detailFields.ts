@@ -2,6 +2,7 @@
 import { formatWind, type EnteredRow } from '@tfr/rules';
 import { readKeyedSplit, readKeyedWind } from '@tfr/rules/entry';
 import type { TFunction } from 'i18next';
+import { NO_TIME } from '../desk/desk';
 import { readWholeNumber } from '../wholeNumber';
 import { doubtAbout } from '../wording';
 
@@ -21,6 +22,7 @@ export function textsOf(row: EnteredRow, miles: number[]): DetailTexts {
     ...Object.fromEntries(miles.map((mile) => [splitField(mile), elapsedAt(mile)])),
     wind: row.wind === undefined ? '' : formatWind(row.wind),
     note: row.note ?? '',
+    noTime: row.markText === NO_TIME ? 'yes' : '',
     nonScoring: row.nonScoring ? 'yes' : '',
     athleteId: row.athleteId ?? '',
     letter: row.relay?.letter ?? '',
@@ -28,9 +30,11 @@ export function textsOf(row: EnteredRow, miles: number[]): DetailTexts {
   };
 }
 
+export const lacksTime = ({ markText }: EnteredRow): boolean => !markText || markText === NO_TIME;
+
 export const idsIn = (runners = ''): string[] => runners.split(' ').filter(Boolean);
 
-export interface ReadDetails {
+interface ReadDetails {
   fields: Partial<EnteredRow>;
   errors: Record<string, string>;
 }
@@ -42,7 +46,7 @@ export function readDetails(
   miles: number[],
   t: TFunction,
 ): ReadDetails {
-  const { wind, note, nonScoring, athleteId, letter, runners } = edited;
+  const { wind, note, noTime, nonScoring, athleteId, letter, runners } = edited;
   const { fields, errors } = readSplits(edited, row, miles, t);
 
   for (const field of WHOLE_NUMBERS.filter((name) => name in edited)) {
@@ -55,6 +59,8 @@ export function readDetails(
     if (wind.trim() && fields.wind === undefined) errors.wind = t('entry.wind.unreadable');
   }
   if (note !== undefined) fields.note = note.trim();
+  // A time typed since then stands.
+  if (noTime !== undefined && lacksTime(row)) fields.markText = noTime && NO_TIME;
   if (nonScoring !== undefined) fields.nonScoring = !!nonScoring;
   if (athleteId) fields.athleteId = athleteId;
   if (row.relay && (letter ?? runners) !== undefined) {

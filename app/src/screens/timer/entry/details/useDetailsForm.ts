@@ -9,7 +9,7 @@ import type { Line } from '../desk/entrySheet';
 import { detailsSlot } from '../desk/slots';
 import { readDetails, textsOf, type DetailTexts } from './detailFields';
 
-export interface DetailsForm {
+interface DetailsForm {
   form: UseFormReturn<DetailTexts>;
   save: () => void;
 }

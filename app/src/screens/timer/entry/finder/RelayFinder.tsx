@@ -1,4 +1,5 @@
 import { competitorKey, competitorName, type RelayTeam } from '@tfr/rules';
+import { relayTeamsOf } from '@tfr/rules/entry';
 import { findSchools } from '@tfr/rules/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +11,6 @@ import { KEEPS_KEYBOARD } from '../KeypadField';
 import { CHOICES_SHOWN } from './AthleteChoices';
 import { goToCompetitor } from './goToCompetitor';
 
-export const RELAY_LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
-
 /** Offers each matching school's first team that has no result yet. */
 export function RelayFinder({ sheet }: { sheet: EntrySheet }): ReactElement {
   const { t } = useTranslation();
@@ -20,8 +19,9 @@ export function RelayFinder({ sheet }: { sheet: EntrySheet }): ReactElement {
   const [query, setQuery] = useState('');
   const schools = query.trim() ? findSchools(query, sheet.roster.schools).slice(0, CHOICES_SHOWN) : [];
   const choices = schools.flatMap(({ id: schoolId, colour }) => {
-    const teams = RELAY_LETTERS.map((letter): RelayTeam => ({ schoolId, letter, athleteIds: [] }));
-    const relay = teams.find((team) => !sheet.lineByKey.get(competitorKey({ relay: team }))?.result);
+    const relay = relayTeamsOf(schoolId).find(
+      (team) => !sheet.lineByKey.get(competitorKey({ relay: team }))?.result,
+    );
     return relay ? { relay, colour } : [];
   });
   const pick = (relay: RelayTeam): void => {

@@ -2,7 +2,7 @@ import { oncePer, type Athlete } from '@tfr/rules';
 import { certainAthlete, findAthletes } from '@tfr/rules/entry';
 import type { EntrySheet } from '../desk/entrySheet';
 
-export interface Found {
+interface Found {
   matches: Athlete[];
   /** The one that Enter picks. */
   certain: Athlete | undefined;

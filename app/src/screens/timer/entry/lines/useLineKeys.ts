@@ -4,7 +4,7 @@ import { useDesk } from '../desk/context';
 import { pointsSlot } from '../desk/slots';
 import type { MarkTyping } from './useMarkTyping';
 
-export interface LineKeys {
+interface LineKeys {
   /** Saves the mark, or the answer to a question about it, and goes on. */
   finish: (answer?: string) => void;
   moveOn: () => void;
@@ -26,7 +26,10 @@ export function useLineKeys(key: string, typing: MarkTyping, asksPoints: boolean
   function finish(answer?: string): void {
     // In a chute's list, the mark may move this line.
     const next = neighbour(1);
-    if (!typing.commit(answer)) return haptics.error();
+    if (!typing.commit(answer)) {
+      haptics.error();
+      return cursor.reveal(key);
+    }
     if (asksPoints && desk.sheet.lineByKey.get(key)?.result?.status === 'ok') cursor.focus(pointsSlot(key));
     else cursor.moveOn(key, next);
   }

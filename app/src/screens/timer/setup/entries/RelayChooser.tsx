@@ -1,4 +1,5 @@
 import { competitorKey } from '@tfr/rules';
+import { relayTeamsOf } from '@tfr/rules/entry';
 import { findSchools } from '@tfr/rules/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, EmptyState, List, ListRow, NoMatches, SchoolMark, SearchBox } from '../../../../components';
 import { spacing } from '../../../../theme';
 import type { ChooserProps } from './chooser';
-
-const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
 export function RelayChooser({ roster, entered, settings, onEnter, onWithdraw }: ChooserProps): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +33,7 @@ export function RelayChooser({ roster, entered, settings, onEnter, onWithdraw }:
         )
       }
       renderItem={({ item: school }) => {
-        const teams = LETTERS.map((letter) => ({ relay: { schoolId: school.id, letter, athleteIds: [] } }));
+        const teams = relayTeamsOf(school.id).map((relay) => ({ relay }));
         const isEntered = teams.map((team) => entered.has(competitorKey(team)));
         // Each team that is entered brings the next letter into view.
         const offered = teams.slice(0, isEntered.lastIndexOf(true) + 2);
