@@ -31,7 +31,7 @@ export interface PastePlan {
   problems: PasteProblem[];
 }
 
-export interface PasteSettings {
+interface PasteSettings {
   /** For the lines that name none. */
   schoolId?: string;
   gender?: EventGender;

@@ -3,7 +3,7 @@ import { findAthletes, type FindingHints } from '@tfr/rules/entry';
 import { athleteOrder, findSchools } from '@tfr/rules/search';
 
 /** A school's heading, or an athlete. */
-export type RosterItem = { school: School; athletes: Athlete[] } | { athlete: Athlete };
+type RosterItem = { school: School; athletes: Athlete[] } | { athlete: Athlete };
 
 export const rosterKey = (item: RosterItem): string => ('school' in item ? item.school.id : item.athlete.id);
 export const rosterType = (item: RosterItem): string => ('school' in item ? 'school' : 'athlete');

@@ -4,9 +4,10 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components';
 import { eventTitle } from '../../../../utils/wording';
-import { ChoiceInput, DateTimeInput, FieldRow, NumberInput, SwitchInput, TextInput } from '../../form';
-import { genderOptions, optionsOf, sessionOptions } from '../options';
+import { ChoiceInput, NumberInput, SwitchInput, TextInput } from '../../form';
+import { genderOptions, optionsOf } from '../options';
 import { guessFromName, type ParsedEvent, type TypedEvent } from './eventForm';
+import { StartFields } from './StartFields';
 
 interface EventFieldsProps {
   form: UseFormReturn<TypedEvent, unknown, ParsedEvent>;
@@ -81,30 +82,7 @@ export function EventFields({ form, view, isNew }: EventFieldsProps): ReactEleme
         />
       </Card>
       <Card>
-        {view.sessions.length > 1 && (
-          <ChoiceInput
-            chips
-            control={control}
-            name="sessionId"
-            label={t('setup.event.session')}
-            options={sessionOptions(view.sessions)}
-          />
-        )}
-        <FieldRow>
-          <DateTimeInput
-            control={control}
-            name="time"
-            mode="time"
-            label={t('setup.event.time')}
-            hint={t('setup.event.timeHint')}
-          />
-          <TextInput
-            control={control}
-            name="division"
-            label={t('setup.division')}
-            hint={t('setup.divisionHint')}
-          />
-        </FieldRow>
+        <StartFields control={control} sessions={view.sessions} timeLabel={t('setup.event.time')} />
         {kind === 'track' && <SwitchInput control={control} name="relay" label={t('setup.event.relay')} />}
         {kind !== 'multi_part' && round === 'final' && gender !== 'mixed' && (
           <SwitchInput control={control} name="scoring" label={t('setup.event.scoring')} />

@@ -13,19 +13,12 @@ import { useTranslation } from 'react-i18next';
 import { Card, SectionHeading } from '../../../../components';
 import { useApiMutation } from '../../../../hooks/useApiMutation';
 import { formatVenueTime } from '../../../../utils/dates';
-import {
-  ChoiceInput,
-  DateTimeInput,
-  FieldRow,
-  FormScreen,
-  TextInput,
-  useStableIds,
-  useZodForm,
-} from '../../form';
+import { ChoiceInput, FormScreen, useStableIds, useZodForm } from '../../form';
 import { CheckRow } from '../CheckRow';
 import { meetScreen, type MeetScreenProps } from '../meetScreen';
-import { optionsOf, sessionOptions } from '../options';
+import { optionsOf } from '../options';
 import { nextFreeTime } from './eventForm';
+import { StartFields } from './StartFields';
 import { GENDER_CHOICES, possibleSessions, templateForm, templateLines } from './templateForm';
 
 function TemplateForm({ snapshot }: MeetScreenProps<'Template'>): ReactElement {
@@ -93,30 +86,7 @@ function TemplateForm({ snapshot }: MeetScreenProps<'Template'>): ReactElement {
             t(option === 'both' ? 'setup.template.both' : `common.gender.${option}`),
           )}
         />
-        {sessions.length > 1 && (
-          <ChoiceInput
-            chips
-            control={control}
-            name="sessionId"
-            label={t('setup.event.session')}
-            options={sessionOptions(sessions)}
-          />
-        )}
-        <FieldRow>
-          <DateTimeInput
-            control={control}
-            name="time"
-            mode="time"
-            label={t('setup.template.start')}
-            hint={t('setup.event.timeHint')}
-          />
-          <TextInput
-            control={control}
-            name="division"
-            label={t('setup.division')}
-            hint={t('setup.divisionHint')}
-          />
-        </FieldRow>
+        <StartFields control={control} sessions={sessions} timeLabel={t('setup.template.start')} />
       </Card>
       <SectionHeading title={t('setup.tabs.events')} detail={t('setup.template.untick')} />
       {lines.map(({ event, parts, held }) => (

@@ -26,7 +26,7 @@ export const templateForm = eventFields.pick({ sessionId: true, division: true }
   leftOut: z.array(z.string()),
 });
 
-export type TemplateChoice = z.output<typeof templateForm>;
+type TemplateChoice = z.output<typeof templateForm>;
 
 type IdFor = (key: string) => string;
 
@@ -44,7 +44,7 @@ export function possibleSessions({ meet, sessions }: MeetView, idFor: IdFor): Se
   });
 }
 
-export interface TemplateLine {
+interface TemplateLine {
   event: PlannedEvent;
   parts: PlannedEvent[];
   /** The meet has this event already. */
