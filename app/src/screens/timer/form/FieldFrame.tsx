@@ -2,6 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components';
 import { spacing } from '../../../theme';
+import { useTextWidth } from './useTextWidth';
 
 interface FieldFrameProps {
   label: string;
@@ -28,9 +29,10 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
 
 /** Short fields side by side, while there is room. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  const cell = [styles.cell, { flexBasis: useTextWidth(140) }];
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={cell}>{child}</View>)}
     </View>
   );
 }
@@ -38,5 +40,5 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  cell: { flexGrow: 1, flexBasis: 140 },
+  cell: { flexGrow: 1, flexShrink: 1 },
 });

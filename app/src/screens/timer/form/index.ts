@@ -8,5 +8,6 @@ export { SchoolInput } from './SchoolInput';
 export { NumberInput, TextInput } from './TextInput';
 export { useEditor } from './useEditor';
 export { useStableIds } from './useStableIds';
+export { useTextWidth } from './useTextWidth';
 export { useWrite, type Confirmation, type Write } from './useWrite';
 export { changedFields, useZodForm } from './useZodForm';

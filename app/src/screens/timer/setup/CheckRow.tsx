@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components';
 import { radius, spacing, useTheme } from '../../../theme';
 import { sentence } from '../../../utils/wording';
+import { useTextWidth } from '../form';
 
 interface CheckRowProps {
   title: string;
@@ -23,6 +24,7 @@ export function CheckRow({
   onChange,
 }: CheckRowProps): ReactElement {
   const { colors } = useTheme();
+  const textsWidth = useTextWidth(140);
   return (
     <Touchable
       role="checkbox"
@@ -37,19 +39,21 @@ export function CheckRow({
         size={24}
         tone={checked ? 'accentText' : 'muted'}
       />
-      <View style={styles.texts}>
-        <Text variant="label">{title}</Text>
-        {!!detail && (
-          <Text variant="caption" tone="secondary">
-            {detail}
+      <View style={styles.content}>
+        <View style={[styles.texts, { flexBasis: textsWidth }]}>
+          <Text variant="label">{title}</Text>
+          {!!detail && (
+            <Text variant="caption" tone="secondary">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {!!figure && (
+          <Text weight={600} tone="secondary" tabular>
+            {figure}
           </Text>
         )}
       </View>
-      {!!figure && (
-        <Text weight={600} tone="secondary" tabular>
-          {figure}
-        </Text>
-      )}
     </Touchable>
   );
 }
@@ -64,5 +68,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1,
   },
-  texts: { flex: 1, gap: 2 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -40,10 +40,12 @@ export function HistoryStepCard({
   return (
     <RowSurface style={styles.card}>
       <View style={styles.heading}>
-        <Text variant="label" tabular>
-          {time}
-        </Text>
-        <View style={styles.status}>{status && <EventStatusBadge status={status} />}</View>
+        <View style={styles.when}>
+          <Text variant="label" tabular style={styles.time}>
+            {time}
+          </Text>
+          {status && <EventStatusBadge status={status} />}
+        </View>
         {action}
       </View>
       {rows.slice(0, ROWS_SHOWN).map((change, index) => (
@@ -62,5 +64,6 @@ export function HistoryStepCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  status: { flex: 1, alignItems: 'flex-start' },
+  when: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  time: { flexShrink: 1 },
 });

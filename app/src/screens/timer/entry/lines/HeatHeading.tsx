@@ -1,8 +1,9 @@
 import { formatWind } from '@tfr/rules';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { SectionHeading } from '../../../../components';
+import { TOUCH_TARGET } from '../../../../theme';
+import { useTextWidth } from '../../form';
 import { useDesk, useDraft } from '../desk/context';
 import { setHeatWind } from '../desk/wind';
 import { windSlot } from '../desk/slots';
@@ -23,6 +24,7 @@ export const HeatHeading = memo(function HeatHeading(props: HeatHeadingProps): R
   const { desk, cursor } = useDesk();
   const slot = windSlot(heat);
   const typed = useDraft(slot)?.text;
+  const width = useTextWidth(80) + TOUCH_TARGET;
   if (!takesWind) return <SectionHeading title={title} />;
 
   const saved = wind === undefined ? '' : formatWind(wind);
@@ -47,10 +49,8 @@ export const HeatHeading = memo(function HeatHeading(props: HeatHeadingProps): R
         commit();
         toFirstLine();
       }}
-      containerStyle={styles.wind}
+      containerStyle={{ width }}
     />
   );
   return <SectionHeading title={title} action={field} />;
 });
-
-const styles = StyleSheet.create({ wind: { width: '38%', maxWidth: 184 } });

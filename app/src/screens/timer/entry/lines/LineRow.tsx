@@ -18,6 +18,7 @@ import { Notice, PlaceDisc, RowSurface, SchoolMark, Text } from '../../../../com
 import { lineOf } from '../../../../services/outbox/changes';
 import { spacing } from '../../../../theme';
 import { dotted, pointsText, sentence } from '../../../../utils/wording';
+import { useTextWidth } from '../../form';
 import { useCursorStop, useDesk, useDraft } from '../desk/context';
 import { windIsPerHeat } from '../desk/wind';
 import type { Line } from '../desk/entrySheet';
@@ -37,6 +38,10 @@ interface LineRowProps {
   event: MeetEvent;
   roster: Roster;
 }
+
+// The field holds 21-04.25 whole. With large text it goes under the name.
+const MARK_WIDTH = 116;
+const NAMES_WIDTH = 88;
 
 // Each save builds the sheet anew, and changes few of its lines.
 const looksTheSame = (a: LineRowProps, b: LineRowProps): boolean =>
@@ -62,6 +67,7 @@ export const LineRow = memo(function LineRow({ line, event, roster }: LineRowPro
   const { finish, moveOn, onKeyPress } = useLineKeys(key, typing, asksPoints);
   const showsPoints = isOpen && ((asksPoints && result?.status === 'ok') || hasUnsavedPoints);
 
+  const [markWidth, namesWidth] = [useTextWidth(MARK_WIDTH), useTextWidth(NAMES_WIDTH)];
   const lane = measure === 'time' ? row.lane : undefined;
   const detail = dotted(!!lane && t('entry.lane', { lane }), whoIs(row, roster, t, !!lane));
   const extras = dotted(
@@ -85,40 +91,42 @@ export const LineRow = memo(function LineRow({ line, event, roster }: LineRowPro
         <View style={styles.line}>
           <PlaceDisc place={result?.place ?? null} tied={result?.tied} />
           <SchoolMark colour={findById(roster.schools, schoolIdOf(row, roster))?.colour ?? ''} shape="bar" />
-          <View style={styles.names}>
-            <Text variant="label">{name}</Text>
-            {!!detail && (
-              <Text variant="caption" tone="secondary">
-                {detail}
-              </Text>
+          <View style={styles.namesAndMark}>
+            <View style={[styles.names, { flexBasis: namesWidth }]}>
+              <Text variant="label">{name}</Text>
+              {!!detail && (
+                <Text variant="caption" tone="secondary">
+                  {detail}
+                </Text>
+              )}
+              <LineState
+                line={line}
+                measure={measure}
+                reading={typing.reading}
+                isCurrent={isCurrent}
+                hasText={hasUnsavedDetails || hasUnsavedPoints}
+              />
+            </View>
+            {isOpen ? (
+              <KeypadField
+                ref={input}
+                hideLabel
+                label={t('entry.mark.label', { name })}
+                placeholder={t(`entry.mark.${measure}`)}
+                value={typing.text}
+                onChangeText={typing.type}
+                // A phone's keyboard would cover the line's buttons.
+                onFocus={() => cursor.arriveAt(key, Platform.OS !== 'web')}
+                onBlur={() => typing.commit()}
+                onSubmitEditing={() => finish()}
+                onKeyPress={onKeyPress}
+                containerStyle={[styles.mark, { minWidth: markWidth }]}
+                style={styles.digits}
+              />
+            ) : (
+              <Text variant="figure">{result?.markText}</Text>
             )}
-            <LineState
-              line={line}
-              measure={measure}
-              reading={typing.reading}
-              isCurrent={isCurrent}
-              hasText={hasUnsavedDetails || hasUnsavedPoints}
-            />
           </View>
-          {isOpen ? (
-            <KeypadField
-              ref={input}
-              hideLabel
-              label={t('entry.mark.label', { name })}
-              placeholder={t(`entry.mark.${measure}`)}
-              value={typing.text}
-              onChangeText={typing.type}
-              // A phone's keyboard would cover the line's buttons.
-              onFocus={() => cursor.arriveAt(key, Platform.OS !== 'web')}
-              onBlur={() => typing.commit()}
-              onSubmitEditing={() => finish()}
-              onKeyPress={onKeyPress}
-              containerStyle={styles.mark}
-              style={styles.digits}
-            />
-          ) : (
-            <Text variant="figure">{result?.markText}</Text>
-          )}
         </View>
         {!!extras && (
           <Text variant="caption" tone="secondary" tabular style={styles.extras}>
@@ -143,8 +151,9 @@ const styles = StyleSheet.create({
   surface: { padding: spacing.sm },
   parts: { gap: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  names: { flex: 1, gap: 2 },
-  mark: { width: '36%', maxWidth: 180 },
+  namesAndMark: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  names: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  mark: { width: '30%' },
   digits: { fontSize: 18, textAlign: 'right', paddingHorizontal: spacing.sm },
   extras: { paddingLeft: 52 },
 });

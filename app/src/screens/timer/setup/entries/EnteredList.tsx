@@ -26,6 +26,7 @@ export function EnteredList({ drafts, problems, roster, onChange, onAdd }: Enter
           variant="caption"
           weight={600}
           tone="secondary"
+          maxFontSizeMultiplier={1.5}
           style={[styles.column, styles.centred]}
         >
           {t(`setup.entries.${column}`)}
