@@ -1,5 +1,6 @@
 import { meetForEntry } from '../server/test/support/entry-meet';
 import { expect, expectAccessible, signIn, test } from './support';
+import { enlargeText } from './support/large-text';
 import { ResultEntryPage } from './support/result-entry';
 
 const [ADA, BEA, CLEO] = ['Ada Moss', 'Bea Reed', 'Cleo Stone'];
@@ -249,6 +250,120 @@ test('a chute takes bibs in order, splits before the finish, and a missed runner
     '4 Eve 18:15',
     '5 Dora 18:20',
   ]);
+});
+
+test('hand times, decimal commas and lower-case statuses are read, and NT needs no letters', async ({
+  api,
+  timerPage,
+}) => {
+  const meet = await meetForEntry(api, {}, { entered: 7 });
+  const entry = await new ResultEntryPage(timerPage).open(meet);
+  await entry.markField(ADA).click();
+  for (const keys of ['12.4H', '12,15', '12.6', 'fs']) await entry.keys(keys);
+  await timerPage.getByRole('checkbox', { name: 'Hand times' }).click();
+  await entry.markField('Eve Wren').fill('128');
+  await expect(entry.line('Eve Wren')).toContainText('Reads 12.8 s, hand-timed');
+  await entry.markField('Eve Wren').press('Enter');
+  await entry.keys('dnf');
+  await entry.openDetails('Gwen Nash');
+  await entry.field('Place').fill('5');
+  await timerPage.getByRole('switch', { name: 'Finished, but no time' }).click();
+  await entry.button('Save').click();
+  await expect(entry.markField('Gwen Nash')).toHaveValue('NT');
+  await entry.expectAllSaved();
+  expect((await meet.stored()).join(', ')).toBe(
+    '1 Bea 12.15, 2 Ada 12.4h, 3 Cleo 12.6, 4 Eve 12.8h, 5 Gwen NT, - Faye DNF, - Dora FS',
+  );
+});
+
+test('Details takes the wind of a jump, and moves a result to the right athlete', async ({
+  api,
+  timerPage,
+}) => {
+  const meet = await meetForEntry(api, { name: 'Long Jump', kind: 'field' });
+  const entry = await new ResultEntryPage(timerPage).open(meet);
+  await entry.enterMark(ADA, '170425');
+  await entry.keys('1602');
+  await entry.openDetails(ADA);
+  await entry.field('Wind').fill('23');
+  await entry.button('Switch between tailwind and headwind').click();
+  const otherAthlete = entry.field('Wrong athlete? Move this result to');
+  await otherAthlete.click();
+  await entry.keys('102');
+  await entry.button('Save').click();
+  await expect(entry.dialog()).toContainText(`${BEA} already has a result`);
+  await otherAthlete.click();
+  await entry.keys('cleo');
+  await entry.button('Save').click();
+  await expect(entry.line(CLEO)).toContainText(/Wind .2\.3/);
+  await expect(entry.markField(ADA)).toHaveValue('');
+  await entry.expectAllSaved();
+  expect(await meet.stored()).toEqual(['1 Cleo 17-04.25', '2 Bea 16-02']);
+  expect((await meet.stored('wind'))[0]).toBe('1 Cleo -2.3');
+
+  await entry.undo();
+  await expect.poll(meet.stored).toEqual(['1 Ada 17-04.25', '2 Bea 16-02']);
+});
+
+test('a split point is added in kilometres, and Details corrects its splits', async ({ api, timerPage }) => {
+  const meet = await meetForEntry(api, { name: '5K', kind: 'xc', distanceMiles: 3.107 }, { entered: 0 });
+  const entry = await new ResultEntryPage(timerPage).open(meet);
+  await entry.finish('101', '1802');
+  await entry.finish('102', '1810');
+  await entry.button('Split point').click();
+  await entry.field('Distance from the start').fill('6');
+  await expect(entry.button('Add split point')).toBeDisabled();
+  await entry.field('Distance from the start').fill('2,5');
+  await entry.button('Add split point').click();
+  await expect(timerPage.getByRole('radio', { name: '2.5 km' })).toBeChecked();
+  await expect(entry.dialog()).toBeHidden();
+  await entry.finish('101', '850');
+  await expect(entry.line(ADA)).toContainText('2.5 km 8:50');
+
+  await entry.setDetails(BEA, { '2.5 km': '1840' });
+  await expect(entry.dialog()).toContainText('is after the finish');
+  await entry.field('2.5 km').fill('840');
+  await entry.button('Save').click();
+  await expect(entry.dialog()).toBeHidden();
+  await entry.setDetails(ADA, { '2.5 km': '' });
+  await expect(entry.line(ADA)).not.toContainText('8:50');
+  await entry.expectAllSaved();
+  const { rows } = await api('GET /events/:id/results', { id: meet.eventId });
+  expect(rows.map(({ splits = [] }) => splits)).toMatchObject([[], [{ mile: 1.553, elapsedSec: 520 }]]);
+});
+
+test('a long mark shows whole on a small phone, with usual and doubled text', async ({ api, timerPage }) => {
+  const meet = await meetForEntry(api, { name: 'Long Jump', kind: 'field' });
+  await timerPage.setViewportSize({ width: 320, height: 568 });
+  const entry = await new ResultEntryPage(timerPage).open(meet);
+  await entry.enterMark(ADA, '200425');
+  await entry.expectAllSaved();
+  const hiddenWidth = () => entry.markField(ADA).evaluate((box) => box.scrollWidth - box.clientWidth);
+  expect(await hiddenWidth()).toBe(0);
+  await enlargeText(timerPage, 2);
+  await entry.open(meet);
+  await expect(entry.markField(ADA)).toHaveValue('20-04.25');
+  expect(await hiddenWidth()).toBe(0);
+});
+
+test('rows are kept on a device whose storage is full', async ({ api, server, timerPage }) => {
+  const meet = await meetForEntry(api, {}, { size: 100 });
+  const entry = await new ResultEntryPage(timerPage).open(meet);
+  await timerPage.waitForFunction(() => Object.values(localStorage).some((text) => text.includes('Moss')));
+  await timerPage.evaluate(() => {
+    for (let size = 2 ** 22; size >= 1; size /= 2) {
+      try {
+        localStorage.filler = (localStorage.filler ?? '') + 'x'.repeat(size);
+      } catch {
+        // Full at this size; a smaller piece may fit.
+      }
+    }
+  });
+  server.faults.fail(SAVES);
+  await entry.enterMark(ADA, '1241');
+  await expect(entry.line(ADA)).toContainText('On this device');
+  await timerPage.reload();
+  await expect(entry.markField(ADA)).toHaveValue('12.41');
 });
 
 test('a relay takes a school, a letter and runners', async ({ api, timerPage }) => {
