@@ -1,4 +1,4 @@
-import { findById } from '@tfr/rules';
+import { findById, type Roster } from '@tfr/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, LoadingState, Screen, ScrollBody } from '../../../components';
@@ -24,7 +24,6 @@ function ResultEntry({ route, navigation }: ScreenPropsOf<'ResultEntry'>): React
   const { snapshot, error, refetch } = useMeet(meetId);
   const outbox = useOutbox();
   const isReady = useOutboxState(({ ready }) => ready);
-  const saves = useOutboxState((state) => state.saves);
   const event = snapshot && findById(snapshot.events, eventId);
 
   if (outbox && isReady && snapshot && event) {
@@ -43,24 +42,30 @@ function ResultEntry({ route, navigation }: ScreenPropsOf<'ResultEntry'>): React
   return (
     <Screen title={t('entry.title')}>
       {snapshot && !event ? (
-        <ScrollBody>
-          <EmptyState
-            icon="help-circle-outline"
-            title={t('entry.gone.title')}
-            message={t('entry.gone.message')}
-          />
-          {saves.map(
-            (save) =>
-              save.eventId === eventId && (
-                <StopNotice key={save.id} save={save} roster={snapshot} standsAlone />
-              ),
-          )}
-        </ScrollBody>
+        <EventGone eventId={eventId} roster={snapshot} />
       ) : error && !snapshot ? (
         <ErrorState error={{ message: errorMessage(error) }} onRetry={refetch} />
       ) : (
         <LoadingState />
       )}
     </Screen>
+  );
+}
+
+/** What was typed for it stays in view, so that it can be entered elsewhere. */
+function EventGone({ eventId, roster }: { eventId: string; roster: Roster }): ReactElement {
+  const { t } = useTranslation();
+  const saves = useOutboxState((state) => state.saves).filter((save) => save.eventId === eventId);
+  return (
+    <ScrollBody>
+      <EmptyState
+        icon="help-circle-outline"
+        title={t('entry.gone.title')}
+        message={t('entry.gone.message')}
+      />
+      {saves.map((save) => (
+        <StopNotice key={save.id} save={save} roster={roster} standsAlone />
+      ))}
+    </ScrollBody>
   );
 }

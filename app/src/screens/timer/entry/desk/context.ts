@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { Draft } from '../../../../services/outbox/model';
 import type { Cursor } from './cursor';
 import type { Desk } from './desk';
+import type { EntrySheet } from './entrySheet';
 
 export const DeskContext = createContext<{ desk: Desk; cursor: Cursor } | null>(null);
 
@@ -11,6 +12,11 @@ export function useDesk(): { desk: Desk; cursor: Cursor } {
   const context = useContext(DeskContext);
   if (!context) throw new Error('useDesk needs a DeskContext');
   return context;
+}
+
+export function useSheet(): EntrySheet {
+  const { desk } = useDesk();
+  return useStore(desk.outbox.store, () => desk.sheet);
 }
 
 /** Renders again for this one draft, so that a keystroke costs one field and not the sheet. */

@@ -5,22 +5,17 @@ import { useApiMutation } from '../../../../hooks/useApiMutation';
 import { useApiQuery } from '../../../../hooks/useApiQuery';
 import { useUnsentCount } from '../../../../hooks/useOutbox';
 import { errorMessage } from '../../../../utils/errorMessage';
-import { useDesk } from '../desk/context';
-import type { EntrySheet } from '../desk/entrySheet';
+import { useDesk, useSheet } from '../desk/context';
 import { HistoryStepCard } from './HistoryStepCard';
 
 interface HistorySheetProps {
-  sheet: EntrySheet;
   timeZone: string;
   onClose: () => void;
 }
 
-export function HistorySheet({
-  sheet: { event, roster },
-  timeZone,
-  onClose,
-}: HistorySheetProps): ReactElement {
+export function HistorySheet({ timeZone, onClose }: HistorySheetProps): ReactElement {
   const { t } = useTranslation();
+  const { event, roster } = useSheet();
   const { desk } = useDesk();
   const [olderThan, setOlderThan] = useState<number>();
   const [chosen, setChosen] = useState<number>();

@@ -14,10 +14,10 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { Notice, PlaceDisc, RowSurface, SchoolMark, Text } from '../../../../components';
+import { Notice, RowSurface, SchoolMark, Text } from '../../../../components';
 import { lineOf } from '../../../../services/outbox/changes';
 import { spacing } from '../../../../theme';
-import { dotted, pointsText, sentence } from '../../../../utils/wording';
+import { dotted, pointsText } from '../../../../utils/wording';
 import { useTextWidth } from '../../form';
 import { useCursorStop, useDesk, useDraft } from '../desk/context';
 import { windIsPerHeat } from '../desk/wind';
@@ -28,6 +28,7 @@ import { MarkQuestion } from '../MarkQuestion';
 import { extrasOf, whoIs } from '../wording';
 import { HandPoints } from './HandPoints';
 import { LineActions } from './LineActions';
+import { LineGroup, LinePlace, LineResult } from './LinePlace';
 import { LineState } from './LineState';
 import { StopNotice } from './StopNotice';
 import { useLineKeys } from './useLineKeys';
@@ -43,13 +44,26 @@ interface LineRowProps {
 const MARK_WIDTH = 116;
 const NAMES_WIDTH = 88;
 
+const apartFromPlace = ({ result, ...line }: Line): object => ({
+  ...line,
+  result: result && { ...result, place: !!result.place, teamPlace: 0, splits: 0 },
+});
+
 // Each save builds the sheet anew, and changes few of its lines.
 const looksTheSame = (a: LineRowProps, b: LineRowProps): boolean =>
   shallow(a.roster, b.roster) &&
   shallow({ ...a.event, version: 0 }, { ...b.event, version: 0 }) &&
-  dequal(a.line, b.line);
+  dequal(apartFromPlace(a.line), apartFromPlace(b.line));
 
-export const LineRow = memo(function LineRow({ line, event, roster }: LineRowProps): ReactElement {
+export function LineRow(props: LineRowProps): ReactElement {
+  return (
+    <LineResult value={props.line.result}>
+      <LineBody {...props} />
+    </LineResult>
+  );
+}
+
+const LineBody = memo(function LineBody({ line, event, roster }: LineRowProps): ReactElement {
   const { t } = useTranslation();
   const { cursor } = useDesk();
   const { key, row, result, unsent } = line;
@@ -83,13 +97,12 @@ export const LineRow = memo(function LineRow({ line, event, roster }: LineRowPro
   );
   const stopped = unsent?.stop && unsent.changes[0] && lineOf(unsent.changes[0]) === key ? unsent : undefined;
   const problem = typing.problem ?? (stopped ? undefined : line.placeProblem);
-  const place = result?.place ? t('entry.line.place', { place: result.place }) : undefined;
 
   return (
     <RowSurface highlighted={isCurrent} style={styles.surface}>
-      <View role="group" aria-label={sentence(name, place, result?.markText, detail)} style={styles.parts}>
+      <LineGroup name={name} detail={detail}>
         <View style={styles.line}>
-          <PlaceDisc place={result?.place ?? null} tied={result?.tied} />
+          <LinePlace />
           <SchoolMark colour={findById(roster.schools, schoolIdOf(row, roster))?.colour ?? ''} shape="bar" />
           <View style={styles.namesAndMark}>
             <View style={[styles.names, { flexBasis: namesWidth }]}>
@@ -142,14 +155,13 @@ export const LineRow = memo(function LineRow({ line, event, roster }: LineRowPro
         {(isCurrent || hasUnsavedDetails) && (
           <LineActions line={line} event={event} hasUnsavedDetails={hasUnsavedDetails} onNext={finish} />
         )}
-      </View>
+      </LineGroup>
     </RowSurface>
   );
 }, looksTheSame);
 
 const styles = StyleSheet.create({
   surface: { padding: spacing.sm },
-  parts: { gap: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   namesAndMark: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   names: { flexGrow: 1, flexShrink: 1, gap: 2 },

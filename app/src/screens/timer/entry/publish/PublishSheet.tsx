@@ -8,23 +8,22 @@ import { useUnsentCount } from '../../../../hooks/useOutbox';
 import { haptics } from '../../../../services/device/haptics';
 import { errorMessage } from '../../../../utils/errorMessage';
 import { eventTitle } from '../../../../utils/wording';
-import { useDesk } from '../desk/context';
-import type { EntrySheet } from '../desk/entrySheet';
+import { useDesk, useSheet } from '../desk/context';
 import { firstUnsentLine, tidyAfterPublishing } from '../desk/unsent';
 import { PointsToAward } from './PointsToAward';
 import { PublishChecks } from './PublishChecks';
 import { previewPublish } from './publishPreview';
 
 interface PublishSheetProps {
-  sheet: EntrySheet;
   snapshot: MeetSnapshot;
   refetch: () => Promise<void>;
   onClose: () => void;
 }
 
 /** The server publishes only the version that is on show here. */
-export function PublishSheet({ sheet, snapshot, refetch, onClose }: PublishSheetProps): ReactElement {
+export function PublishSheet({ snapshot, refetch, onClose }: PublishSheetProps): ReactElement {
   const { t } = useTranslation();
+  const sheet = useSheet();
   const { desk, cursor } = useDesk();
   const { event } = sheet;
   const publish = useApiMutation('POST /events/:id/publish');
