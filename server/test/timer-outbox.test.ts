@@ -429,6 +429,13 @@ describe('a chute', () => {
     expect(await meet.stored()).toEqual(['1 Ada 18:00', '2 Cleo 18:05', '3 Bea 18:10', '4 Dora 18:20']);
   });
 
+  it('gives a DNF no place, so that it moves nobody', async () => {
+    const before = await meet.stored();
+    recordFinish(phone.desk, meet.athletes[7], 'DNF', 1);
+    await settle(phone);
+    expect(await meet.stored()).toEqual([...before, '- Hope DNF']);
+  });
+
   it('undoes an insertion', async () => {
     finish(0, '18:00');
     finish(1, '17:50', 1);

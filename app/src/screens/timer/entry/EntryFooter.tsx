@@ -38,7 +38,7 @@ export function EntryFooter({ sheet, onPublish }: EntryFooterProps): ReactElemen
     <>
       <View style={styles.state}>
         <Icon name={icon} size={16} color={color} />
-        <Text variant="label" style={[styles.words, { color }]}>
+        <Text variant="label" maxFontSizeMultiplier={1.4} style={[styles.words, { color }]}>
           {unsent ? t('entry.footer.unsent', { count: unsent }) : t('entry.footer.allSaved')}
         </Text>
       </View>

@@ -33,15 +33,18 @@ export function recordFinish(
   place = nextPlace(desk.sheet),
 ): string | undefined {
   const { sheet } = desk;
-  const row = { ...rowOf(sheet, athlete), markText: time || NO_TIME, place };
+  const mark = markOf(time || NO_TIME, 'time');
+  // A DNF or DQ typed as the time takes no place, and moves nobody.
+  const finishes = mark.status === 'ok';
+  const row = { ...rowOf(sheet, athlete), markText: time || NO_TIME, place: finishes ? place : undefined };
   const problem = finishedAlready(sheet, athlete) ?? checkRow(sheet.event, row)[0]?.message;
   if (problem) return problem;
 
   const others = sheet.rows.filter(({ id }) => id !== row.id);
-  const isTaken = sheet.lines.some(({ result }) => result?.place === place);
+  const isTaken = finishes && sheet.lines.some(({ result }) => result?.place === place);
   const pushedDown = isTaken ? shiftedPlaces(others, place, 1) : [];
   const moved = pushedDown.length > 0 && t('entry.steps.moved', { count: pushedDown.length });
-  const label = dotted(`${ordinal(place, t)} ${athleteName(athlete)}`, markOf(time, 'time').text, moved);
+  const label = dotted(finishes && ordinal(place, t), athleteName(athlete), mark.text, moved);
   // The server makes room only for a new row, and a runner with splits has one already.
   if (moved && !row.id) desk.apply(label, [{ row, insert: { pushedDown } }]);
   else
