@@ -37,11 +37,13 @@ function splitsProblem(event: Race, { splits = [] }: TypedRow, finish: number | 
     if (isUnreadable(split)) return `The split at mile ${mile}: ${split.problem}`;
     if (split.official === null) return `The split at mile ${mile} needs a time; leave out a missed split`;
     if (mile === previous.mile) return `Mile ${mile} has two splits`;
+    // A course marked in kilometres has no mile 1.553.
+    const named = Number.isInteger(mile) ? `${split.text} at mile ${mile}` : split.text;
     if (split.official <= previous.elapsed) {
-      return `Splits must increase: ${split.text} at mile ${mile} is not after the split at mile ${previous.mile}`;
+      return `Splits must increase: ${named} is not after the split before it`;
     }
     if (finish !== null && split.official > finish) {
-      return `Splits must increase: ${split.text} at mile ${mile} is after the finish`;
+      return `Splits must increase: ${named} is after the finish`;
     }
     previous = { mile, elapsed: split.official };
   }
