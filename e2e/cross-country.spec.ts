@@ -68,3 +68,22 @@ test('a tie says how it was broken, and each score leads to its runners', async 
   await expect(page.getByRole('group', { name: /Team place 20, Displacer$/ })).toBeVisible();
   await expectAccessible(page);
 });
+
+test("a school's page gives its score in the race, and no place points", async ({ page, api, server }) => {
+  const plan = generateCrossCountry({ runners: 21, genders: ['women'] });
+  const [race] = plan.contests;
+  await setUpMeet(api, plan);
+  await saveArrivals(api, race, race.arrivals);
+  const meet = await server.spectator('GET /meets/:id/snapshot', { id: plan.meet.id });
+  const [{ schoolId, score }] = meet.results[race.event.id].teams;
+
+  await page.goto(`/meets/${plan.meet.id}/schools/${schoolId}`);
+  await expect(page.getByText(`1st · ${score} points · Provisional`)).toBeVisible();
+  await api('POST /events/:id/publish', { id: race.event.id });
+  const line = page.getByText(`1st · ${score} points`, { exact: true });
+  await expect(line).toBeVisible();
+  await expect(page.getByText(/\d pts?$/)).toHaveCount(0);
+  await line.click();
+  await expect(page.getByRole('heading', { name: 'Scorers' })).toBeVisible();
+  await expectAccessible(page);
+});
