@@ -1,9 +1,10 @@
 import type { EventStatus, MeetStatus } from '@tfr/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { radius, spacing, useTheme, type TintName } from '../theme';
+import { StyleSheet } from 'react-native';
+import { radius, spacing, useTheme, useTintStyles, type TintName } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 interface BadgeProps {
@@ -13,15 +14,16 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tint = 'neutral', icon }: BadgeProps): ReactElement {
-  const { text, fill } = useTheme().colors.tints[tint];
+  const { text } = useTheme().colors.tints[tint];
+  const { ink, fill } = useTintStyles()[tint];
   return (
-    <View style={[styles.badge, { backgroundColor: fill }]}>
-      {tint === 'live' && <View style={[styles.dot, { backgroundColor: text }]} />}
+    <Box style={[styles.badge, fill]}>
+      {tint === 'live' && <Box style={[styles.dot, { backgroundColor: text }]} />}
       {icon && <Icon name={icon} size={12} color={text} />}
-      <Text variant="caption" weight={600} style={[styles.label, { color: text }]}>
+      <Text variant="caption" weight={600} style={[styles.label, ink]}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

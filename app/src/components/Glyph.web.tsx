@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
 import codePoints from '../../generated/ionicons.codepoints';
+import { BareText } from './primitives';
 
 interface GlyphProps extends TextProps {
   name: string;
@@ -13,9 +14,9 @@ export function Glyph({ name, size, color, style, ...rest }: GlyphProps): ReactE
   const codePoint = codePoints[name];
   const box = { color, fontSize: size, lineHeight: size, width: size };
   return (
-    <Text style={[styles.glyph, box, style]} {...rest}>
+    <BareText style={[styles.glyph, box, style]} {...rest}>
       {codePoint && String.fromCodePoint(codePoint)}
-    </Text>
+    </BareText>
   );
 }
 

@@ -1,8 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, spacing } from '../theme';
 import { ListCell } from './ListCell';
+import { Box } from './primitives';
 import { useBottomClearance } from './useBottomClearance';
 
 export interface ListProps<Item> extends FlashListProps<Item> {
@@ -19,6 +20,20 @@ export interface ListProps<Item> extends FlashListProps<Item> {
 /** A screenful at once. By default the first rows are drawn two at a time, with a layout pass for each pair. */
 const FIRST_DRAW = { initialDrawBatchSize: 10 };
 
+/** The phones' default. The web's is twice this. */
+const DRAW_DISTANCE = 250;
+const DRAW_AHEAD_AFTER_MS = 200;
+
+/** How far past the screen's edge rows are drawn: not at all, until those on screen have been shown. */
+function useDrawDistance(): number {
+  const [distance, setDistance] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(() => setDistance(DRAW_DISTANCE), DRAW_AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return distance;
+}
+
 /** A virtualised list in the page's column and gutter, which ends clear of the tab bar. */
 export function List<Item>({
   renderItem,
@@ -30,8 +45,9 @@ export function List<Item>({
   ...rest
 }: ListProps<Item>): ReactElement {
   const paddingBottom = useBottomClearance() + spacing.lg;
+  const drawDistance = useDrawDistance();
   const renderCell = useCallback<ListRenderItem<Item>>(
-    (info) => <View style={[styles.cell, { paddingBottom: gap }]}>{renderItem(info)}</View>,
+    (info) => <Box style={[styles.cell, { paddingBottom: gap }]}>{renderItem(info)}</Box>,
     [renderItem, gap],
   );
   // FlashList holds the first visible key still as rows come and go. With the first row's key fixed, a reader at
@@ -43,8 +59,7 @@ export function List<Item>({
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
-      // The phones' default. The web's is twice this, which slows the opening of every list.
-      drawDistance={250}
+      drawDistance={drawDistance}
       overrideProps={FIRST_DRAW}
       keyExtractor={keyOf}
       renderItem={renderCell}

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { RowSurface, type RowSurfaceProps } from './RowSurface';
 import { Text } from './Text';
 import { textRoom } from './textRoom';
@@ -26,18 +27,18 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   return (
     <RowSurface {...surface}>
-      <View style={styles.line}>
+      <Box style={styles.line}>
         {icon ? <Icon name={icon} tone="accentText" /> : leading}
-        <View style={[styles.texts, textRoom(trailing ? 100 : 0)]}>
+        <Box style={[styles.texts, textRoom(trailing ? 100 : 0)]}>
           <Text variant="label">{title}</Text>
           {!!detail && (
             <Text variant="caption" tone="secondary">
               {detail}
             </Text>
           )}
-        </View>
+        </Box>
         {trailing ?? (surface.onPress && <Icon name="chevron-forward" size={16} tone="muted" />)}
-      </View>
+      </Box>
       {children}
     </RowSurface>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, useSchoolColour, useTheme } from '../theme';
+import { Box } from './primitives';
 
 interface MeterProps {
   /** From 0 to 1. */
@@ -14,9 +15,9 @@ export function Meter({ share, colour, height = 6 }: MeterProps): ReactElement {
   const { colors } = useTheme();
   const fill = { backgroundColor: useSchoolColour(colour ?? colors.accent) };
   return (
-    <View style={[styles.track, { height, backgroundColor: colors.sunken }]}>
-      {share > 0 && <View style={[styles.fill, fill, { width: `${share * 100}%` }]} />}
-    </View>
+    <Box style={[styles.track, { height, backgroundColor: colors.sunken }]}>
+      {share > 0 && <Box style={[styles.fill, fill, { width: `${share * 100}%` }]} />}
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { i18n } from '../i18n';
 import { fixedColors, radius } from '../theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 export interface PlaceDiscProps {
@@ -14,13 +15,13 @@ export interface PlaceDiscProps {
 export function PlaceDisc({ place, tied = false, medal = false }: PlaceDiscProps): ReactElement {
   const metal = medal && place ? fixedColors.medals[place - 1] : undefined;
   return (
-    <View style={styles.column}>
-      <View style={[styles.disc, metal && { backgroundColor: metal }]}>
+    <Box style={styles.column}>
+      <Box style={[styles.disc, metal && { backgroundColor: metal }]}>
         <Text weight={700} tone="secondary" tabular style={metal && styles.onMetal}>
           {place && tied ? i18n.t('common.tiedPlace', { place }) : (place ?? '–')}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

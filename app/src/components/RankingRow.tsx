@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { spacing } from '../theme';
 import { Icon } from './Icon';
 import { PlaceDisc, type PlaceDiscProps } from './PlaceDisc';
+import { Box } from './primitives';
 import { RowSurface, type RowSurfaceProps } from './RowSurface';
 import { SchoolMark } from './SchoolMark';
 import { Text } from './Text';
@@ -34,11 +35,11 @@ export function RankingLine({
 }: RankingLineProps): ReactElement {
   const stacked = PixelRatio.getFontScale() > STACK_ABOVE_SCALE;
   return (
-    <View style={styles.line}>
+    <Box style={styles.line}>
       <PlaceDisc {...disc} />
       {!!colour && <SchoolMark colour={colour} shape="bar" />}
-      <View style={stacked ? styles.stacked : styles.sideBySide}>
-        <View style={[styles.names, !stacked && styles.fill]}>
+      <Box style={stacked ? styles.stacked : styles.sideBySide}>
+        <Box style={[styles.names, !stacked && styles.fill]}>
           <Text variant="label">
             {title}
             {followed && (
@@ -53,17 +54,17 @@ export function RankingLine({
               {detail}
             </Text>
           )}
-        </View>
-        <View style={!stacked && styles.figures}>
+        </Box>
+        <Box style={!stacked && styles.figures}>
           {!!figure && <Text variant="figure">{figure}</Text>}
           {!!figureDetail && (
             <Text variant="caption" tone="muted" tabular>
               {figureDetail}
             </Text>
           )}
-        </View>
-      </View>
-    </View>
+        </Box>
+      </Box>
+    </Box>
   );
 }
 
@@ -87,7 +88,7 @@ export function RankingRow({
   return (
     <RowSurface {...{ label, onPress, testID, style }} highlighted={highlighted || line.followed}>
       <RankingLine {...line} />
-      {!!children && <View style={[styles.beneath, !!line.colour && styles.pastBar]}>{children}</View>}
+      {!!children && <Box style={[styles.beneath, !!line.colour && styles.pastBar]}>{children}</Box>}
       {footer}
     </RowSurface>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, spacing, useTheme } from '../theme';
+import { perTheme, radius, spacing } from '../theme';
 import { Touchable } from './Touchable';
 
 export interface RowSurfaceProps {
@@ -16,19 +16,20 @@ export interface RowSurfaceProps {
 
 /** The ground that every row of a list stands on. */
 export function RowSurface({ label, onPress, highlighted, style, ...rest }: RowSurfaceProps): ReactElement {
-  const { colors } = useTheme();
-  const look = [
-    styles.row,
-    highlighted
-      ? { backgroundColor: colors.highlight, borderColor: colors.accent }
-      : { backgroundColor: colors.surface, borderColor: colors.border },
-    style,
-  ];
+  const grounds = useGrounds();
+  const look = [styles.row, highlighted ? grounds.highlighted : grounds.plain, style];
   if (onPress) return <Touchable aria-label={label} onPress={onPress} style={look} {...rest} />;
   return (
     <View accessible={!!label} role={label ? 'group' : undefined} aria-label={label} style={look} {...rest} />
   );
 }
+
+const useGrounds = perTheme((colors) =>
+  StyleSheet.create({
+    plain: { backgroundColor: colors.surface, borderColor: colors.border },
+    highlighted: { backgroundColor: colors.highlight, borderColor: colors.accent },
+  }),
+);
 
 const styles = StyleSheet.create({
   row: {

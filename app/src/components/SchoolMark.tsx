@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, useSchoolColour } from '../theme';
+import { Box } from './primitives';
 
 interface SchoolMarkProps {
   colour: string;
@@ -9,7 +10,7 @@ interface SchoolMarkProps {
 }
 
 export function SchoolMark({ colour, shape = 'disc' }: SchoolMarkProps): ReactElement {
-  return <View style={[styles[shape], { backgroundColor: useSchoolColour(colour) }]} />;
+  return <Box style={[styles[shape], { backgroundColor: useSchoolColour(colour) }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { watchBackButton } from '../services/device/backButton';
 import { useKeyboardHeight } from '../services/device/keyboard';
+import { setPageTitle } from '../services/device/pageTitle';
 import { column, spacing, useTheme } from '../theme';
+import { dotted } from '../utils/wording';
 import { ConnectionBanner } from './ConnectionBanner';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -36,7 +38,12 @@ export function Screen(props: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
-  useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+  const pageTitle = dotted(...new Set([title, t('common.appName')]));
+  // Not through the navigator's options, where each change redraws the whole stack.
+  useEffect(() => {
+    if (navigation?.isFocused()) setPageTitle(pageTitle);
+    return navigation?.addListener('focus', () => setPageTitle(pageTitle));
+  }, [navigation, pageTitle]);
   useEffect(() => {
     if (!onBack) return undefined;
     return watchBackButton(() => {

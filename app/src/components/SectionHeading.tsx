@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { textRoom } from './textRoom';
 
@@ -13,7 +14,7 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, detail, action }: SectionHeadingProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <Text role="heading" aria-level={2} variant="heading" style={textRoom(110)}>
         {title}
       </Text>
@@ -23,7 +24,7 @@ export function SectionHeading({ title, detail, action }: SectionHeadingProps): 
         </Text>
       )}
       {action}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 export interface Stat {
@@ -21,9 +22,9 @@ interface StatCellsProps {
 /** Small labelled figures side by side, which run onto further lines when there is no room. */
 export function StatCells({ stats, cellWidth = 56, spread = false }: StatCellsProps): ReactElement {
   return (
-    <View style={styles.cells}>
+    <Box style={styles.cells}>
       {stats.map(({ label, value, detail, notable }, index) => (
-        <View key={index} style={{ minWidth: cellWidth, flexGrow: spread ? 1 : 0 }}>
+        <Box key={index} style={{ minWidth: cellWidth, flexGrow: spread ? 1 : 0 }}>
           <Text variant="caption" tone="muted">
             {label}
           </Text>
@@ -35,9 +36,9 @@ export function StatCells({ stats, cellWidth = 56, spread = false }: StatCellsPr
               {detail}
             </Text>
           )}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

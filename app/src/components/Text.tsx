@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { fontOf, textVariants, useTheme, type FontWeight, type TextVariant } from '../theme';
+import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { fontOf, perTheme, textVariants, type FontWeight, type TextVariant } from '../theme';
+import { BareText } from './primitives';
 
-export type Tone = 'text' | 'secondary' | 'muted' | 'accentText' | 'onAccent' | 'error';
+const TONES = ['text', 'secondary', 'muted', 'accentText', 'onAccent', 'error'] as const;
+export type Tone = (typeof TONES)[number];
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -20,15 +22,30 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
-  const { weight: usualWeight, ...size } = textVariants[variant];
+  const inks = useInks();
   return (
-    <NativeText
+    <BareText
       maxFontSizeMultiplier={2}
-      style={[size, fontOf(weight ?? usualWeight), { color: colors[tone] }, tabular && styles.tabular, style]}
+      style={[
+        sizes[variant],
+        fonts[weight ?? textVariants[variant].weight],
+        inks[tone],
+        tabular && styles.tabular,
+        style,
+      ]}
       {...rest}
     />
   );
 }
+
+const sizes = StyleSheet.create(
+  Object.fromEntries(Object.entries(textVariants).map(([variant, { weight, ...size }]) => [variant, size])),
+);
+
+const fonts = StyleSheet.create({ 400: fontOf(400), 500: fontOf(500), 600: fontOf(600), 700: fontOf(700) });
+
+const useInks = perTheme((colors) =>
+  StyleSheet.create(Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }]))),
+);
 
 const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

@@ -30,3 +30,4 @@ export { TextField, type TextFieldProps } from './TextField';
 export { atTextSize, textRoom } from './textRoom';
 export { Touchable, type TouchableProps } from './Touchable';
 export { useBottomClearance } from './useBottomClearance';
+export { Box } from './primitives';

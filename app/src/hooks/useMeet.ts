@@ -29,8 +29,9 @@ function useFeedWhileOnScreen(meetId: string | undefined): () => boolean {
     if (isOnScreen()) hold();
     const stops = [
       navigation?.addListener('focus', () => {
+        // Only a screen that was covered has something to catch up on.
+        if (!release) redraw();
         hold();
-        redraw();
       }),
       navigation?.addListener('blur', letGo),
       letGo,

@@ -1,6 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTheme } from '../theme';
 import { linking } from './linking';
 import { isTab, routeNames } from './routes';
@@ -11,7 +10,6 @@ import { Tabs } from './Tabs';
 const aboveTabs = routeNames.filter((name) => !isTab(name));
 
 export function AppNavigation(): ReactElement {
-  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const theme = useMemo(() => {
     const {
@@ -29,11 +27,8 @@ export function AppNavigation(): ReactElement {
     };
   }, [colors, isDark]);
 
-  const pageTitle = (options?: { title?: string }): string =>
-    [...new Set([options?.title, t('common.appName')])].filter(Boolean).join(' · ');
-
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: pageTitle }}>
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <Stack base={{ name: 'Tabs', component: Tabs }} names={aboveTabs} />
     </NavigationContainer>
   );

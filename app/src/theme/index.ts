@@ -1,6 +1,7 @@
 export { fontOf, useFontsReady } from './fonts';
 export * from './metrics';
 export * from './palette';
+export * from './perTheme';
 export * from './typography';
 export * from './useTheme';
 export * from './useReducedMotion';

@@ -1,8 +1,8 @@
 import { awardsMedals, type EventResults, type MeetEvent, type Roster } from '@tfr/rules';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Badge, EventStatusBadge, RankingLine, RowSurface, Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Badge, Box, EventStatusBadge, RankingLine, RowSurface, Text } from '../../components';
 import { spacing, useTheme } from '../../theme';
 import { formatVenueDayAndTime } from '../../utils/dates';
 import { eventTitle, sentence } from '../../utils/wording';
@@ -39,8 +39,8 @@ export const EventCard = memo(function EventCard(props: EventCardProps): ReactEl
       )}
       onPress={() => onPress(event)}
     >
-      <View style={styles.top}>
-        <View style={styles.titles}>
+      <Box style={styles.top}>
+        <Box style={styles.titles}>
           <Text variant="label" weight={700}>
             {title}
           </Text>
@@ -49,14 +49,14 @@ export const EventCard = memo(function EventCard(props: EventCardProps): ReactEl
               {time}
             </Text>
           )}
-        </View>
+        </Box>
         {record && <Badge tint="record" icon="flash" label={record} />}
         <EventStatusBadge status={event.status} />
-      </View>
+      </Box>
       {leader && (
-        <View style={[styles.leader, { borderColor: colors.border }]}>
+        <Box style={[styles.leader, { borderColor: colors.border }]}>
           <RankingLine {...leader} medal={awardsMedals(event)} />
-        </View>
+        </Box>
       )}
     </RowSurface>
   );

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
+  Box,
   EmptyState,
   List,
   PlaceDisc,
@@ -67,25 +68,25 @@ function MedalLine({ view, row }: { view: MeetView; row: MedalRow }): ReactEleme
       highlighted={followed}
       onPress={() => navigation.navigate('School', { meetId: view.meet.id, schoolId: row.schoolId })}
     >
-      <View style={styles.counts}>
-        <View style={textRoom(150)}>
+      <Box style={styles.counts}>
+        <Box style={textRoom(150)}>
           <RankingLine
             place={row.rank}
             colour={school?.colour}
             title={school?.name ?? ''}
             followed={followed}
           />
-        </View>
-        <View style={styles.counts}>
+        </Box>
+        <Box style={styles.counts}>
           {METALS.map((metal) => (
-            <View key={metal} style={styles.count}>
+            <Box key={metal} style={styles.count}>
               <Text variant="figure" maxFontSizeMultiplier={1.5} tone={row[metal] ? 'text' : 'muted'}>
                 {row[metal]}
               </Text>
-            </View>
+            </Box>
           ))}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </RowSurface>
   );
 }

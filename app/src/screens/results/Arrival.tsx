@@ -20,8 +20,15 @@ interface ArrivalProps {
   children: ReactNode;
 }
 
-/** Slides a new row in. Lists reuse their cells, so it goes by the row's id and not by mounting. */
-export function Arrival({ id, settled, children }: ArrivalProps): ReactElement {
+/** Slides a new row in. A cell pays for the animation only from the first time that it holds such a row. */
+export function Arrival(props: ArrivalProps): ReactNode {
+  const [slides, setSlides] = useState(false);
+  if (!slides && !props.settled.has(props.id)) setSlides(true);
+  return slides ? <Slide {...props} /> : props.children;
+}
+
+/** Lists reuse their cells, so this goes by the row's id and not by mounting. */
+function Slide({ id, settled, children }: ArrivalProps): ReactElement {
   const reducedMotion = useReducedMotion();
   const [{ progress, style }] = useState(() => {
     const opacity = new Animated.Value(1);

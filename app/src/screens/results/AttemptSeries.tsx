@@ -1,35 +1,32 @@
 import { formatWind, type Attempt } from '@tfr/rules';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components';
-import { spacing, useTheme } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { Box, Text } from '../../components';
+import { spacing, useTintStyles } from '../../theme';
 
 /** Each jump or throw in order, or each bar height with its tries. The one that counts stands out. */
 export function AttemptSeries({ attempts, best }: { attempts: Attempt[]; best: string }): ReactElement {
-  const { neutral, success } = useTheme().colors.tints;
+  const { neutral, success } = useTintStyles();
   const bestIndex = attempts.findIndex(({ mark }) => mark === best);
   return (
-    <View style={styles.series}>
+    <Box style={styles.series}>
       {attempts.map(({ mark, wind, tries }, index) => {
-        const { text: color, fill } = index === bestIndex ? success : neutral;
+        const { ink, fill } = index === bestIndex ? success : neutral;
         const beneath = tries ?? (wind !== undefined && formatWind(wind));
         return (
-          <View
-            key={index}
-            style={[styles.attempt, tries ? styles.bar : styles.round, { backgroundColor: fill }]}
-          >
-            <Text variant="caption" weight={index === bestIndex ? 700 : 500} style={{ color }}>
+          <Box key={index} style={[styles.attempt, tries ? styles.bar : styles.round, fill]}>
+            <Text variant="caption" weight={index === bestIndex ? 700 : 500} style={ink}>
               {mark}
             </Text>
             {!!beneath && (
-              <Text variant="caption" style={{ color }}>
+              <Text variant="caption" style={ink}>
                 {beneath}
               </Text>
             )}
-          </View>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

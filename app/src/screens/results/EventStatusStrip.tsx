@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, type IconName } from '../../components';
+import { Box, Icon, Text, type IconName } from '../../components';
 import { column, spacing, useTheme, type TintName } from '../../theme';
 import { formatVenueDayAndTime } from '../../utils/dates';
 
@@ -30,7 +30,7 @@ export function EventStatusStrip({ event, timeZone }: { event: MeetEvent; timeZo
   const { text: color, fill } = useTheme().colors.tints[tint];
   return (
     <View role="status" aria-live="polite" style={{ backgroundColor: fill }}>
-      <View style={styles.strip}>
+      <Box style={styles.strip}>
         <Icon name={icon} size={16} color={color} />
         <Text variant="label" weight={700} maxFontSizeMultiplier={1.5} style={{ color }}>
           {t(`common.eventStatus.${event.status}`)}
@@ -43,7 +43,7 @@ export function EventStatusStrip({ event, timeZone }: { event: MeetEvent; timeZo
         >
           {explanation(event, timeZone, t)}
         </Text>
-      </View>
+      </Box>
     </View>
   );
 }

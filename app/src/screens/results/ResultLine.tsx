@@ -1,9 +1,9 @@
 import { findById, formatWind, markLabel, type RecordBreak, type ResultRow, type Roster } from '@tfr/rules';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Badge, RankingRow, Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Badge, Box, RankingRow, Text } from '../../components';
 import { useIsFollowed } from '../../hooks/useFollows';
+import { i18n } from '../../i18n';
 import { spacing } from '../../theme';
 import { dotted, pointsText, sentence } from '../../utils/wording';
 import { AttemptSeries } from './AttemptSeries';
@@ -31,7 +31,8 @@ export interface ResultLineProps {
 
 export const ResultLine = memo(function ResultLine(props: ResultLineProps): ReactElement {
   const { row, roster, breaks, medal, isPart, position, figureDetail, children, spoken, onPress } = props;
-  const { t } = useTranslation();
+  // Not useTranslation, which copies the whole of i18next for each component that calls it.
+  const { t } = i18n;
   const { name, school, grade, colour, runners } = competitorWording(row, roster);
   const followed = useIsFollowed(findById(roster.schools, row.schoolId));
   const wind = row.wind !== undefined && formatWind(row.wind);
@@ -95,12 +96,12 @@ export const ResultLine = memo(function ResultLine(props: ResultLineProps): Reac
         <>
           {children}
           {hasBadges && (
-            <View style={styles.badges}>
+            <Box style={styles.badges}>
               {records.map((record, index) => (
                 <Badge key={index} tint="record" icon="flash" label={record} />
               ))}
               {exhibition && <Badge label={exhibition} />}
-            </View>
+            </Box>
           )}
           {remarks.map((remark, index) => (
             <Text key={index} variant="caption" tone="muted">

@@ -3,7 +3,7 @@ import { finalOf, schoolEntrants, startListOf } from '@tfr/rules/schedule';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { EventStatusBadge, Icon, RankingLine, Text, Touchable } from '../../components';
+import { Box, EventStatusBadge, Icon, RankingLine, Text, Touchable } from '../../components';
 import { radius, spacing, useTheme } from '../../theme';
 import { dotted, eventTitle, sentence } from '../../utils/wording';
 import { eventLeader } from '../meet/eventLeader';
@@ -69,25 +69,25 @@ export const EventSlot = memo(function EventSlot(props: EventSlotProps): ReactEl
   const rule = { borderTopWidth: 1, borderColor: colors.border };
 
   return (
-    <View style={type === 'part' && [styles.part, { borderColor: colors.accent }]}>
+    <Box style={type === 'part' && [styles.part, { borderColor: colors.accent }]}>
       <View style={[styles.card, { backgroundColor: colors.surface, borderColor }]}>
         <Touchable aria-label={label} onPress={() => onOpen(event)} style={styles.body}>
-          <View style={[styles.top, !stacked && styles.sideBySide, isWaiting && styles.besideButton]}>
+          <Box style={[styles.top, !stacked && styles.sideBySide, isWaiting && styles.besideButton]}>
             {time ? (
               <SlotTime time={time} stacked={stacked} />
             ) : (
               <Icon name="layers-outline" tone="accentText" />
             )}
-            <View style={[styles.texts, !stacked && styles.fill]}>
+            <Box style={[styles.texts, !stacked && styles.fill]}>
               <Text variant="label" weight={type === 'part' ? 600 : 700}>
                 {type === 'part' ? partName(event) : title}
               </Text>
-              <View style={styles.facts}>
+              <Box style={styles.facts}>
                 <EventStatusBadge status={event.status} />
                 <Text variant="caption" tone="secondary" style={styles.shrink}>
                   {facts}
                 </Text>
-              </View>
+              </Box>
               {!!(oldTime || expected) && (
                 <Text variant="caption" weight={600} style={{ color: colors.tints.warning.text }}>
                   {oldTime && `${t('schedule.movedFrom')} `}
@@ -100,12 +100,12 @@ export const EventSlot = memo(function EventSlot(props: EventSlotProps): ReactEl
                   {expected}
                 </Text>
               )}
-            </View>
-          </View>
+            </Box>
+          </Box>
           {winner && (
-            <View style={[styles.section, rule]}>
+            <Box style={[styles.section, rule]}>
               <RankingLine {...winner} medal={awardsMedals(event)} />
-            </View>
+            </Box>
           )}
           {entrants.length > 0 && <EntrantLines entrants={entrants} style={[styles.section, rule]} />}
         </Touchable>
@@ -132,7 +132,7 @@ export const EventSlot = memo(function EventSlot(props: EventSlotProps): ReactEl
           </Touchable>
         )}
       </View>
-    </View>
+    </Box>
   );
 });
 
