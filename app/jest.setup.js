@@ -29,3 +29,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(50),
   };
 });
+
+// Tests import lazy screens directly, not through the module that brings their texts.
+require('./src/i18n/lazyTexts');

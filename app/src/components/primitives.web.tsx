@@ -46,5 +46,5 @@ const resets = StyleSheet.create({
     textAlign: 'start',
     whiteSpace: 'pre-wrap',
     wordWrap: 'break-word',
-  },
+  } as object,
 });

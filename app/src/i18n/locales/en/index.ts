@@ -1,7 +1,6 @@
 // One line for each area. A key is the area and a path within it: t('common.back').
 export { common } from './common';
 export { connection } from './connection';
-export { share } from './share';
 export { form } from './form';
 export { meet } from './meet';
 export { results } from './results';
@@ -10,12 +9,7 @@ export { settings } from './settings';
 export { multi } from './multi';
 export { race } from './race';
 export { schoolFilter } from './schoolFilter';
-export { entry } from './entry';
-export { myMeets } from './myMeets';
-export { setup } from './setup';
-export { files } from './files';
 export { reports } from './reports';
 export { schools } from './schools';
 export { schedule } from './schedule';
-export { mvp } from './mvp';
 export { finding } from './finding';
