@@ -87,3 +87,11 @@ test("a school's page gives its score in the race, and no place points", async (
   await expect(page.getByRole('heading', { name: 'Scorers' })).toBeVisible();
   await expectAccessible(page);
 });
+
+test('Team Scores opens on the race that has been run', async ({ page, api }) => {
+  const plan = generateCrossCountry({ runners: 14, genders: ['women', 'men'] });
+  await setUpMeet(api, plan);
+  await saveArrivals(api, plan.contests[0], plan.contests[0].arrivals);
+  await page.goto(`/meets/${plan.meet.id}?tab=scores`);
+  await expect(page.getByRole('radio', { name: 'Women' })).toBeChecked();
+});
