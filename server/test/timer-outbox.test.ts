@@ -430,10 +430,10 @@ describe('a chute', () => {
   });
 
   it('gives a DNF no place, so that it moves nobody', async () => {
-    const before = await meet.stored();
-    recordFinish(phone.desk, meet.athletes[7], 'DNF', 1);
+    finish(0, '18:00');
+    finish(1, 'DNF', 1);
     await settle(phone);
-    expect(await meet.stored()).toEqual([...before, '- Hope DNF']);
+    expect(await meet.stored()).toEqual(['1 Ada 18:00', '- Bea DNF']);
   });
 
   it('undoes an insertion', async () => {
