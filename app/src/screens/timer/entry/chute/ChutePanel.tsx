@@ -47,7 +47,7 @@ function ChuteFields({ sheet }: { sheet: EntrySheet }): ReactElement {
 
   const next = nextPlace(sheet);
   const place = readWholeNumber(fields.place) ?? next;
-  const isInsert = sheet.lines.some(({ result }) => result?.place === place);
+  const isInsert = place < next && sheet.lines.some(({ result }) => result?.place === place);
   const finishLabel = t(isInsert ? 'entry.chute.insert' : 'entry.chute.record', { place: ordinal(place, t) });
   // Suggestions for every digit of a bib would make the screen jump all through the race.
   const needsChoice = !runner && (snag?.kind === 'runner' || /\p{L}/u.test(fields.bib));

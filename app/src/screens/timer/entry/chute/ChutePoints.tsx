@@ -1,5 +1,5 @@
 import { METRES_PER_MILE } from '@tfr/rules';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, Chip, ChipRow, Segmented, Sheet } from '../../../../components';
@@ -20,7 +20,12 @@ interface ChutePointsProps {
 }
 
 /** Where on the course the timer is recording. */
-export function ChutePoints({ sheet, mile, bibsOnly, onChange }: ChutePointsProps): ReactElement {
+export const ChutePoints = memo(function ChutePoints({
+  sheet,
+  mile,
+  bibsOnly,
+  onChange,
+}: ChutePointsProps): ReactElement {
   const { t } = useTranslation();
   const [isAdding, setAdding] = useState(false);
   const points = splitPoints(sheet, mile ? [Number(mile)] : []);
@@ -61,7 +66,7 @@ export function ChutePoints({ sheet, mile, bibsOnly, onChange }: ChutePointsProp
       )}
     </>
   );
-}
+});
 
 interface NewPointSheetProps {
   courseMiles: number;

@@ -1,11 +1,12 @@
 import type { Athlete } from '@tfr/rules';
 import { readKeyedMark, readKeyedSplit, type KeyedMark } from '@tfr/rules/entry';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { haptics } from '../../../../services/device/haptics';
 import { finishedAlready, recordFinish, recordSplit } from '../desk/chute';
 import { useDesk, useDraft } from '../desk/context';
 import { FINDER } from '../desk/cursor';
+import type { Desk } from '../desk/desk';
 import { CHUTE_SLOT } from '../desk/slots';
 import { lookUp } from '../finder/lookUp';
 import { readWholeNumber } from '../wholeNumber';
@@ -15,6 +16,9 @@ export const CHUTE_TIME = 'chute-time';
 /** `mile` is empty at the finish, and `athleteId` is set where a tap settled who the bib means. */
 const EMPTY = { bib: '', athleteId: '', time: '', place: '', mile: '', bibsOnly: '' };
 type Fields = typeof EMPTY;
+
+// Handlers read the draft afresh: a bib scanner types faster than React draws.
+const latestOn = (desk: Desk): Fields => ({ ...EMPTY, ...desk.draft(CHUTE_SLOT)?.fields });
 
 type Snag = { kind: 'runner' } | { kind: 'time'; reading: KeyedMark } | { kind: 'problem'; message: string };
 
@@ -34,14 +38,14 @@ export function useChute(): Chute {
   const { t } = useTranslation();
   const { desk, cursor } = useDesk();
   const [snag, setSnag] = useState<Snag>();
-  // Handlers read the draft afresh: a bib scanner types faster than React draws.
-  const latest = (): Fields => ({ ...EMPTY, ...desk.draft(CHUTE_SLOT)?.fields });
-
-  function set(fields: Partial<Fields>): void {
-    setSnag(undefined);
-    const next = { ...latest(), ...fields };
-    desk.keep(CHUTE_SLOT, { fields: next, line: next.bib || next.time ? CHUTE_SLOT : undefined });
-  }
+  const set = useCallback(
+    (fields: Partial<Fields>): void => {
+      setSnag(undefined);
+      const next = { ...latestOn(desk), ...fields };
+      desk.keep(CHUTE_SLOT, { fields: next, line: next.bib || next.time ? CHUTE_SLOT : undefined });
+    },
+    [desk],
+  );
 
   function stopAt(field: string, reason: Snag): undefined {
     haptics.error();
@@ -66,7 +70,7 @@ export function useChute(): Chute {
   }
 
   function record(answer?: string): void {
-    const fields = latest();
+    const fields = latestOn(desk);
     const runner = checkedRunner(fields);
     if (!runner) return;
     const reading = readTime(fields);
@@ -90,7 +94,7 @@ export function useChute(): Chute {
   }
 
   function submitBib(): void {
-    const fields = latest();
+    const fields = latestOn(desk);
     if (fields.bibsOnly && !fields.mile) record();
     else if (checkedRunner(fields)) cursor.focus(CHUTE_TIME);
   }

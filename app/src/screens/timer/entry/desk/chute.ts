@@ -1,5 +1,5 @@
 // Cross country: finishers in the order of the chute, and splits called from the course.
-import { athleteName, markOf, type Athlete, type EnteredRow, type TypedSplit } from '@tfr/rules';
+import { athleteName, markOf, oncePer, type Athlete, type EnteredRow, type TypedSplit } from '@tfr/rules';
 import { shiftedPlaces } from '@tfr/rules/entry';
 import { checkRow } from '@tfr/rules/scoring';
 import { t } from 'i18next';
@@ -7,12 +7,10 @@ import { dotted, ordinal } from '../../../../utils/wording';
 import { NO_TIME, type Desk } from './desk';
 import { blankRow, type EntrySheet } from './entrySheet';
 
-export const nextPlace = ({ lines }: EntrySheet): number =>
-  Math.max(
-    0,
-    ...lines.map(({ result }) => result?.place ?? 0),
-    lines.filter(({ result }) => result?.place).length,
-  ) + 1;
+export const nextPlace = oncePer(({ lines }: EntrySheet): number => {
+  const places = lines.flatMap(({ result }) => result?.place ?? []);
+  return Math.max(places.length, ...places) + 1;
+});
 
 const rowOf = ({ lineByKey }: EntrySheet, athlete: Athlete): EnteredRow =>
   lineByKey.get(athlete.id)?.row ?? blankRow({ athleteId: athlete.id });
