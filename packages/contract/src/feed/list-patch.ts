@@ -2,6 +2,23 @@ import { sameFields } from '@tfr/rules';
 import { dequal } from 'dequal/lite';
 import type { ItemChange, ListPatch } from './messages';
 
+/** What is left of two lists without the very same items at their start and end. A save touches few. */
+export function differingSpan<T>(
+  before: readonly T[],
+  after: readonly T[],
+): { start: number; before: T[]; after: T[] } {
+  const shorter = Math.min(before.length, after.length);
+  let [start, fromEnd] = [0, 0];
+  while (start < shorter && before[start] === after[start]) start++;
+  while (
+    start + fromEnd < shorter &&
+    before[before.length - 1 - fromEnd] === after[after.length - 1 - fromEnd]
+  )
+    fromEnd++;
+  const middleOf = (items: readonly T[]): T[] => items.slice(start, items.length - fromEnd);
+  return { start, before: middleOf(before), after: middleOf(after) };
+}
+
 /** Undefined when nothing differs. */
 export function diffList<T extends object>(
   before: readonly T[],
@@ -9,11 +26,13 @@ export function diffList<T extends object>(
   keyOf: (item: T) => string,
 ): ListPatch<T> | undefined {
   if (before === after) return undefined;
-  const unmatched = new Map(after.map((item) => [keyOf(item), item]));
+  const span = differingSpan(before, after);
+  const unmatched = new Map(span.after.map((item) => [keyOf(item), item]));
   const set: ItemChange<T>[] = [];
   const drop: number[] = [];
 
-  before.forEach((old, index) => {
+  span.before.forEach((old, offset) => {
+    const index = span.start + offset;
     const key = keyOf(old);
     const now = unmatched.get(key);
     unmatched.delete(key);

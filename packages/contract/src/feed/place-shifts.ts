@@ -1,9 +1,15 @@
 // One finisher can move a thousand places in each column. A shift says so in a few bytes.
 import { atPlace, findById, type ResultRow, type Split } from '@tfr/rules';
-import { unlessEmpty } from './list-patch';
+import { differingSpan, unlessEmpty } from './list-patch';
 import type { Shift } from './messages';
 
 export function findShifts(before: ResultRow[], after: ResultRow[]): Record<string, Shift> | undefined {
+  const span = differingSpan(before, after);
+  // Usually nobody has moved. If some have, the rows that stayed show where each shift ends.
+  return shiftsBetween(span.before, span.after) && shiftsBetween(before, after);
+}
+
+function shiftsBetween(before: ResultRow[], after: ResultRow[]): Record<string, Shift> | undefined {
   // For each column, how far the holder of each old place has moved.
   const moves = new Map<string | number, number[]>();
   const note = (column: string | number, old: number | null, now: number | null | undefined): void => {

@@ -30,4 +30,6 @@ export function checkPlaces(event: MeetEvent, rows: EnteredRow[]): RowProblem[] 
 
 /** The rows of each athlete or relay letter that has more than one. */
 export const repeatedCompetitors = <T extends TypedRow>(rows: T[]): T[][] =>
-  [...groupBy(rows, competitorKey).values()].filter((group) => group.length > 1);
+  new Set(rows.map(competitorKey)).size === rows.length
+    ? []
+    : [...groupBy(rows, competitorKey).values()].filter((group) => group.length > 1);

@@ -28,12 +28,13 @@ export const xcTeamOrder = (a: XcTeam, b: XcTeam): number =>
 /** Placed rows, then unplaced marks, then runners still on the course, then those with no result. */
 export const resultOrder = (a: ResultRow, b: ResultRow): number =>
   nullsLast(a.place, b.place) ||
-  RESULT_STATUSES.indexOf(a.status) - RESULT_STATUSES.indexOf(b.status) ||
+  (a.status === b.status ? 0 : RESULT_STATUSES.indexOf(a.status) - RESULT_STATUSES.indexOf(b.status)) ||
   (a.status === 'pending' ? courseOrder(a, b) : 0) ||
   a.seq - b.seq ||
   byId(a, b);
 
 function courseOrder(a: ResultRow, b: ResultRow): number {
-  const [lastOfA, lastOfB] = [a.splits?.at(-1), b.splits?.at(-1)];
+  const lastOfA = a.splits?.[a.splits.length - 1];
+  const lastOfB = b.splits?.[b.splits.length - 1];
   return (lastOfB?.mile ?? 0) - (lastOfA?.mile ?? 0) || nullsLast(lastOfA?.elapsedSec, lastOfB?.elapsedSec);
 }
