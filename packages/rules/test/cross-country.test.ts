@@ -120,3 +120,18 @@ test('pace is taken over each stretch, across a missed split', () => {
   const [row] = resultsOf({ kind: 'xc', rows: [['S/A', '18:10', { splits }]] }).rows;
   expect(legPaces(row, 3.5).map((leg) => leg.secondsPerMile)).toEqual([300, 320, 300]);
 });
+
+test('runners in a dead heat take the mean of their team places', () => {
+  const race = raceOf('ABABABABAB');
+  for (const row of race.rows.slice(0, 2)) row.push({ place: 1, tied: true });
+  expect(resultsOf(race).teams.map((team) => team.score)).toEqual([25.5, 29.5]);
+});
+
+test('equal split times take consecutive places in order of entry', () => {
+  const rows = ['5:01', '5:00', '5:01', '5:02'].map((elapsedText, at) => [
+    `S/${at}`,
+    `16:0${at}`,
+    { splits: [{ mile: 1, elapsedText }] },
+  ]);
+  expect(resultsOf({ kind: 'xc', rows }).rows.map((row) => row.splits[0].placeAtSplit)).toEqual([2, 1, 3, 4]);
+});

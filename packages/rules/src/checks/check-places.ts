@@ -8,6 +8,9 @@ import type { RowProblem } from './problem';
 
 /** Typed places that cannot all hold. `rows` is the whole event as it would be stored. */
 export function checkPlaces(event: MeetEvent, rows: EnteredRow[]): RowProblem[] {
+  const typed = rows.map(({ place }) => place).filter((place) => place !== undefined);
+  if (new Set(typed).size === typed.length) return [];
+
   const placings = typedPlacings(readRows(event, rows).filter(canPlace)).sort((a, b) => a.place - b.place);
   const problems: RowProblem[] = [];
   let tie = { place: 0, last: 0 };

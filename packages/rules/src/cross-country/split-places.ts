@@ -9,8 +9,9 @@ export function placeSplits(rows: ResultRow[]): void {
   const times = new Map<number, number[]>();
   for (const { splits = [] } of running) {
     for (const { mile, elapsedSec } of splits) {
-      if (!times.has(mile)) times.set(mile, []);
-      times.get(mile)?.push(elapsedSec);
+      const atMile = times.get(mile);
+      if (atMile) atMile.push(elapsedSec);
+      else times.set(mile, [elapsedSec]);
     }
   }
 
@@ -31,14 +32,16 @@ export function atPlace(split: Split, placeAtSplit: number | null): Split {
 
 /** Hands out places among `times`: asked again for an equal time, it gives the next. */
 function placerAmong(times: number[]): (time: number) => number {
-  const nextPlace = new Map<number, number>();
-  const hundredths = (time: number): number => Math.round(time * 100);
-  new Int32Array(times.map(hundredths)).sort().forEach((time, ahead) => {
-    if (!nextPlace.has(time)) nextPlace.set(time, ahead + 1);
-  });
+  const sorted = new Float64Array(times).sort();
+  const handedOut = new Uint16Array(sorted.length);
   return (time) => {
-    const place = nextPlace.get(hundredths(time)) ?? 0;
-    nextPlace.set(hundredths(time), place + 1);
-    return place;
+    let [ahead, end] = [0, sorted.length];
+    while (ahead < end) {
+      const middle = (ahead + end) >> 1;
+      if ((sorted[middle] ?? 0) < time) ahead = middle + 1;
+      else end = middle;
+    }
+    handedOut[ahead] = (handedOut[ahead] ?? 0) + 1;
+    return ahead + (handedOut[ahead] ?? 0);
   };
 }

@@ -2,7 +2,7 @@ import { isTeam, type Roster } from '../model/competitor';
 import type { XcTieBreak } from '../model/entered';
 import { xcTeamOrder } from '../model/order';
 import type { ResultRow, XcTeam } from '../model/view';
-import { groupBy, sum } from '../util/collections';
+import { sum } from '../util/collections';
 import { tiers } from '../util/compare';
 import { finishersBySchool, XC_SCORERS, XC_TEAM_SIZE } from './race-figures';
 import { breakTeamTie } from './team-tie-break';
@@ -20,7 +20,8 @@ export function scoreRace(
 ): XcTeam[] {
   const schools = [...finishersBySchool(rows)].filter(([schoolId]) => isTeam(schoolId, roster));
   const complete = schools.filter(([, finishers]) => finishers.length >= XC_SCORERS);
-  const counted = new Set(complete.flatMap(([, finishers]) => finishers.slice(0, XC_TEAM_SIZE)));
+  const counted = new Set<ResultRow>();
+  for (const [, finishers] of complete) for (const row of finishers.slice(0, XC_TEAM_SIZE)) counted.add(row);
   giveTeamPlaces(rows.filter((row) => counted.has(row)));
 
   const squads = complete.map(([schoolId, finishers]) => {
@@ -47,11 +48,12 @@ export function scoreRace(
 
 /** Runners in a dead heat take the mean of the team places that they cover. */
 function giveTeamPlaces(counted: ResultRow[]): void {
-  let ahead = 0;
-  for (const level of groupBy(counted, (row) => row.place).values()) {
-    for (const row of level) row.teamPlace = ahead + (level.length + 1) / 2;
-    ahead += level.length;
-  }
+  let first = 0;
+  counted.forEach((row, last) => {
+    if (row.place === counted[last + 1]?.place) return;
+    for (const level of counted.slice(first, last + 1)) level.teamPlace = (first + last) / 2 + 1;
+    first = last + 1;
+  });
 }
 
 function teamTimes(scorers: ResultRow[], distanceMiles: number | null): TeamTimes {

@@ -50,7 +50,8 @@ function raceTeams(
   roster: Roster,
 ): XcTeam[] {
   if (!isScoring(race)) return [];
-  const finishers = placed.flatMap(({ rows }) => rows);
+  const finishers: ResultRow[] = [];
+  for (const { rows } of placed) finishers.push(...rows);
   return scoreRace(finishers, race.distanceMiles, settings.xcTieBreak, roster);
 }
 

@@ -1,5 +1,4 @@
 import type { MeetEvent } from '../model/entered';
-import { groupBy } from '../util/collections';
 import { canPlace, type Contender } from './contender';
 import { orderByMark, type Tier } from './order-by-mark';
 
@@ -13,7 +12,8 @@ export interface Placing extends Tier {
 export function assignPlaces(event: MeetEvent, contenders: Contender[]): Placing[] {
   const placeable = contenders.filter(canPlace);
   const typed = typedPlacings(placeable);
-  const taken = new Set(typed.flatMap(({ span }) => span));
+  const untyped = placeable.filter(({ row, mark }) => row.place === undefined && mark.exact !== null);
+  const taken = new Set(untyped.length ? typed.flatMap(({ span }) => span) : []);
 
   let last = 0;
   const nextFree = (): number => {
@@ -21,7 +21,6 @@ export function assignPlaces(event: MeetEvent, contenders: Contender[]): Placing
     while (taken.has(last));
     return last;
   };
-  const untyped = placeable.filter(({ row, mark }) => row.place === undefined && mark.exact !== null);
   const derived = orderByMark(event, untyped).map(({ contenders: tier, undecided }): Placing => {
     const span = tier.map(nextFree);
     return { contenders: tier, undecided, span, place: span[0] ?? last };
@@ -31,7 +30,14 @@ export function assignPlaces(event: MeetEvent, contenders: Contender[]): Placing
 }
 
 export function typedPlacings(placeable: Contender[]): Placing[] {
-  return [...groupBy(placeable, ({ row }) => row.place)].flatMap(([place, contenders]) =>
-    place === undefined ? [] : [{ place, contenders, span: contenders.map((_, index) => place + index) }],
-  );
+  const byPlace = new Map<number, Placing>();
+  for (const contender of placeable) {
+    const { place } = contender.row;
+    if (place === undefined) continue;
+    const shared = byPlace.get(place);
+    shared?.contenders.push(contender);
+    shared?.span.push(place + shared.span.length);
+    if (!shared) byPlace.set(place, { place, contenders: [contender], span: [place] });
+  }
+  return [...byPlace.values()];
 }
