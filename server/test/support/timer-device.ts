@@ -1,12 +1,12 @@
 import { createClient } from '@tfr/contract/client';
 import { findById } from '@tfr/rules';
-import '../../../app/src/i18n';
+import '../../../app/src/i18n/lazyTexts';
 import { Desk } from '../../../app/src/screens/timer/entry/desk/desk';
 import { countUnsent } from '../../../app/src/services/outbox/changes';
 import { Outbox } from '../../../app/src/services/outbox/outbox';
 
 /** A phone's storage, which outlives the app. */
-export function deviceStorage() {
+function deviceStorage() {
   const items = new Map<string, string>();
   const storage = {
     items,
