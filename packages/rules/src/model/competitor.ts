@@ -10,7 +10,7 @@ export interface Roster {
 export const competitorKey = ({ athleteId, relay }: Competitor): string =>
   relay ? `${relay.schoolId}/${relay.letter}` : (athleteId ?? '');
 
-export const schoolIdOf = ({ athleteId, relay }: Competitor, roster: Roster): string =>
+export const schoolIdOf = ({ athleteId, relay }: Competitor, roster: Pick<Roster, 'athletes'>): string =>
   relay?.schoolId ?? findById(roster.athletes, athleteId)?.schoolId ?? '';
 
 /** The unattached are listed under a school, but are no team. */

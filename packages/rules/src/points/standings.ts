@@ -1,5 +1,5 @@
 import { isTeam, schoolIdOf } from '../model/competitor';
-import type { Athlete, Gender, MeetEvent } from '../model/entered';
+import type { Athlete, Entry, Gender, MeetEvent } from '../model/entered';
 import { standingOrder } from '../model/order';
 import type { EventResults, MeetView, ResultRow, Standing, Standings } from '../model/view';
 import { groupBy, oncePer } from '../util/collections';
@@ -13,6 +13,10 @@ type Source = Pick<MeetView, 'events' | 'results' | 'entries' | 'schools' | 'ath
 export const scoringRows = oncePer(({ rows }: EventResults): ResultRow[] => rows.filter((row) => row.award));
 
 export const schoolsWithRows = oncePer(({ rows }: EventResults) => new Set(rows.map((row) => row.schoolId)));
+
+const schoolsEntered = oncePer((athletes: Athlete[]) =>
+  oncePer((entries: Entry[]) => new Set(entries.map((entry) => schoolIdOf(entry, { athletes })))),
+);
 
 const schoolsByGender = oncePer((athletes: Athlete[]) => {
   const ids = (gender: Gender): Set<string> =>
@@ -37,7 +41,8 @@ function table(source: Source, gender: Gender, division: string | null, events: 
   const schoolIds = new Set(division === null ? schoolsByGender(source.athletes)[gender] : []);
   const scorers: ResultRow[] = [];
   for (const event of events) {
-    for (const entry of source.entries[event.id] ?? []) schoolIds.add(schoolIdOf(entry, source));
+    for (const schoolId of schoolsEntered(source.athletes)(source.entries[event.id] ?? []))
+      schoolIds.add(schoolId);
     const results = source.results[event.id];
     if (!results) continue;
     for (const schoolId of schoolsWithRows(results)) schoolIds.add(schoolId);

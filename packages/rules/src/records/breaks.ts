@@ -5,8 +5,7 @@ import { competitorName } from '../model/competitor';
 import type { RecordStandard } from '../model/entered';
 import type { EventResults, MeetView, RecordBreak, ResultRow, StandingRecord } from '../model/view';
 import { findById } from '../util/collections';
-import { tiers } from '../util/compare';
-import { standardApplies } from './matching';
+import { standardsFor } from './matching';
 
 type Source = Pick<MeetView, 'sessions' | 'events' | 'results' | 'schools' | 'athletes'>;
 
@@ -20,7 +19,7 @@ export function applyRecords(
 
   for (const event of source.events) {
     if (event.status !== 'official') continue;
-    const matching = standards.filter((standard) => standardApplies(standard, event, source.events));
+    const matching = standardsFor(event, standards, source.events);
     const measure = measureOf(event);
     const best = matching.length ? bestEligibleRows(source.results[event.id], measure) : [];
     const [leader] = best;
@@ -64,5 +63,7 @@ function bestEligibleRows(results: EventResults | undefined, measure: Measure): 
   );
   const bestFirst = (a: ResultRow, b: ResultRow): number =>
     betterFirst(measure, officialOf(a), officialOf(b)) || (a.place ?? 0) - (b.place ?? 0);
-  return tiers(eligible, bestFirst)[0] ?? [];
+  if (eligible.length === 0) return [];
+  const best = eligible.reduce((leader, row) => (bestFirst(row, leader) < 0 ? row : leader));
+  return eligible.filter((row) => bestFirst(row, best) === 0);
 }

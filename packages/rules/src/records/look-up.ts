@@ -1,13 +1,13 @@
 import { RECORD_SCOPES, type MeetEvent } from '../model/entered';
 import type { MeetView, RecordBreak, StandingRecord } from '../model/view';
 import { groupBy, oncePer } from '../util/collections';
-import { standardApplies } from './matching';
+import { standardsFor } from './matching';
 
 /** The records that an event is run against, as they stand now. */
 export const recordsFor = (view: Pick<MeetView, 'records' | 'events'>, event: MeetEvent): StandingRecord[] =>
-  view.records
-    .filter((record) => standardApplies(record, event, view.events))
-    .sort((a, b) => RECORD_SCOPES.indexOf(a.scope) - RECORD_SCOPES.indexOf(b.scope));
+  standardsFor(event, view.records, view.events).sort(
+    (a, b) => RECORD_SCOPES.indexOf(a.scope) - RECORD_SCOPES.indexOf(b.scope),
+  );
 
 const breaksByResult = oncePer((breaks: RecordBreak[]) => groupBy(breaks, ({ resultId }) => resultId));
 const NONE: RecordBreak[] = [];

@@ -1,6 +1,6 @@
 import { disciplineOf, METRES_PER_MILE, readDiscipline } from '../marks/discipline';
 import type { MeetEvent, RecordStandard } from '../model/entered';
-import { oncePer } from '../util/collections';
+import { groupBy, oncePer } from '../util/collections';
 import { plainWords } from '../util/names';
 
 // Wide enough to take 3.1 miles for 5 km, and too narrow to take 3 miles for it.
@@ -15,8 +15,24 @@ const divisionsOf = oncePer((events: MeetEvent[]) =>
   [...new Set(events.flatMap(({ division }) => division ?? []))].sort((a, b) => b.length - a.length),
 );
 
+const byDiscipline = oncePer((standards: RecordStandard[]) =>
+  groupBy(standards, (standard) => disciplineOfStandard(standard).key),
+);
+
 /** Standards match by discipline and gender, and by division or course length where they name one. */
-export function standardApplies(standard: RecordStandard, event: MeetEvent, events: MeetEvent[]): boolean {
+export function standardsFor<T extends RecordStandard>(
+  event: MeetEvent,
+  standards: T[],
+  events: MeetEvent[],
+): T[] {
+  const candidates =
+    event.kind === 'xc'
+      ? standards
+      : (byDiscipline(standards).get(disciplineOf(event).key) as T[] | undefined);
+  return candidates?.filter((standard) => standardApplies(standard, event, events)) ?? [];
+}
+
+function standardApplies(standard: RecordStandard, event: MeetEvent, events: MeetEvent[]): boolean {
   if (standard.gender !== event.gender || !isSameDiscipline(standard, event)) return false;
   const division =
     standard.division ??
