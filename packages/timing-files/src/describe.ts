@@ -13,7 +13,12 @@ function describeEvent({ name, wind, rows, ...rest }: FileEvent): object {
     const { text, status } = markOrNone(typed, measure) ?? markOf(typed, 'distance');
     const hasMark = status === 'ok';
     return {
-      ...{ place: place ?? null, first, last, school, markText: hasMark ? text : null, status },
+      place: place ?? null,
+      first,
+      last,
+      school,
+      markText: hasMark ? text : null,
+      status,
       code: hasMark ? undefined : text || undefined,
       raw: hasMark ? typed : undefined,
       ...details,

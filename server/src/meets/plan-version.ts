@@ -74,6 +74,6 @@ function stamp(before: MeetState, stored: StoredMeet, changed: Edit[], now: Inst
     ...changed,
     ...events.map((event) => put('events', { ...event, version })),
     put('meet', { ...stored.meet, updatedAt: now }),
-  ]).map((edit) => ({ ...edit, version }));
+  ]).map((edit) => ({ version, ...edit }));
   return { state: nextState(before, edits, version), edits };
 }

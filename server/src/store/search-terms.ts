@@ -47,5 +47,5 @@ export function searchLines<Kind extends SearchGroup>(
   const terms = new Set(words.filter((word) => isTelling(kind, word)).map(termOf));
   if ('unattached' in item) terms.add(schoolNameTerm(item.name));
   const line = { kind, day: meet.startDate, meet_id: meet.id, id: item.id, words: ` ${words.join(' ')}` };
-  return [...terms].map((term) => ({ ...line, term }));
+  return [...terms].map((term) => ({ term, ...line }));
 }

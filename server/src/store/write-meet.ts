@@ -59,7 +59,7 @@ export async function writeVersion(
     const at = after.entered.meet.updatedAt;
     await trx
       .insertInto('changes')
-      .values(lines.map(({ edit, item }) => ({ ...item, at, ...historyColumns(before, edit) })))
+      .values(lines.map(({ edit, item }) => ({ at, ...item, ...historyColumns(before, edit) })))
       .execute();
   }
   await writeSearchTerms(trx, before.entered, after.entered, edits);

@@ -31,7 +31,7 @@ export function readMark(typed: string, measure: Measure): Mark | UnreadableMark
   // Closing up "6 10" would silently make it 610.
   if (/\d\s+\d/.test(typed)) return refuse('has a space between digits; use a point, a colon or a dash');
 
-  const text = tidy(typed);
+  const text = /^[\d:.-]*$/.test(typed) ? typed : tidy(typed);
   const label = text.toUpperCase();
   const status = LABELS.get(label);
   if (status) return { status, text: label, official: null, exact: null };

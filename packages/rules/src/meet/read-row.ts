@@ -52,7 +52,15 @@ function readRow(event: MeetEvent, row: EnteredRow): Reading {
           ? markValue
           : null,
     teamPlace: null,
-    ...{ relay, wind, heat, lane, heatPlace, exhibition, nonScoring, attempts, note },
+    relay,
+    wind,
+    heat,
+    lane,
+    heatPlace,
+    exhibition,
+    nonScoring,
+    attempts,
+    note,
     windAided: (markValue !== null && isWindAided(event, wind)) || undefined,
     handTimed: mark.handTimed,
     splits: row.splits?.map(({ mile, elapsedText }): Split => {

@@ -6,7 +6,17 @@ import type { ResultRow } from './view';
 export function asTyped(row: ResultRow): EnteredRow {
   const { id, seq, relay, wind, heat, lane, heatPlace, exhibition, nonScoring, attempts, note } = row;
   return definedFields({
-    ...{ id, seq, relay, wind, heat, lane, heatPlace, exhibition, nonScoring, attempts, note },
+    id,
+    seq,
+    relay,
+    wind,
+    heat,
+    lane,
+    heatPlace,
+    exhibition,
+    nonScoring,
+    attempts,
+    note,
     athleteId: row.athleteId ?? undefined,
     markText: row.typedMark ?? row.markText,
     place: row.placeTyped ? (row.place ?? undefined) : row.idlePlace,

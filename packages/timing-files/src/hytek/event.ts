@@ -48,7 +48,12 @@ export function readEventBlock(
     const round = section.round ?? titled.round ?? heading.round ?? 'final';
     const of = multi ?? titled.multi;
     const event = events.get(round) ?? {
-      ...{ line: title.line, name: partName, number, round, placesAre: 'overall', rows: [] },
+      line: title.line,
+      name: partName,
+      number,
+      round,
+      placesAre: 'overall',
+      rows: [],
       crossCountry: heading.hasPace || undefined,
       part: of ? { of, order: Number(partOrder) || undefined } : undefined,
     };

@@ -53,7 +53,7 @@ export const wordsOf = (text: string): Word[] =>
 export function printedMark(word: Word | undefined, measure: Measure): PrintedMark | undefined {
   const [, prefix = '', plain] = PRINTED[measure].exec(word?.text ?? '') ?? [];
   const mark = plain ? markOrNone(plain, measure) : undefined;
-  return word && mark && plain ? { ...word, mark, prefix, plain } : undefined;
+  return word && mark && plain ? { mark, prefix, plain, ...word } : undefined;
 }
 
 const isInFeet = ({ plain }: PrintedMark): boolean => plain.includes('-');

@@ -40,7 +40,14 @@ export function incomingRows(
       const { mark, heat, lane, exhibition, nonScoring, attempts, note, points } = from;
       const splits = splitsOf(from);
       const row: Imported = definedFields({
-        ...{ ...competitor, markText: mark, heat, lane, exhibition, nonScoring, attempts, note },
+        markText: mark,
+        ...competitor,
+        heat,
+        lane,
+        exhibition,
+        nonScoring,
+        attempts,
+        note,
         ...placing(from),
         wind: windCounts(event) ? from.wind : undefined,
         splits: splits.length ? splits : undefined,

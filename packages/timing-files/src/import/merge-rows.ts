@@ -61,7 +61,7 @@ export function mergeRows(
         continue;
       }
       const id = newId();
-      next.set(id, { ...given, id, seq: nextSeq++, imported: given });
+      next.set(id, { id, seq: nextSeq++, ...given, imported: given });
       memory.push([memoryKey(given), id]);
       continue;
     }

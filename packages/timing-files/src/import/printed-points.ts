@@ -20,7 +20,7 @@ export function followPrintedPoints(
   if (!isScoring(event) || event.kind === 'xc' || !incoming.some(({ points }) => points)) return incoming;
   const printed = ({ seq }: ResultRow): number => incoming[seq]?.points ?? 0;
   const derive = (rows: Incoming[]): ResultRow[] => {
-    const entered = rows.map(({ row }, seq) => ({ ...row, id: String(seq), seq }));
+    const entered = rows.map(({ row }, seq) => ({ id: String(seq), seq, ...row }));
     return deriveEvent({ ...event, status: 'official' }, entered, planning.input.meet.meet, roster).rows;
   };
   const differing = (rows: ResultRow[]): ResultRow[] =>

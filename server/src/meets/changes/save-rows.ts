@@ -98,7 +98,15 @@ function asStored(inputs: RowInput[], held: StoredRow[], newId: () => string): S
 function typedFields(row: Omit<StoredRow, 'id' | 'seq'>): Omit<StoredRow, 'id' | 'seq' | 'imported'> {
   const { athleteId, relay, markText, place, wind, heat, lane, heatPlace, multiPoints } = row;
   return definedFields({
-    ...{ athleteId, relay, markText, place, wind, heat, lane, heatPlace, multiPoints },
+    athleteId,
+    relay,
+    markText,
+    place,
+    wind,
+    heat,
+    lane,
+    heatPlace,
+    multiPoints,
     tied: row.tied || undefined,
     exhibition: row.exhibition || undefined,
     nonScoring: row.nonScoring || undefined,
