@@ -20,7 +20,7 @@ export function RaceResults({ view, event }: { view: MeetView; event: MeetEvent 
   const { schools, athletes } = view;
   const racing = useMemo(() => {
     const ids = new Set(results.rows.map((row) => row.schoolId));
-    for (const entry of entries ?? []) ids.add(schoolIdOf(entry, { schools, athletes }));
+    for (const entry of entries ?? []) ids.add(schoolIdOf(entry, { athletes }));
     return schools.filter(({ id }) => ids.has(id));
   }, [results, entries, schools, athletes]);
 
