@@ -55,7 +55,7 @@ export function splitBlocks(source: TextLine[]): Block[] {
         text: text
           .slice(0, LONGEST_LINE)
           .normalize()
-          .replace(/[^\S\t]/g, ' ')
+          .replace(/[^\S\t ]/g, ' ')
           .trimEnd(),
       }))
       .filter(({ text }) => text && !PAGE_FURNITURE.test(text)),

@@ -2,14 +2,14 @@
 import { LIMITS } from '@tfr/contract/limits';
 import type { Attempt, Measure } from '@tfr/rules';
 import type { FileRow } from '../model';
-import { checkedMark, markOrNone } from '../text/marks';
+import { markOrNone, storedText } from '../text/marks';
 import { readWind } from '../text/values';
 import type { Heading } from './heading';
 import type { TextLine } from './html';
 import { readRunners } from './row';
 
 const RUNNERS = /^\s*[1-8]\)/;
-const SPLIT = /(?<![\d:.,])([\d:.,]+) ?\([\d:.,]+\)/g;
+const SPLIT = /(?<![\d:.,])[\d:.,]+(?= ?\([\d:.,]+\))/g;
 const TRIES = /^[XOP-]{1,3}R?$|^R$/i;
 const ATTEMPT = /^([^()]+?)(?:\(([+-]?[\d.,]+|NWI)?\))?$/;
 
@@ -26,10 +26,13 @@ export function addDetails(row: FileRow, source: TextLine, measure: Measure, hea
 }
 
 function addSplits(row: FileRow, text: string): boolean {
-  const withLaps = [...text.matchAll(SPLIT)].map(([, elapsed = '']) => elapsed);
-  const times = withLaps.length ? withLaps : text.split(/\s+/);
-  if (!times.every((time) => /[:.,]/.test(time) && markOrNone(time, 'time')?.official)) return false;
-  (row.splits ??= []).push(...times.map((time) => checkedMark(time, 'time')));
+  const splits: string[] = [];
+  for (const time of text.match(SPLIT) ?? text.split(/\s+/)) {
+    const mark = /[:.,]/.test(time) && markOrNone(time, 'time');
+    if (!mark || !mark.official) return false;
+    splits.push(storedText(time, mark, 'time'));
+  }
+  (row.splits ??= []).push(...splits);
   return true;
 }
 
@@ -38,15 +41,19 @@ function addAttempts(row: FileRow, words: string[]): boolean {
   const untried = row.attempts?.filter(({ tries }) => tries === undefined) ?? [];
   if (untried.length && words.every((word) => TRIES.test(word))) {
     // Tries sit under their heights; a height with none under it was never attempted.
-    const tried = untried.slice(0, words.length).map((height, index) => ({
-      ...height,
+    const tried = untried.slice(0, words.length).map(({ mark }, index) => ({
+      mark,
       tries: words[index]?.toUpperCase().replace(/^[P-]+$/, 'P'),
     }));
     row.attempts = [...(row.attempts ?? []).filter(({ tries }) => tries !== undefined), ...tried];
     return true;
   }
-  const attempts = words.map(readAttempt);
-  if (!attempts.every((attempt) => attempt !== undefined)) return false;
+  const attempts: Attempt[] = [];
+  for (const word of words) {
+    const attempt = readAttempt(word);
+    if (!attempt) return false;
+    attempts.push(attempt);
+  }
   (row.attempts ??= []).push(...attempts);
   return true;
 }
@@ -56,6 +63,6 @@ function readAttempt(word: string): Attempt | undefined {
   if (/^(pass|p+|-+)$/i.test(text)) return { mark: 'PASS' };
   const mark = /^[fx]$/i.test(text) ? 'FOUL' : text && markOrNone(text, 'distance')?.text;
   if (!mark) return undefined;
-  const wind = readWind(reading);
+  const wind = reading ? readWind(reading) : undefined;
   return wind === undefined ? { mark } : { mark, wind };
 }

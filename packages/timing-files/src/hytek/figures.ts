@@ -1,7 +1,7 @@
 // The right-hand side of a row: the result with its decorations, and the columns after it.
 import type { Mark, Measure } from '@tfr/rules';
 import type { FileRow } from '../model';
-import { checkedMark, markOrNone } from '../text/marks';
+import { checkedMark, markOrNone, storedText } from '../text/marks';
 import { Unreadable } from '../text/problems';
 import { readWind } from '../text/values';
 import type { FigureColumn, Heading } from './heading';
@@ -43,17 +43,21 @@ const COLUMN_SHAPES: Record<FigureColumn, RegExp> = {
   points: /^(\d{1,4}|\d{0,3}[.,](\d\d?|\d{4,}))$/,
 };
 
-export const wordsOf = (text: string): Word[] =>
-  [...text.matchAll(/\S+/g)].map(({ 0: word, index }) => ({
-    text: word,
-    start: index,
-    end: index + word.length,
-  }));
+export function wordsOf(text: string, from = 0): Word[] {
+  let end = from;
+  return (text.slice(from).match(/\S+/g) ?? []).map((word) => {
+    const start = text.indexOf(word, end);
+    end = start + word.length;
+    return { text: word, start, end };
+  });
+}
 
-export function printedMark(word: Word | undefined, measure: Measure): PrintedMark | undefined {
-  const [, prefix = '', plain] = PRINTED[measure].exec(word?.text ?? '') ?? [];
-  const mark = plain ? markOrNone(plain, measure) : undefined;
-  return word && mark && plain ? { mark, prefix, plain, ...word } : undefined;
+export function printedMark({ text, start, end }: Word, measure: Measure): PrintedMark | undefined {
+  const match = PRINTED[measure].exec(text);
+  if (!match) return undefined;
+  const [, prefix = '', plain = ''] = match;
+  const mark = markOrNone(plain, measure);
+  return mark && { text, start, end, mark, prefix, plain };
 }
 
 const isInFeet = ({ plain }: PrintedMark): boolean => plain.includes('-');
@@ -74,7 +78,10 @@ function findResult(
   heading: Heading,
   resultEnd?: number,
 ): PrintedMark | undefined {
-  const marks = words.slice(0, 4).flatMap((word) => printedMark(word, measure) ?? []);
+  const marks = words
+    .slice(0, 4)
+    .map((word) => printedMark(word, measure))
+    .filter((mark) => mark !== undefined);
   const inColumn = resultEnd && marks.find(({ start, end }) => start < resultEnd && end >= resultEnd - 2);
   if (inColumn) return inColumn;
   const [first, second] = marks;
@@ -92,7 +99,7 @@ export function readFigures(words: Word[], measure: Measure, heading: Heading, r
   const result = findResult(words, measure, heading, resultEnd);
   if (!result) throw new Unreadable('The row has no mark that can be read');
   const figures: Figures = {
-    mark: checkedMark(result.plain, measure),
+    mark: storedText(result.plain, result.mark, measure),
     exhibition: result.prefix.includes('X') || undefined,
     nonScoring: result.prefix.includes('x') || undefined,
   };
@@ -108,12 +115,11 @@ export function readFigures(words: Word[], measure: Measure, heading: Heading, r
     rest.shift();
   }
 
-  const finer = rest
-    .map((text) => text.replace(/[()]/g, ''))
-    .find((text) => /^[\d:]+[.,]\d{3,4}$/.test(text));
+  const finer = /(?<!\S)\(?([\d:]+[.,]\d{3,4})\)?(?!\S)/.exec(rest.join(' '))?.[1];
   const official = result.mark.official;
   if (finer && measure === 'time' && markOrNone(finer, 'time')?.official === official) {
     figures.mark = checkedMark(finer, 'time');
   }
-  return official === null && rest.length ? { ...figures, note: rest.join(' ') } : figures;
+  if (official === null && rest.length) figures.note = rest.join(' ');
+  return figures;
 }

@@ -27,8 +27,9 @@ const RESULT = /^(finals?|prelims?|semis?|quarters?|time|mark|results?)$/i;
 const HEADING = /^\s*(?:(?:pl\w*|#|bib#?|comp#)\s+)*(?:(name|athlete)\b.*?\s)?(school|team)\s/i;
 
 export function readHeading(text: string): Heading | undefined {
-  const [start, name, school = ''] = HEADING.exec(text) ?? [];
-  if (!start) return undefined;
+  const match = HEADING.exec(text);
+  if (!match) return undefined;
+  const [start, name, school = ''] = match;
   const words = [...text.matchAll(/\S+/g)].filter(({ index }) => index >= start.length);
   const at = words.map(([word]) => RESULT.test(word)).lastIndexOf(true);
   const result = words[at];

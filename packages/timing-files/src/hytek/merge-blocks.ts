@@ -3,7 +3,7 @@ import type { FileEvent, FileRow } from '../model';
 import { placesRestartInHeats } from '../text/places';
 
 const whoIs = ({ first, last, school, bib, relay }: FileRow): string =>
-  [first, last, school, bib, relay?.letter].join('|');
+  `${first}|${last}|${school}|${bib}|${relay?.letter}`;
 
 /** Joins an event that runs over a page, or is printed by section and then again as one list. */
 export function mergeBlocks(blocks: FileEvent[]): FileEvent[] {

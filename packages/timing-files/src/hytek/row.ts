@@ -15,8 +15,12 @@ const GRADE_OR_YEAR = /^(?:\d{4}|[A-Z]{2}-\d)$/;
 
 type Who = Omit<FilePerson, 'line'>;
 
-const keptGrade = (text: string, { hasAge }: Heading): string | undefined =>
-  !hasAge && GRADE.test(text) ? text : undefined;
+const isYear = (word = ''): boolean => GRADE.test(word) || GRADE_OR_YEAR.test(word);
+
+function person(name: string, year: string, school: string, { hasAge }: Heading): Who {
+  const { first, last } = splitName(name);
+  return { first, last, school, grade: !hasAge && GRADE.test(year) ? year : undefined };
+}
 
 /** `isSchool` knows the report's team tables, for rows where nothing else shows where the name ends. */
 export function readRow(
@@ -33,7 +37,7 @@ export function readRow(
     ? /\S {3,}\S/.test(text)
     : /^ \S/.test(text.slice(schoolColumn - 1)) && / {2}| \w{1,2}$/.test(text.slice(from, schoolColumn - 1));
 
-  const words = wordsOf(text).filter((word) => word.start >= from);
+  const words = wordsOf(text, from);
   const firstMark = words.findIndex((word, index) => {
     const isPastName = index > 0 && (!isAligned || word.start > schoolColumn);
     // A multi's total is a plain number, as a grade is.
@@ -50,15 +54,12 @@ export function readRow(
       ? byColumns(left.slice(from, schoolColumn), left.slice(schoolColumn), heading)
       : byWords(left.slice(from), heading, isSchool);
   const isPlaced = /\d/.test(place);
-  const hasMark = /\d/.test(figures.mark);
-  return {
+  figures.exhibition ||= (/\d/.test(figures.mark) && !isPlaced) || undefined;
+  return Object.assign(who, figures, {
     line,
-    ...who,
-    ...figures,
     bib: readBib(bib),
     place: isPlaced ? Number(place) : undefined,
-    exhibition: figures.exhibition || (hasMark && !isPlaced) || undefined,
-  };
+  });
 }
 
 function readTeam(text: string): Who & Pick<FileRow, 'relay'> {
@@ -69,28 +70,25 @@ function readTeam(text: string): Who & Pick<FileRow, 'relay'> {
 function byColumns(nameAndYear: string, school: string, heading: Heading): Who {
   // The year is set against the school's column; the name stops short of it.
   const [, year = ''] = /\s(\S{1,4}) $/.exec(nameAndYear) ?? [];
-  const isYear = year.length <= 2 || GRADE.test(year) || GRADE_OR_YEAR.test(year);
-  const name = isYear && year ? nameAndYear.slice(0, -year.length - 1) : nameAndYear;
-  return {
-    ...splitName(tidy(name)),
-    grade: keptGrade(year, heading),
-    school: tidy(school.split(/ {3,}/)[0] ?? ''),
-  };
+  const hasYear = year && (year.length <= 2 || isYear(year));
+  const name = hasYear ? nameAndYear.slice(0, -year.length - 1) : nameAndYear;
+  return person(tidy(name), year, tidy(school.split(/ {3,}/)[0] ?? ''), heading);
 }
 
 function byWords(text: string, heading: Heading, isSchool: (name: string) => boolean): Who {
   const words = tidy(text).split(' ');
-  const person = (nameEnd: number, schoolStart: number): Who => ({
-    ...splitName(words.slice(0, nameEnd).join(' ')),
-    grade: schoolStart > nameEnd ? keptGrade(words[nameEnd] ?? '', heading) : undefined,
-    school: words.slice(schoolStart).join(' '),
-  });
-  const isYear = (word = ''): boolean => GRADE.test(word) || GRADE_OR_YEAR.test(word);
+  const cutAt = (nameEnd: number, year = ''): Who =>
+    person(
+      words.slice(0, nameEnd).join(' '),
+      year,
+      words.slice(year ? nameEnd + 1 : nameEnd).join(' '),
+      heading,
+    );
   // "Bo Reed Jr 11": the later of two is the year.
   const year = words.findIndex(
     (word, at) => at > 0 && isYear(word) && !(/^[JS]r$/.test(word) && isYear(words[at + 1])),
   );
-  if (year > 0) return person(year, year + 1);
+  if (year > 0) return cutAt(year, words[year]);
 
   const [beforeGap = '', afterGap] = text.trim().split(/\s{2,}|\t/);
   const afterComma = words.findIndex((word) => word.endsWith(',')) + 2;
@@ -98,18 +96,18 @@ function byWords(text: string, heading: Heading, isSchool: (name: string) => boo
     (_, at) => at >= Math.max(2, afterComma) && isSchool(words.slice(at).join(' ')),
   );
   const nameEnd = afterGap ? beforeGap.split(' ').length : known > 0 ? known : Math.max(2, afterComma);
-  return person(nameEnd, nameEnd);
+  return cutAt(nameEnd);
 }
 
 /** "1) #41 Moss, Ada 11    2) Bo Reed SO" */
 export function readRunners({ line, text }: TextLine, school: string, heading: Heading): FilePerson[] {
-  return text.split(/(?:^|\s)\d\)/).flatMap((leg) => {
-    const [bibText = '', bib] = BIB.exec(leg) ?? [];
-    const words = tidy(leg.slice(bibText.length)).split(' ');
-    const lastWord = words.at(-1) ?? '';
-    const hasYear = words.length > 2 && (GRADE.test(lastWord) || GRADE_OR_YEAR.test(lastWord));
-    const name = splitName((hasYear ? words.slice(0, -1) : words).join(' '));
-    const grade = hasYear ? keptGrade(lastWord, heading) : undefined;
-    return /\p{L}/u.test(name.last) ? [{ line, ...name, school, grade, bib: readBib(bib) }] : [];
-  });
+  return text
+    .split(/(?:^|\s)\d\)/)
+    .filter((leg) => /\p{L}/u.test(leg))
+    .map((leg) => {
+      const [bibText = '', bib] = BIB.exec(leg) ?? [];
+      const words = tidy(leg.slice(bibText.length)).split(' ');
+      const year = words.length > 2 && isYear(words.at(-1)) ? words.pop() : '';
+      return Object.assign(person(words.join(' '), year ?? '', school, heading), { line, bib: readBib(bib) });
+    });
 }

@@ -12,7 +12,7 @@ const ROW_WIDTH = 11;
 const TABLE_WIDTH = 24;
 
 const only = <T>(items: T[]): T | undefined => (items.length === 1 ? items[0] : undefined);
-const personKey = ({ first, last }: FilePerson): string => squashed(`${first} ${last}`);
+const personKey = ({ first, last }: FilePerson): string => `${first} ${last}`.toLowerCase();
 const rename = (named: { school: string }[], school: string): void =>
   named.forEach((item) => (item.school = school));
 
@@ -28,11 +28,9 @@ export function spellSchoolsOut(events: FileEvent[], tables: TeamTable[]): void 
   if (spellings.size + spelledOut.size > MOST_SPELLINGS) return;
 
   const schools = distinctSchools(spelledOut);
-  const relaySchools = new Map(
-    relays.flatMap(
-      ({ relay, school }) => relay?.runners.map((runner) => [personKey(runner), school] as const) ?? [],
-    ),
-  );
+  const relaySchools = new Map<string, string>();
+  for (const { relay, school } of relays)
+    for (const runner of relay?.runners ?? []) relaySchools.set(personKey(runner), school);
 
   const unsure = [...spellings].flatMap(([spelling, group]) => {
     const [text, key] = [squashed(spelling), cutNameKey(spelling)];
@@ -58,7 +56,7 @@ export function spellSchoolsOut(events: FileEvent[], tables: TeamTable[]): void 
 
   const ledger = new PointsLedger(events, tables);
   // A report has one short name for each school, so a school that has its own takes no nickname.
-  const hasRows = new Set(rows.flatMap(({ relay, school }) => (relay ? [] : school)));
+  const hasRows = new Set(rows.filter(({ relay }) => !relay).map(({ school }) => school));
   for (const { spelling, rows: group, candidates } of [...nicknamed, ...unsure]) {
     const owed = ledger.schoolsOwed(group);
     const alike = candidates.length

@@ -16,11 +16,13 @@ const START_LENGTH = 20_000;
 export const withPlainLineEnds = (text: string): string => text.replace(/\r{0,2}\n|\r/g, '\n');
 
 export const tidy = (text: string): string =>
-  text
-    .replace(/[\u200b\ufeff]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .normalize();
+  /[^ -~]| {2}/.test(text)
+    ? text
+        .replace(/[\u200b\ufeff]/g, '')
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim()
+        .normalize()
+    : text.trim();
 
 /** The lines that hold anything, cut into tidy cells. `maxLines` is for a look at the start alone. */
 export function splitCells(

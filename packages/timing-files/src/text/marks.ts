@@ -15,7 +15,7 @@ const STATUS_SPELLINGS = new Map([
 ]);
 
 export const withKnownStatus = (text: string): string =>
-  STATUS_SPELLINGS.get(text.toLowerCase().replace(/\./g, '')) ?? text;
+  /\d/.test(text) ? text : (STATUS_SPELLINGS.get(text.toLowerCase().replace(/\./g, '')) ?? text);
 
 export const measureOfTitle = (title: string): Measure => measureOfDiscipline(readDiscipline(title));
 
@@ -25,10 +25,11 @@ export function markOrNone(text: string, measure: Measure): Mark | undefined {
 }
 
 /** The text to store for a mark: as the rules show it, but with any thousandths kept for tie-breaks. */
+export const storedText = (text: string, mark: Mark, measure: Measure): string =>
+  measure === 'time' && /[.,]\d{3}/.test(text) ? text.replace(',', '.').replace(/ /g, '') : mark.text;
+
 export function checkedMark(text: string, measure: Measure): string {
   const reading = readMark(withKnownStatus(text), measure);
   if (isUnreadable(reading)) throw new Unreadable(reading.problem);
-  return measure === 'time' && /[.,]\d{3}/.test(text)
-    ? text.replace(',', '.').replace(/ /g, '')
-    : reading.text;
+  return storedText(text, reading, measure);
 }

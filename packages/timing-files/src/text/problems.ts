@@ -13,15 +13,16 @@ export function readEach<Line extends { line: number }, Row>(
   problems: LineProblem[],
   read: (line: Line) => Row,
 ): Row[] {
-  return lines.flatMap((line) => {
+  const rows: Row[] = [];
+  for (const line of lines) {
     try {
-      return [read(line)];
+      rows.push(read(line));
     } catch (error) {
       if (!(error instanceof Unreadable)) throw error;
       problems.push({ line: line.line, message: error.message });
-      return [];
     }
-  });
+  }
+  return rows;
 }
 
 const LONGEST_QUOTE = 60;

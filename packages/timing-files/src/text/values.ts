@@ -38,10 +38,12 @@ export function readPosition(text = '', what: string): number | undefined {
 
 /** Spreadsheets add and drop leading zeros and group thousands, so "007" is 7. Bib 0 means none. */
 export const readBib = (text = ''): string | undefined =>
-  text
-    .replace(/^#?0*/, '')
-    .replace(/^(\d{1,3})[ ,.](\d{3})$/, '$1$2')
-    .replace(/^(\d*)[.,]0+$/, '$1') || undefined;
+  /^[1-9]\d*$/.test(text)
+    ? text
+    : text
+        .replace(/^#?0*/, '')
+        .replace(/^(\d{1,3})[ ,.](\d{3})$/, '$1$2')
+        .replace(/^(\d*)[.,]0+$/, '$1') || undefined;
 
 /** Blank is unmeasured, not calm. */
 export function readWind(text = ''): number | undefined {
