@@ -9,7 +9,7 @@ export function describeFile({ events, ...rest }: TimingFile): object {
 
 function describeEvent({ name, wind, rows, ...rest }: FileEvent): object {
   const measure = measureOfDiscipline(readDiscipline(name));
-  const describeRow = ({ place, first, last, school, mark: typed, ...details }: FileRow): object => {
+  const describeRow = ({ place, first, last, school, mark: typed, code, ...details }: FileRow): object => {
     const { text, status } = markOrNone(typed, measure) ?? markOf(typed, 'distance');
     const hasMark = status === 'ok';
     return {
@@ -19,7 +19,7 @@ function describeEvent({ name, wind, rows, ...rest }: FileEvent): object {
       school,
       markText: hasMark ? text : null,
       status,
-      code: hasMark ? undefined : text || undefined,
+      code: hasMark ? undefined : code || text || undefined,
       raw: hasMark ? typed : undefined,
       ...details,
     };

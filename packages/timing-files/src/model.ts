@@ -20,6 +20,8 @@ export interface FileRow extends FilePerson {
   relay?: { letter: string; runners: FilePerson[] };
   /** For the rules package to read, thousandths included. Empty while there is no result. */
   mark: string;
+  /** A status in the timing software's own language, such as "aufg." for DNF. */
+  code?: string;
   /** As the file gives it; the event's `placesAre` says what it ranks. */
   place?: number;
   tied?: boolean;

@@ -25,6 +25,7 @@ function readFinisher({ line, cells }: CellLine, event: FileEvent): FileRow {
     gender: genderOf(gender),
     place,
     mark: checkedMark(isStatus ? placeOrStatus : time || (place ? 'NT' : ''), 'time'),
+    code: isStatus ? placeOrStatus : undefined,
     wind: event.wind,
     splits: readSplits(splits),
   };
