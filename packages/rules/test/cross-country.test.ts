@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { firstMileOf, legPaces, mvpReport, placesGained, splitMiles, topSeven } from '../src';
-import { column, raceOf, resultsOf, viewOf } from './build-meet';
+import { deriveEvent } from '../src/scoring';
+import { column, enter, raceOf, resultsOf, viewOf } from './build-meet';
 
 const scores = (order, settings) =>
   resultsOf(raceOf(order), settings).teams.map(({ schoolId, place, score, tieBreak }) =>
@@ -134,4 +135,23 @@ test('equal split times take consecutive places in order of entry', () => {
     { splits: [{ mile: 1, elapsedText }] },
   ]);
   expect(resultsOf({ kind: 'xc', rows }).rows.map((row) => row.splits[0].placeAtSplit)).toEqual([2, 1, 3, 4]);
+});
+
+test('places at a split follow each change to a race, and a finish redraws only its own row', () => {
+  const mile = (elapsedText) => ({ splits: [{ mile: 1, elapsedText }] });
+  const typed = ['5:01', '5:02', '5:03'].map((time, index) => [`S/${index}`, '', mile(time)]);
+  const meet = enter([{ kind: 'xc', status: 'in_progress', rows: typed }]);
+  const derive = (index, fields) => {
+    const rows = meet.rows.e0.map((row, at) => (at === index ? { ...row, ...fields } : row));
+    return deriveEvent(meet.events[0], rows, meet.meet, meet).rows.toSorted((a, b) => a.seq - b.seq);
+  };
+  const places = (rows) => rows.map((row) => row.splits[0].placeAtSplit);
+
+  const running = derive();
+  const finished = derive(1, { markText: '16:00', ...mile('5:02') });
+  expect(places(finished)).toEqual([1, 2, 3]);
+  expect(finished.map((row, index) => row === running[index])).toEqual([true, false, true]);
+  expect(places(derive(2, mile('5:00')))).toEqual([2, 3, 1]);
+  expect(places(derive(1, { markText: 'DQ' }))).toEqual([1, null, 2]);
+  expect(places(derive())).toEqual([1, 2, 3]);
 });

@@ -1,6 +1,7 @@
 import {
   findById,
   groupBy,
+  withItems,
   type Athlete,
   type EnteredMeet,
   type EnteredRow,
@@ -109,13 +110,5 @@ export function applyEdits(stored: StoredMeet, edits: Edit[]): StoredMeet {
   return next;
 }
 
-export function editList<T extends Item>(items: T[], edits: Edit[]): T[] {
-  const pending = new Map(edits.map(({ id, value }) => [id, value as T | null]));
-  const edited = items.map((item) => {
-    const value = pending.get(item.id);
-    if (value === undefined) return item;
-    pending.delete(item.id);
-    return value;
-  });
-  return [...edited, ...pending.values()].filter((item) => item !== null);
-}
+export const editList = <T extends Item>(items: T[], edits: Edit[]): T[] =>
+  withItems(items, new Map(edits.map(({ id, value }) => [id, value as T | null])));

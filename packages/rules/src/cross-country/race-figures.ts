@@ -38,7 +38,9 @@ export function legPaces(row: ResultRow, distanceMiles: number | null): LegPace[
 }
 
 /** The finishers who can count for each school, in finish order. */
-export const finishersBySchool = (rows: ResultRow[]): Map<string, ResultRow[]> =>
+export const finishersBySchool = <T extends Pick<ResultRow, 'place' | 'nonScoring' | 'schoolId'>>(
+  rows: T[],
+): Map<string, T[]> =>
   groupBy(
     rows.filter((row) => row.place !== null && !row.nonScoring),
     (row) => row.schoolId,

@@ -1,13 +1,33 @@
-import type { ResultRow, Split } from '../model/view';
+import { dequal } from 'dequal/lite';
+import type { DraftRow } from '../meet/draft-row';
+import type { EnteredRow, TypedSplit } from '../model/entered';
+import type { Split } from '../model/view';
 
-/**
- * Gives freshly derived rows, which are in order of entry, their place at each split. Equal times keep that
- * order. A row keeps the very `splits` it came with unless one of its places has changed.
- */
-export function placeSplits(rows: ResultRow[]): void {
-  const running = rows.filter((row) => row.splits && row.status !== 'dq' && !row.exhibition);
+interface PlacedSplits {
+  typed: (TypedSplit[] | undefined)[];
+  placed: Split[][];
+}
+
+/** Each race's last answer, filed under its first row: a finish changes nobody's place at a split. */
+const lastPlaced = new WeakMap<EnteredRow, PlacedSplits>();
+
+/** Gives draft rows, which are in order of entry, their place at each split. Equal times keep that order. */
+export function placeSplits(drafts: DraftRow[]): void {
+  const running = drafts.filter(({ splits, mark, row }) => splits && mark.status !== 'dq' && !row.exhibition);
+  const [first] = running;
+  if (!first) return;
+  const typed = running.map(({ row }) => row.splits);
+  const known = lastPlaced.get(first.row);
+  const placed =
+    known && dequal(known.typed, typed) ? known.placed : withPlaces(running.map(({ splits = [] }) => splits));
+  lastPlaced.set(first.row, { typed, placed });
+  running.forEach((draft, index) => (draft.splits = placed[index]));
+}
+
+/** A runner keeps the very list that they came with unless one of its places has changed. */
+function withPlaces(runners: Split[][]): Split[][] {
   const times = new Map<number, number[]>();
-  for (const { splits = [] } of running) {
+  for (const splits of runners) {
     for (const { mile, elapsedSec } of splits) {
       const atMile = times.get(mile);
       if (atMile) atMile.push(elapsedSec);
@@ -16,12 +36,10 @@ export function placeSplits(rows: ResultRow[]): void {
   }
 
   const placers = new Map([...times].map(([mile, atMile]) => [mile, placerAmong(atMile)]));
-  for (const row of running) {
-    const splits = row.splits?.map((split) =>
-      atPlace(split, placers.get(split.mile)?.(split.elapsedSec) ?? null),
-    );
-    if (splits?.some((split, index) => split !== row.splits?.[index])) row.splits = splits;
-  }
+  return runners.map((held) => {
+    const splits = held.map((split) => atPlace(split, placers.get(split.mile)?.(split.elapsedSec) ?? null));
+    return splits.some((split, index) => split !== held[index]) ? splits : held;
+  });
 }
 
 /** The same object when the place is the same. Spelt out, because a spread is several times slower here. */

@@ -1,7 +1,8 @@
+import type { DraftRow } from '../meet/draft-row';
 import { isTeam, type Roster } from '../model/competitor';
 import type { XcTieBreak } from '../model/entered';
 import { xcTeamOrder } from '../model/order';
-import type { ResultRow, XcTeam } from '../model/view';
+import type { XcTeam } from '../model/view';
 import { sum } from '../util/collections';
 import { tiers } from '../util/compare';
 import { finishersBySchool, XC_SCORERS, XC_TEAM_SIZE } from './race-figures';
@@ -11,16 +12,16 @@ type TeamTimes = Pick<XcTeam, 'teamTimeSec' | 'averageSec' | 'averageMileSec' | 
 
 const NO_TIMES: TeamTimes = { teamTimeSec: null, averageSec: null, averageMileSec: null, gapSec: null };
 
-/** Scores a race, and writes team places onto its freshly derived rows, which are in finish order. */
+/** Scores a race, and writes team places onto its draft rows, which are in finish order. */
 export function scoreRace(
-  rows: ResultRow[],
+  rows: DraftRow[],
   distanceMiles: number | null,
   tieBreak: XcTieBreak,
   roster: Roster,
 ): XcTeam[] {
   const schools = [...finishersBySchool(rows)].filter(([schoolId]) => isTeam(schoolId, roster));
   const complete = schools.filter(([, finishers]) => finishers.length >= XC_SCORERS);
-  const counted = new Set<ResultRow>();
+  const counted = new Set<DraftRow>();
   for (const [, finishers] of complete) for (const row of finishers.slice(0, XC_TEAM_SIZE)) counted.add(row);
   giveTeamPlaces(rows.filter((row) => counted.has(row)));
 
@@ -47,7 +48,7 @@ export function scoreRace(
 }
 
 /** Runners in a dead heat take the mean of the team places that they cover. */
-function giveTeamPlaces(counted: ResultRow[]): void {
+function giveTeamPlaces(counted: DraftRow[]): void {
   let first = 0;
   counted.forEach((row, last) => {
     if (row.place === counted[last + 1]?.place) return;
@@ -56,7 +57,7 @@ function giveTeamPlaces(counted: ResultRow[]): void {
   });
 }
 
-function teamTimes(scorers: ResultRow[], distanceMiles: number | null): TeamTimes {
+function teamTimes(scorers: DraftRow[], distanceMiles: number | null): TeamTimes {
   if (scorers.some((row) => row.markValue === null)) return NO_TIMES;
   const hundredths = scorers.map((row) => Math.round((row.markValue ?? 0) * 100));
   const total = sum(hundredths);

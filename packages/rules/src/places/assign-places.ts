@@ -2,14 +2,14 @@ import type { MeetEvent } from '../model/entered';
 import { canPlace, type Contender } from './contender';
 import { orderByMark, type Tier } from './order-by-mark';
 
-export interface Placing extends Tier {
+export interface Placing<T extends Contender> extends Tier<T> {
   place: number;
   /** The places this tier uses up, one for each row: two tied for 2nd use 2 and 3. */
   span: number[];
 }
 
 /** A typed place stands, gaps included. The other rows take the free places in order of mark. */
-export function assignPlaces(event: MeetEvent, contenders: Contender[]): Placing[] {
+export function assignPlaces<T extends Contender>(event: MeetEvent, contenders: T[]): Placing<T>[] {
   const placeable = contenders.filter(canPlace);
   const typed = typedPlacings(placeable);
   const untyped = placeable.filter(({ row, mark }) => row.place === undefined && mark.exact !== null);
@@ -21,7 +21,7 @@ export function assignPlaces(event: MeetEvent, contenders: Contender[]): Placing
     while (taken.has(last));
     return last;
   };
-  const derived = orderByMark(event, untyped).map(({ contenders: tier, undecided }): Placing => {
+  const derived = orderByMark(event, untyped).map(({ contenders: tier, undecided }): Placing<T> => {
     const span = tier.map(nextFree);
     return { contenders: tier, undecided, span, place: span[0] ?? last };
   });
@@ -29,8 +29,8 @@ export function assignPlaces(event: MeetEvent, contenders: Contender[]): Placing
   return [...typed, ...derived].sort((a, b) => a.place - b.place);
 }
 
-export function typedPlacings(placeable: Contender[]): Placing[] {
-  const byPlace = new Map<number, Placing>();
+export function typedPlacings<T extends Contender>(placeable: T[]): Placing<T>[] {
+  const byPlace = new Map<number, Placing<T>>();
   for (const contender of placeable) {
     const { place } = contender.row;
     if (place === undefined) continue;

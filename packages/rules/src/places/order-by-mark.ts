@@ -7,31 +7,31 @@ import type { Contender } from './contender';
 import { byCountback, byNextBestAttempt } from './field-tie-break';
 
 /** Rows that share a place. */
-export interface Tier {
-  contenders: Contender[];
+export interface Tier<T extends Contender> {
+  contenders: T[];
   /** Equal field marks with no attempts to separate them, which the timer has not called a tie. */
   undecided?: boolean;
 }
 
 /** Orders rows with no typed place by their marks, across all heats. */
-export function orderByMark(event: MeetEvent, contenders: Contender[]): Tier[] {
+export function orderByMark<T extends Contender>(event: MeetEvent, contenders: T[]): Tier<T>[] {
   const measure = measureOf(event);
   const byMark = (a: Contender, b: Contender): number =>
     betterFirst(measure, a.mark.exact ?? 0, b.mark.exact ?? 0);
 
-  return tiers(contenders, byMark).flatMap((equals): Tier[] => {
+  return tiers(contenders, byMark).flatMap((equals): Tier<T>[] => {
     if (equals.length === 1 || measure === 'points') return [{ contenders: equals }];
     if (event.kind === 'xc') return inOrderOfEntry(equals);
     return measure === 'time' ? byJudgesOrder(equals) : byAttempts(event, equals);
   });
 }
 
-const inOrderOfEntry = (equals: Contender[]): Tier[] =>
+const inOrderOfEntry = <T extends Contender>(equals: T[]): Tier<T>[] =>
   equals.sort((a, b) => a.row.seq - b.row.seq).map((contender) => ({ contenders: [contender] }));
 
 /** Judges order only their own heat, so the first of each heat tie, then the second of each. */
-function byJudgesOrder(equals: Contender[]): Tier[] {
-  const merged: Tier[] = [];
+function byJudgesOrder<T extends Contender>(equals: T[]): Tier<T>[] {
+  const merged: Tier<T>[] = [];
   for (const heat of groupBy(equals, ({ row }) => row.heat).values()) {
     const isJudged = heat.every(({ row }) => row.heatPlace !== undefined);
     const order = isJudged ? tiers(heat, (a, b) => (a.row.heatPlace ?? 0) - (b.row.heatPlace ?? 0)) : [heat];
@@ -40,7 +40,7 @@ function byJudgesOrder(equals: Contender[]): Tier[] {
   return merged;
 }
 
-function byAttempts(event: MeetEvent, equals: Contender[]): Tier[] {
+function byAttempts<T extends Contender>(event: MeetEvent, equals: T[]): Tier<T>[] {
   if (equals.every(({ row }) => row.tied)) return [{ contenders: equals }];
   if (!equals.every(({ row }) => row.attempts?.length)) return [{ contenders: equals, undecided: true }];
   const compare = disciplineOf(event).family === 'vertical_jump' ? byCountback : byNextBestAttempt;

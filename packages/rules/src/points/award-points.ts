@@ -1,33 +1,29 @@
+import type { DraftRow } from '../meet/draft-row';
 import type { Roster } from '../model/competitor';
 import type { ScoringSettings } from '../model/entered';
-import type { ResultRow } from '../model/view';
+import type { Placing } from '../places/assign-places';
 import { sum } from '../util/collections';
 import { ineligibleRows } from './eligibility';
 
-export interface PlacedTier {
-  rows: ResultRow[];
-  span: number[];
-}
-
 /**
- * Writes points onto freshly derived rows. Points slide down past ineligible rows: a row scores as its
+ * Writes points onto draft rows. Points slide down past ineligible rows: a row scores as its
  * place less the ineligible rows ahead of it, and rows that share a place split from there.
  */
 export function awardPoints(
-  placed: PlacedTier[],
+  placed: Placing<DraftRow>[],
   table: number[],
   settings: ScoringSettings,
   roster: Roster,
 ): void {
   const ineligible = ineligibleRows(
-    placed.flatMap(({ rows }) => rows),
+    placed.flatMap(({ contenders }) => contenders),
     settings,
     roster,
   );
   const passedOver: number[] = [];
   const slide = (place: number): number => place - passedOver.filter((ahead) => ahead < place).length;
 
-  for (const { rows, span } of placed) {
+  for (const { contenders: rows, span } of placed) {
     // Past this point nobody scores, so there is no missing share to explain.
     if (slide(span[0] ?? 0) > table.length) break;
     const scorers = rows.filter((row) => !ineligible.has(row));

@@ -18,18 +18,46 @@ export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K,
 export function oncePer<K extends object, V>(compute: (key: K) => V): (key: K) => V {
   const known = new WeakMap<K, V>();
   return (key) => {
-    if (!known.has(key)) known.set(key, compute(key));
-    return known.get(key) as V;
+    let value = known.get(key);
+    if (value === undefined) known.set(key, (value = compute(key)));
+    return value;
   };
 }
 
-const indexOf = oncePer((items: readonly { id: string }[]) => new Map(items.map((item) => [item.id, item])));
+type Identified = { id: string };
+
+const knownPositions = new WeakMap<readonly Identified[], ReadonlyMap<string, number>>();
+
+function positionsIn(items: readonly Identified[]): ReadonlyMap<string, number> {
+  const known = knownPositions.get(items);
+  if (known) return known;
+  const positions = new Map<string, number>();
+  items.forEach(({ id }, position) => positions.set(id, position));
+  knownPositions.set(items, positions);
+  return positions;
+}
 
 /** Constant time after the first look-up in a list. */
-export const findById = <T extends { id: string }>(
+export function findById<T extends Identified>(
   items: readonly T[],
   id: string | null | undefined,
-): T | undefined => (id ? (indexOf(items).get(id) as T | undefined) : undefined);
+): T | undefined {
+  const position = id ? positionsIn(items).get(id) : undefined;
+  return position === undefined ? undefined : items[position];
+}
+
+/** A copy with items replaced, added at the end or, for null, removed. Unless one comes or goes, it shares the index. */
+export function withItems<T extends Identified>(
+  items: readonly T[],
+  changes: ReadonlyMap<string, T | null>,
+): T[] {
+  const positions = positionsIn(items);
+  const edited: (T | null)[] = [...items];
+  for (const [id, item] of changes) edited[positions.get(id) ?? edited.length] = item;
+  const kept = edited.filter((item) => item !== null);
+  if (kept.length === items.length && edited.length === items.length) knownPositions.set(kept, positions);
+  return kept;
+}
 
 /** Drops undefined fields, so that an object equals itself after a trip through JSON. */
 export function definedFields<T extends object>(fields: T): T {

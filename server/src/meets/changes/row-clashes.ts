@@ -1,4 +1,4 @@
-import { findById, type MeetEvent } from '@tfr/rules';
+import { competitorKey, findById, type MeetEvent } from '@tfr/rules';
 import { deriveEvent, repeatedCompetitors } from '@tfr/rules/scoring';
 import { describeFaults, Refusal, type Fault } from '../../refusal';
 import type { StoredMeet, StoredRow } from '../edits';
@@ -56,7 +56,10 @@ export function refuseClashes(
     faults.push({ path: `deleteIds.${index}`, message: 'A row to be deleted was changed on another device' });
   }
   const changedById = new Map(changed.map((line) => [line.row.id, line]));
-  for (const { id } of repeatedCompetitors(next).flat()) {
+  const bringsSomeone = changed.some(
+    ({ row }) => competitorKey(row) !== competitorKey(findById(held, row.id) ?? {}),
+  );
+  for (const { id } of bringsSomeone ? repeatedCompetitors(next).flat() : []) {
     const line = changedById.get(id);
     const field = event.relay ? 'relay' : 'athleteId';
     if (line) faults.push(rowFault(stored, line, field, `There is already a row for them in ${event.name}`));
