@@ -70,10 +70,12 @@ function stamp(before: MeetState, stored: StoredMeet, changed: Edit[], now: Inst
   const version = before.version + 1;
   const touched = new Set(changed.map((edit) => (edit.kind === 'events' ? edit.id : edit.eventId)));
   const events = [...touched].flatMap((id) => findById(stored.events, id) ?? []);
-  const edits = lastPerItem([
-    ...changed,
+  const isRestamped = ({ kind, value }: Edit): boolean =>
+    kind === 'meet' || (kind === 'events' && value !== null);
+  const edits = [
+    ...changed.filter((edit) => !isRestamped(edit)),
     ...events.map((event) => put('events', { ...event, version })),
     put('meet', { ...stored.meet, updatedAt: now }),
-  ]).map((edit) => ({ version, ...edit }));
+  ].map((edit) => ({ version, ...edit }));
   return { state: nextState(before, edits, version), edits };
 }

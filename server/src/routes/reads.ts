@@ -1,5 +1,5 @@
 import type { AnswerOf } from '@tfr/contract';
-import { findById } from '@tfr/rules';
+import { findById, NO_RESULTS } from '@tfr/rules';
 import type { Handle } from '../http/handle';
 import { existing } from '../meets/change';
 import type { MeetState } from '../meets/meet-state';
@@ -24,7 +24,7 @@ export function readRoutes(handle: Handle, { db, reads }: Services): void {
 
 function eventResults({ entered, view }: MeetState, eventId: string): AnswerOf<'GET /events/:id/results'> {
   const event = existing(entered, 'events', eventId);
-  const results = view.results[eventId] ?? { rows: [] };
+  const results = view.results[eventId] ?? NO_RESULTS;
   const entries = view.entries[eventId] ?? [];
   const named = [...results.rows, ...entries].flatMap(
     ({ athleteId, relay }) => relay?.athleteIds ?? [athleteId],

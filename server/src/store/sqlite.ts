@@ -1,7 +1,10 @@
 import Sqlite from 'better-sqlite3';
 import { sql, SqliteAdapter, SqliteDialect } from 'kysely';
-import type { Dialect, Kysely, MigrationLockOptions } from 'kysely';
+import type { Dialect, Kysely, MigrationLockOptions, SqliteDatabase } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { Db } from './schema';
+
+const KEPT_SQL_LENGTH = 100_000;
 
 /** Kysely assumes that SQLite cannot roll back a migration, and would leave a failed one half applied. */
 class AtomicSqliteAdapter extends SqliteAdapter {
@@ -24,7 +27,18 @@ export function sqliteDialect(file: string): Dialect {
   // WAL's default lets a power cut take back an acknowledged save.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  return Object.assign(new SqliteDialect({ database }), { createAdapter: () => new AtomicSqliteAdapter() });
+  const dialect = new SqliteDialect({ database: reusingStatements(database) });
+  return Object.assign(dialect, { createAdapter: () => new AtomicSqliteAdapter() });
+}
+
+/** Kysely compiles a statement anew for each query. */
+function reusingStatements(database: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    maxSize: KEPT_SQL_LENGTH,
+    sizeCalculation: (_statement, text) => text.length,
+    memoMethod: (text) => database.prepare(text),
+  });
+  return { prepare: (text) => statements.memo(text), close: () => database.close() };
 }
 
 /** When two processes open a new file at once, SQLite turns one away without the usual wait. */

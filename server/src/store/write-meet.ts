@@ -1,8 +1,9 @@
 import { findById, meetProgress } from '@tfr/rules';
 import { dequal } from 'dequal';
-import type { StoredEdit } from '../meets/edits';
+import { findItem, isEventList, type StoredEdit } from '../meets/edits';
 import type { MeetState } from '../meets/meet-state';
 import { invalid } from '../refusal';
+import { locateItem } from './read-meet';
 import type { ChangesTable, Db, ItemsTable, MeetsTable } from './schema';
 import { writeSearchTerms } from './write-search-terms';
 
@@ -51,16 +52,9 @@ export async function writeVersion(
 ): Promise<void> {
   for (let start = 0; start < edits.length; start += LINES_PER_STATEMENT) {
     const batch = edits.slice(start, start + LINES_PER_STATEMENT);
-    const lines = batch.map((edit) => ({ edit, item: toItem(after.id, edit) }));
-    await upsertItems(
-      trx,
-      lines.map(({ item }) => item),
-    );
-    const at = after.entered.meet.updatedAt;
-    await trx
-      .insertInto('changes')
-      .values(lines.map(({ edit, item }) => ({ at, ...item, ...historyColumns(before, edit) })))
-      .execute();
+    const lines = batch.map((edit) => toLine(before, after, edit));
+    await upsertItems(trx, lines.map(toItem));
+    await trx.insertInto('changes').values(lines).execute();
   }
   await writeSearchTerms(trx, before.entered, after.entered, edits);
   const summary = summaryOf(after);
@@ -71,7 +65,7 @@ export async function writeVersion(
 
 /** Clients choose ids, so one that is already another meet's or event's must never be overwritten. */
 async function upsertItems(trx: Db, items: ItemsTable[]): Promise<void> {
-  const written = await trx
+  const { numInsertedOrUpdatedRows } = await trx
     .insertInto('items')
     .values(items)
     .onConflict((clash) =>
@@ -81,31 +75,42 @@ async function upsertItems(trx: Db, items: ItemsTable[]): Promise<void> {
         .whereRef('items.meet_id', '=', 'excluded.meet_id')
         .whereRef('items.event_id', 'is not distinct from', 'excluded.event_id'),
     )
-    .returning(['kind', 'id'])
-    .execute();
-  if (written.length === items.length) return;
-  const taken = items.find(({ kind, id }) => !written.some((item) => item.kind === kind && item.id === id));
-  throw invalid('id', `The id ${taken?.id} belongs to another ${taken?.event_id ? 'event' : 'meet'}`);
+    .executeTakeFirstOrThrow();
+  if (Number(numInsertedOrUpdatedRows) === items.length) return;
+  for (const { kind, id, meet_id, event_id } of items) {
+    if (dequal(await locateItem(trx, kind, id), { meetId: meet_id, eventId: event_id })) continue;
+    throw invalid('id', `The id ${id} belongs to another ${event_id ? 'event' : 'meet'}`);
+  }
 }
 
 const toJson = (value: object | null | undefined): string | null => (value ? JSON.stringify(value) : null);
 
-const toItem = (meetId: string, { kind, id, eventId, version, value }: StoredEdit): ItemsTable => ({
+/** Every column is given: Kysely builds a statement several times slower once one is missing. */
+function toLine({ entered }: MeetState, after: MeetState, edit: StoredEdit): ChangesTable {
+  const { kind, id, eventId, version, value } = edit;
+  const status = edit.kind === 'events' ? edit.value?.status : undefined;
+  const hasMoved = status && status !== (findById(entered.events, id)?.status ?? 'scheduled');
+  return {
+    kind,
+    id,
+    meet_id: after.id,
+    event_id: hasMoved ? id : eventId,
+    version,
+    data: toJson(value),
+    at: after.entered.meet.updatedAt,
+    previous: kind === 'rows' ? toJson(findItem(entered, edit)) : null,
+    new_status: hasMoved ? status : null,
+  };
+}
+
+const toItem = ({ kind, id, meet_id, event_id, version, data }: ChangesTable): ItemsTable => ({
   kind,
   id,
-  meet_id: meetId,
-  event_id: eventId,
+  meet_id,
+  event_id: isEventList(kind) ? event_id : null,
   version,
-  data: toJson(value),
+  data,
 });
-
-function historyColumns({ entered }: MeetState, edit: StoredEdit): Partial<ChangesTable> {
-  if (edit.kind === 'rows')
-    return { previous: toJson(findById(entered.rows[edit.eventId ?? ''] ?? [], edit.id)) };
-  if (edit.kind !== 'events' || !edit.value) return {};
-  const oldStatus = findById(entered.events, edit.id)?.status ?? 'scheduled';
-  return oldStatus === edit.value.status ? {} : { event_id: edit.id, new_status: edit.value.status };
-}
 
 const summaryOf = ({ view }: MeetState): Omit<MeetsTable, 'id' | 'owner_id' | 'version'> => ({
   published: view.meet.published ? 1 : 0,

@@ -21,10 +21,10 @@ const SHORTEST_CUT = 13;
 /** No real meet has more with one name or one bib, and comparing them all would take too long. */
 const MOST_SHARERS = 50;
 
-const spellingsOf = ({ first, last }: Pick<Athlete, 'first' | 'last'>): string[] => [
-  squashed(`${first} ${last}`),
-  squashed(`${last} ${first}`),
-];
+function spellingsOf(person: Pick<Athlete, 'first' | 'last'>): string[] {
+  const [first, last] = [squashed(person.first), squashed(person.last)];
+  return [first + last, last + first];
+}
 const agrees = (short: string, full: string): boolean =>
   short === full || (short.length >= SHORTEST_CUT && full.startsWith(short));
 
