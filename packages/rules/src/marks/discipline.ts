@@ -120,7 +120,7 @@ function race(text: string): Discipline | undefined {
 }
 
 function multi(text: string): Discipline | undefined {
-  const [key] = /(dec|hept|pent|oct)athlon/.exec(text) ?? [];
+  const [key] = /\b[a-z]+athlon/.exec(text) ?? [];
   return key ? { key, family: 'multi' } : undefined;
 }
 
