@@ -6,6 +6,8 @@ import type { MeetState } from '../meets/meet-state';
 
 const MAX_BYTES = 48 * 1024 * 1024;
 const BYTES_PER_ENTRY = 500;
+/** Each chunk of output is a trip to the thread pool, and the default of 16 KB makes hundreds. */
+const CHUNK_BYTES = 256 * 1024;
 const JSON_TYPE = 'application/json; charset=utf-8';
 const compress = promisify(gzip);
 
@@ -56,7 +58,7 @@ export class ReadCache {
     const known = this.answers.get(cacheKey);
     if (known?.version === version) return known;
     const plain = Buffer.from(JSON.stringify(build()));
-    const built = { version, plain, gzipped: compress(plain) };
+    const built = { version, plain, gzipped: compress(plain, { chunkSize: CHUNK_BYTES }) };
     this.answers.set(cacheKey, built);
     return built;
   }
