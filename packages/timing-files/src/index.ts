@@ -4,3 +4,4 @@ export { checkFileSize, readTimingFile, readTimingText } from './read-file';
 export type { LineProblem } from './text/problems';
 export { resultsCsv, teamScoresCsv } from './table/write';
 export { planImport, type ImportPlan } from './import';
+export { deletionNotes } from './import/hand-edits';

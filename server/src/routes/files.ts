@@ -5,7 +5,8 @@ import { FileRefused, readTimingFile, resultsCsv, teamScoresCsv } from '@tfr/tim
 import { randomUUID } from 'node:crypto';
 import type { Handle } from '../http/handle';
 import type { Change } from '../meets/change';
-import { fingerprint, planFile, recall, remember } from '../meets/changes/import-file';
+import { fingerprint, planFile } from '../meets/changes/import-file';
+import { recall, remember } from '../meets/changes/import-notes';
 import { conflict, invalid, Refusal } from '../refusal';
 import type { Services } from '../services';
 

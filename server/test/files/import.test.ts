@@ -130,6 +130,26 @@ describe('what the timer changed by hand', () => {
     expect((await meet.save(section1(A, B))).counts).toEqual([{ kind: 'kept', what: 'result', count: 1 }]);
     expect(await meet.lines()).toEqual(['1 Alan Ashe 50.10']);
   });
+
+  it('includes a row given to another athlete, also once that row is deleted', async () => {
+    const { meet, rows } = await withSection1();
+    await timer.api('DELETE /results/:id', { id: rows[1].id });
+    await meet.save(SECTION_2);
+    await timer.api('PUT /results/:id', { id: rows[0].id, body: { athleteId: rows[1].athleteId } });
+    await meet.save(section1(A));
+    expect(await meet.lines()).toEqual(['1 Cy Cedar 49.80', '2 Bo Birch 50.10', '3 Di Date 51.00']);
+    await timer.api('DELETE /results/:id', { id: rows[0].id });
+    await meet.save(section1(A, B));
+    expect(await meet.lines()).toEqual(['1 Cy Cedar 49.80', '2 Di Date 51.00']);
+  });
+
+  it('does not include a row that one file dropped and the next has again', async () => {
+    const { meet } = await withSection1();
+    await meet.save(section1(A));
+    expect(await meet.lines()).toEqual(['1 Al Ash 50.10']);
+    await meet.save(section1(A, B));
+    expect(await meet.lines()).toEqual(['1 Al Ash 50.10', '2 Bo Birch 52.00']);
+  });
 });
 
 describe('an official event', () => {

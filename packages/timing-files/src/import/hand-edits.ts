@@ -1,5 +1,5 @@
 // A three-way merge: what the last file said, what is stored now, and what this file says.
-import { definedFields, markOf, type Measure, type TypedRow } from '@tfr/rules';
+import { competitorKey, definedFields, markOf, type Measure, type TypedRow } from '@tfr/rules';
 import { dequal } from 'dequal';
 import type { FileFormat } from '../model';
 import type { HeldRow, Imported } from './planning';
@@ -30,6 +30,16 @@ const UNSAID_BY_LYNX: Field[] = ['exhibition', 'nonScoring'];
 const UNSAID_BY_REPORTS: Field[] = ['heat', 'lane', 'wind', 'splits', 'attempts'];
 
 export const baselineOf = (row: HeldRow): Imported | undefined => row.imported as Imported | undefined;
+
+/** Where it is remembered that the timer deleted this competitor's imported row. */
+export const deletionKey = (eventId: string, row: Imported): string => `row|${eventId}|${competitorKey(row)}`;
+
+/** What to remember of rows deleted by hand, so that importing their file again does not bring them back. */
+export const deletionNotes = (eventId: string, rows: HeldRow[]): [key: string, value: string][] =>
+  rows.flatMap((row) => {
+    const baseline = baselineOf(row);
+    return baseline ? [[deletionKey(eventId, baseline), row.id]] : [];
+  });
 
 const valueOf = (row: Partial<Imported> | undefined, field: Field): unknown =>
   row?.[field] === '' ? undefined : (row?.[field] ?? undefined);

@@ -2,7 +2,14 @@ import type { PreviewLine } from '@tfr/contract';
 import { competitorKey, competitorName, definedFields, findById, markOf, measureOf } from '@tfr/rules';
 import type { MeetEvent, Roster } from '@tfr/rules';
 import { checkPlaces, checkRow } from '@tfr/rules/scoring';
-import { baselineOf, describeFields, differingFields, keepHandEdits, withUnsaid } from './hand-edits';
+import {
+  baselineOf,
+  deletionKey,
+  describeFields,
+  differingFields,
+  keepHandEdits,
+  withUnsaid,
+} from './hand-edits';
 import type { HeldRow, Imported, Planning } from './planning';
 
 export interface MergedRows {
@@ -38,7 +45,7 @@ export function mergeRows(
   const held: HeldRow[] = meet.rows[event.id] ?? [];
   const measure = measureOf(event);
   const byCompetitor = new Map(held.map((row) => [competitorKey(row), row]));
-  const memoryKey = (row: Imported): string => `row|${event.id}|${competitorKey(row)}`;
+  const byBaseline = new Map(held.map((row) => [competitorKey(baselineOf(row) ?? {}), row]));
   const next = new Map(held.map((row) => [row.id, row]));
   const unmatched = new Set(held);
   const lines: MergedRows['lines'] = [];
@@ -49,20 +56,20 @@ export function mergeRows(
   let nextSeq = held.reduce((highest, { seq }) => Math.max(highest, seq + 1), 0);
 
   for (const given of file.rows) {
-    const knownId = planning.recall(memoryKey(given));
     // The timer may have given the row to another athlete since.
-    const old = [byCompetitor.get(competitorKey(given)), findById(held, knownId)].find(
-      (row) => row && unmatched.has(row),
-    );
+    const former = byBaseline.get(competitorKey(given));
+    const old = [byCompetitor.get(competitorKey(given)), former].find((row) => row && unmatched.has(row));
     if (!old) {
       // Emptying an event is how a timer starts it again.
-      if (knownId && held.length && !overwrite) {
+      const lostId =
+        held.length && !overwrite && (former?.id ?? planning.recall(deletionKey(event.id, given)));
+      if (lostId) {
+        memory.push([deletionKey(event.id, given), lostId]);
         tell('kept', given, `deleted by hand; the file has ${shown(given)}`);
         continue;
       }
       const id = newId();
       next.set(id, { id, seq: nextSeq++, ...given, imported: given });
-      memory.push([memoryKey(given), id]);
       continue;
     }
     unmatched.delete(old);
@@ -85,7 +92,6 @@ export function mergeRows(
     // The file's splits may not fit a time that was typed by hand.
     if (checkRow(event, merged).length) merged.splits = imported.splits = undefined;
     next.set(old.id, definedFields(merged));
-    memory.push([memoryKey(given), old.id]);
     if (kept.length)
       tell('kept', old, `${describeFields(old, kept)} by hand; the file has ${describeFields(given, kept)}`);
   }
@@ -102,7 +108,7 @@ export function mergeRows(
     );
     if (keepReason) continue;
     next.delete(old.id);
-    memory.push([memoryKey(baseline), '']);
+    memory.push([deletionKey(event.id, baseline), '']);
   }
 
   const { rows: settled, firstClash } = settlePlaces(event, [...next.values()]);
@@ -113,7 +119,7 @@ export function mergeRows(
     });
   const rows = settled.filter((row) => {
     const old = findById(held, row.id);
-    const fields = differingFields(row, old);
+    const fields = old ? differingFields(row, old) : [];
     if (!old) tell('added', row, shown(row));
     else if (fields.length)
       tell('changed', row, `${describeFields(old, fields)} → ${describeFields(row, fields)}`);

@@ -1,6 +1,6 @@
 import type { ImportChoices, ImportQuestion, PreviewLine } from '@tfr/contract';
-import type { EnteredMeet, EnteredRow, Instant, TypedRow } from '@tfr/rules';
-import type { z } from 'zod';
+import { oncePer, type EnteredMeet, type EnteredRow, type Instant, type TypedRow } from '@tfr/rules';
+import { z } from 'zod';
 import type { TimingFile } from '../model';
 import { Unreadable, type LineProblem } from '../text/problems';
 
@@ -63,9 +63,11 @@ export class Planning {
   }
 }
 
+const compiled = oncePer((schema: z.ZodType) => z.compile(schema));
+
 /** Holds a file's values to the same limits as typed ones. */
 export function checked<Value>(schema: z.ZodType, value: Value): Value {
-  const [issue] = schema.safeParse(value).error?.issues ?? [];
+  const [issue] = compiled(schema).safeParse(value).error?.issues ?? [];
   if (issue) throw new Unreadable(`${issue.path[0]?.toString() ?? 'name'}: ${issue.message}`);
   return value;
 }

@@ -1,27 +1,16 @@
 import type { ImportChoices, ImportPreview } from '@tfr/contract';
-import { findById } from '@tfr/rules';
 import { planImport, type ImportPlan, type TimingFile } from '@tfr/timing-files';
 import { createHash } from 'node:crypto';
 import type { Change, ChangeContext } from '../change';
-import { applyEdits, put, type Edit, type StoredMeet } from '../edits';
+import { applyEdits, type Edit, type StoredMeet } from '../edits';
 import { replaceEntries } from './entries';
 import { markUnofficial, reopenEvent } from './event-status';
+import { recall, remember } from './import-notes';
 import { saveRows } from './save-rows';
 import { putSetup } from './setup-items';
 
 export const fingerprint = (content: string | Uint8Array): string =>
   createHash('sha256').update(content).digest('base64url');
-
-// Ids are unique across meets.
-const noteId = ({ meet }: StoredMeet, key: string): string => `${meet.id}|${key}`;
-
-export const recall = (stored: StoredMeet, key: string): string | undefined =>
-  findById(stored.importNotes, noteId(stored, key))?.value;
-
-export const remember =
-  (notes: Iterable<[key: string, value: string]>): Change =>
-  (stored) =>
-    [...notes].map(([key, value]) => put('importNotes', { id: noteId(stored, key), value }));
 
 export function planFile(
   stored: StoredMeet,
@@ -50,6 +39,7 @@ function changesOf({ setup, results, remembered }: ImportPlan): Change[] {
       saveRows(eventId, {
         rows: rows.map((row) => ({ ...row, athleteId: row.athleteId ?? undefined })),
         deleteIds,
+        isImport: true,
       }),
       ...(entries
         ? [

@@ -1,11 +1,13 @@
 import type { ParsedBody } from '@tfr/contract';
 import { competitorKey, definedFields, findById, partsOf, type MeetEvent } from '@tfr/rules';
 import { checkPlaces, checkRow, withFirstMark } from '@tfr/rules/scoring';
+import { deletionNotes } from '@tfr/timing-files';
 import { dequal } from 'dequal';
 import { conflict, invalid, notFound, refuseFaults, type Fault } from '../../refusal';
 import { existing, type Change } from '../change';
 import { dropFrom, editList, put, putIn, type Edit, type StoredMeet, type StoredRow } from '../edits';
 import { checkCompetitor } from './competitors';
+import { remember } from './import-notes';
 import { repeatedIds } from './repeated-ids';
 import { refuseClashes, rowFault, type ChangedRow } from './row-clashes';
 
@@ -16,10 +18,11 @@ export type RowInput = SaveBody['rows'][number] & Partial<Pick<StoredRow, 'seq' 
 
 export interface RowsToSave extends Omit<SaveBody, 'rows'> {
   rows: RowInput[];
+  isImport?: boolean;
 }
 
 export const saveRows =
-  (eventId: string, { rows: inputs, deleteIds = [], baseVersion }: RowsToSave): Change =>
+  (eventId: string, { rows: inputs, deleteIds = [], baseVersion, isImport }: RowsToSave): Change =>
   (stored, { now, itemVersions, newId }) => {
     const event = existing(stored, 'events', eventId);
     const held = stored.rows[eventId] ?? [];
@@ -50,7 +53,13 @@ export const saveRows =
     const next = editList(held, edits);
     refuseClashes(stored, event, { changed, deleted, next }, itemVersions.rows[eventId]);
     refuseFaults(placeFaults(stored, event, changed, next));
-    return changed.length ? [...edits, ...started(stored, event, now)] : edits;
+    const notes = isImport
+      ? []
+      : deletionNotes(
+          eventId,
+          deleted.map(({ row }) => row),
+        );
+    return [...edits, ...remember(notes)(stored), ...(changed.length ? started(stored, event, now) : [])];
   };
 
 export const editRow =
