@@ -212,6 +212,28 @@ test('a refusal keeps its row, and a clash shows both values', async ({ api, ser
   expect(await meet.stored()).toEqual(['1 Bea 12.15', '2 Ada 12.41']);
 });
 
+test('a row that the server keeps failing on says so, and holds back no other', async ({
+  api,
+  timerPage,
+}) => {
+  const meet = await meetForEntry(api, {});
+  const entry = await new ResultEntryPage(timerPage).open(meet);
+  await timerPage.route('**/api/events/*/results', (route) =>
+    route.request().postData()?.includes('12.41')
+      ? route.fulfill({ status: 500, json: { message: 'Something went wrong on the server' } })
+      : route.continue(),
+  );
+  await entry.enterMark(ADA, '1241');
+  await entry.enterMark(BEA, '1215');
+  await expect.poll(meet.stored).toEqual(['1 Bea 12.15']);
+  await expect(entry.line(ADA)).toContainText('Something went wrong on the server');
+  await expectAccessible(timerPage);
+
+  await timerPage.unrouteAll();
+  await expect.poll(meet.stored, { timeout: 20_000 }).toEqual(['1 Bea 12.15', '2 Ada 12.41']);
+  await entry.expectAllSaved();
+});
+
 test('a chute takes bibs in order, splits before the finish, and a missed runner', async ({
   api,
   timerPage,

@@ -8,6 +8,8 @@ import { sessionLoaded } from '../src/services/api/session';
 
 export const V0 = newEpochVersion(1_800_000_000_000);
 export const refusal = (status, message = 'Refused') => ({ refusal: status, message });
+/** What a Wi-Fi's sign-in page answers. */
+export const portalPage = (status) => ({ refusal: status, isPage: true });
 
 export const snapshotOf = (id, version = V0, meet = {}) => ({
   version,
@@ -69,7 +71,12 @@ export async function scriptedServer() {
       new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Error('Aborted')))),
     ]);
     if (!answer) throw new TypeError('Network request failed');
-    return { ok: !answer.refusal, status: answer.refusal ?? 200, json: async () => answer };
+    return {
+      ok: !answer.refusal,
+      status: answer.refusal ?? 200,
+      headers: new Map([['content-type', answer.isPage ? 'text/html' : 'application/json']]),
+      json: async () => (answer.isPage ? JSON.parse('<html>') : answer),
+    };
   };
   await AsyncStorage.clear();
   queryClient.clear();

@@ -92,6 +92,131 @@ describe('a dropped connection', () => {
   });
 });
 
+describe('a save that the server always fails on', () => {
+  const failing = () => phone.outbox.store.getState().saves.filter(({ failure }) => failure);
+  function failOn(text, status = 500) {
+    phone.network.answer = (body) =>
+      body.includes(text) ? Response.json({ message: 'It broke' }, { status }) : undefined;
+  }
+  async function mendServer() {
+    phone.network.answer = () => undefined;
+    await phone.outbox.sendAgain(failing()[0].id);
+    await settle(phone);
+  }
+
+  it.each([500, 503])('with a %i holds back no other row or event, and outlives the app', async (status) => {
+    const otherId = await meet.addEvent({ name: '200m' });
+    failOn('12.10', status);
+    mark(ada, '12.10');
+    mark(bea, '12.20');
+    const after = { id: randomUUID(), athleteId: ada, markText: '25.00' };
+    const changes = [{ id: after.id, before: null, after, baseVersion: 0 }];
+    await phone.outbox.add({ id: randomUUID(), meetId: meet.meetId, eventId: otherId, changes });
+    await settle(phone);
+    expect([await meet.stored(), await meet.stored('markText', otherId)]).toEqual([
+      ['1 Bea 12.20'],
+      ['1 Ada 25.00'],
+    ]);
+    expect([phone.unsent(), phone.shown()[0], failing()]).toMatchObject([
+      1,
+      '1 12.10',
+      [{ failure: { message: 'It broke' } }],
+    ]);
+
+    phone.outbox.close();
+    await open(phone.storage);
+    expect(await meet.stored()).toEqual(['1 Ada 12.10', '2 Bea 12.20']);
+  });
+
+  it('with a 502 is passed only once other requests are answered', async () => {
+    failOn('12.10', 502);
+    mark(ada, '12.10');
+    mark(bea, '12.20');
+    for (let attempt = 0; attempt < 5; attempt++) await phone.outbox.flush();
+    expect([await meet.stored(), failing()]).toEqual([[], []]);
+    await phone.outbox.resume();
+    await phone.outbox.resume();
+    expect([await meet.stored(), failing().length]).toEqual([['1 Bea 12.20'], 1]);
+  });
+
+  it('goes as one with the edit that mends it', async () => {
+    failOn('poison');
+    changeLine(phone.desk, ada, { markText: '12.10', note: 'poison' }, 'mark');
+    await settle(phone);
+    changeLine(phone.desk, ada, { note: '' }, 'note');
+    await expect.poll(meet.stored, { timeout: 20_000 }).toEqual(['1 Ada 12.10']);
+    await settle(phone);
+    expect([phone.unsent(), failing()]).toEqual([0, []]);
+  });
+
+  it('can be given up, which frees what waited for it', async () => {
+    mark(ada, '12.10');
+    await settle(phone);
+    failOn('"deleteIds":["');
+    mark(ada, '');
+    mark(ada, '12.10');
+    await settle(phone);
+    expect([phone.stopped(), phone.unsent()]).toEqual([[], 1]);
+    phone.outbox.discard(failing()[0].id);
+    await settle(phone);
+    expect([await meet.stored(), phone.unsent()]).toEqual([['1 Ada 12.10'], 0]);
+  });
+
+  it("holds back a new athlete's row, and no other", async () => {
+    failOn('Zoe');
+    const zoe = { id: randomUUID(), schoolId: meet.schools[0].id, first: 'Zoe', last: 'Hart' };
+    phone.desk.welcome({ schools: [], athletes: [{ ...zoe, gender: 'women', grade: null, bib: null }] });
+    mark(addLine(phone.desk, { athleteId: zoe.id }, 1), '12.00');
+    mark(ada, '12.10');
+    await settle(phone);
+    expect([await meet.stored(), phone.stopped()]).toEqual([['1 Ada 12.10'], []]);
+    await mendServer();
+    expect(await meet.stored()).toEqual(['1 Zoe 12.00', '2 Ada 12.10']);
+  });
+
+  describe('in a chute', () => {
+    const finish = (index, time, at?) => recordFinish(phone.desk, meet.athletes[index], time, at);
+    beforeEach(async () => {
+      await startEvent({ name: '5K', kind: 'xc', distanceMiles: 3.107 }, { entered: 0 });
+      finish(0, '18:00');
+      await settle(phone);
+    });
+
+    it('lets later finishers by, but not a missed runner who would move it', async () => {
+      failOn('18:10');
+      finish(1, '18:10');
+      finish(2, '18:20');
+      finish(3, '18:05', 2);
+      await settle(phone);
+      expect(await meet.stored()).toEqual(['1 Ada 18:00', '3 Cleo 18:20']);
+      await mendServer();
+      expect(await meet.stored()).toEqual(['1 Ada 18:00', '2 Dora 18:05', '3 Bea 18:10', '4 Cleo 18:20']);
+    });
+
+    it.each([500, 403])('keeps places in order behind a missed runner who meets a %i', async (status) => {
+      failOn('17:40', status);
+      finish(1, '17:40', 1);
+      finish(2, '17:50', 2);
+      await settle(phone);
+      mark(bea, '17:41');
+      await settle(phone);
+      expect([await meet.stored(), phone.unsent()]).toEqual([['1 Ada 18:00'], 2]);
+      phone.network.answer = () => undefined;
+      await phone.outbox.sendAgain(phone.desk.sheet.saves[0].id);
+      expect(await meet.stored()).toEqual(['1 Bea 17:41', '2 Cleo 17:50', '3 Ada 18:00']);
+    });
+  });
+});
+
+it('does not take a 200 from something else for a save', async () => {
+  phone.network.answer = () => Response.json({ version: '1.0' });
+  mark(ada, '12.10');
+  await phone.outbox.flush();
+  phone.network.answer = () => undefined;
+  await settle(phone);
+  expect(await meet.stored()).toEqual(['1 Ada 12.10']);
+});
+
 describe('a save whose answer never arrives', () => {
   it('is stored once', async () => {
     server.faults.loseAnswer({ ...SAVES, times: 1 });
@@ -183,6 +308,17 @@ describe('the device', () => {
     const reopened = await open(phone.storage);
     expect(phone.outbox.store.getState().deviceFailed).toBe(false);
     expect([reopened.shown()[0], reopened.desk.drafts]).toEqual(['1 12.10', []]);
+  });
+
+  it('keeps a refused row while it has no room for the edit that replaces it', async () => {
+    server.faults.refuse(403, SAVES);
+    mark(ada, '12.10');
+    await phone.outbox.flush();
+    phone.storage.isFull = true;
+    mark(ada, '12.11');
+    await phone.outbox.flush();
+    phone.outbox.close();
+    expect((await open(phone.storage)).shown()[0]).toBe('1 12.10');
   });
 
   it('leaves items of another format alone, and says so', async () => {

@@ -31,8 +31,13 @@ export async function openTimerDevice(
   storage = deviceStorage(),
 ) {
   const session = { token: timer.token };
+  /** Gives what a request meets in place of the server, if anything. */
+  const network = { answer: (_body: string): Response | undefined => undefined };
+  const send: typeof fetch = async (url, init) => network.answer(String(init?.body)) ?? fetch(url, init);
   const call = ((route, options) =>
-    createClient({ baseUrl: serverAddress, ...session })(route, options)) as ReturnType<typeof createClient>;
+    createClient({ baseUrl: serverAddress, fetch: send, ...session })(route, options)) as ReturnType<
+    typeof createClient
+  >;
   const fetchMeet = async () => {
     const snapshot = await call('GET /meets/:id/snapshot', { id: meetId });
     return [snapshot, findById(snapshot.events, eventId)!] as const;
@@ -50,6 +55,7 @@ export async function openTimerDevice(
     desk,
     outbox,
     session,
+    network,
     storage,
     sync: async () => outbox.caughtUp(meetId, desk.follow(...(await fetchMeet())).snapshot.version),
     unsent: () => countUnsent(outbox.store.getState(), meetId, eventId),

@@ -6,6 +6,18 @@ import { currentAddress } from './serverAddress';
 import { refuseToken, session } from './session';
 
 const TIMEOUT_MS = 20_000;
+const TOO_LARGE = 413;
+
+/**
+ * The server refuses in JSON. Any other error page is a proxy's or a Wi-Fi's sign-in page, whose 401, 403 or 404
+ * must not end a session, stop a save or erase a kept meet. Only a proxy's size limit is a real refusal.
+ */
+const fetchFromServer: typeof fetch = async (...request) => {
+  const response = await fetch(...request);
+  const { ok, status, headers } = response;
+  if (ok || status === TOO_LARGE || headers.get('content-type')?.includes('json')) return response;
+  throw new Error(`Something else answered ${status}`);
+};
 
 /**
  * Calls the current server with the current token. Rejects with an `ApiError` for a refusal and a
@@ -26,7 +38,10 @@ export async function callApi<Key extends RouteKey>(
   if (options.signal?.aborted) abort();
   options.signal?.addEventListener('abort', abort);
   try {
-    const answer = await createClient({ baseUrl, token })(route, { ...options, signal: request.signal });
+    const answer = await createClient({ baseUrl, token, fetch: fetchFromServer })(route, {
+      ...options,
+      signal: request.signal,
+    });
     noteAnswer();
     return answer;
   } catch (cause) {

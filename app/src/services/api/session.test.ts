@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
-import { refusal, scriptedServer, signedInAs } from '../../../test/scriptedServer';
+import { portalPage, refusal, scriptedServer, signedInAs } from '../../../test/scriptedServer';
 import { errorMessage } from '../../utils/errorMessage';
 import { changePassword, signIn, signOut } from './auth';
+import { NoAnswerError } from './errors';
 import { callApi } from './request';
 import { readAddress, saveAddress } from './serverAddress';
 import { session, sessionLoaded } from './session';
@@ -59,6 +60,11 @@ test('a 401 ends the session and remembers whose it was', async () => {
   server.answers['GET /timer/meets'] = refusal(401);
   await myMeets();
   expect(session.getState()).toEqual({ token: null, lastTimer: ann.timer });
+});
+
+test.each([401, 403, 404, 511])('a Wi-Fi sign-in page that answers %i is no answer', async (status) => {
+  server.answers['GET /timer/meets'] = portalPage(status);
+  expect([await myMeets(), session.getState().token]).toEqual([expect.any(NoAnswerError), ann.token]);
 });
 
 test('a late 401 for an earlier token ends nothing', async () => {

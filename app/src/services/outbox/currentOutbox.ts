@@ -56,7 +56,9 @@ export function startOutbox(): () => void {
   const appState = AppState.addEventListener('change', flush);
   const stops = [
     session.subscribe(followSession),
-    reachability.subscribe(({ reachable }, before) => reachable && !before.reachable && flush()),
+    reachability.subscribe(({ reachable }, before) => {
+      if (reachable && !before.reachable) void currentOutbox.getState().outbox?.resume();
+    }),
     followOtherTabs(),
     () => appState.remove(),
   ];

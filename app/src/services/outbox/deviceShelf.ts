@@ -33,19 +33,18 @@ export class DeviceShelf<Item extends { id: string }> {
     return this.unreadable || this.failedIds.size > 0;
   }
 
-  /** Writes before it removes, so a crash between the two leaves too much and never too little. */
   async change(put: Item[], removeIds: string[] = []): Promise<void> {
     for (const item of put) this.kept.set(item.id, { item, text: JSON.stringify([STORED_FORMAT, item]) });
     const removed = removeIds.filter((id) => this.kept.delete(id));
     if (put.length + removed.length === 0) return;
-    const writes = [...put.map(({ id }) => id), ...removed].map((id) => this.write(id));
+    const writing = this.writeAll([...put.map(({ id }) => id), ...removed]);
     this.onChange();
-    await Promise.all(writes);
+    await writing;
   }
 
   /** Takes in what other tabs have changed, and tries again what could not be written. */
   async reload(): Promise<void> {
-    await Promise.all([...this.failedIds].map((id) => this.write(id)));
+    await this.writeAll([...this.failedIds]);
     const touched = new Set(this.unwritten.keys());
     this.touchedWhileReading.add(touched);
     try {
@@ -82,10 +81,20 @@ export class DeviceShelf<Item extends { id: string }> {
     this.onChange();
   }
 
-  private async write(id: string): Promise<void> {
+  /** Removes only once all else is written, so a crash or a full device leaves too much and never too little. */
+  private async writeAll(ids: string[]): Promise<void> {
     const change = ++this.changeCount;
-    this.unwritten.set(id, change);
-    for (const touched of this.touchedWhileReading) touched.add(id);
+    for (const id of ids) {
+      this.unwritten.set(id, change);
+      for (const touched of this.touchedWhileReading) touched.add(id);
+    }
+    const [put, removed] = [ids.filter((id) => this.kept.has(id)), ids.filter((id) => !this.kept.has(id))];
+    if (put.length) await Promise.all(put.map((id) => this.write(id, change)));
+    if (put.some((id) => this.failedIds.has(id))) for (const id of removed) this.failedIds.add(id);
+    else await Promise.all(removed.map((id) => this.write(id, change)));
+  }
+
+  private async write(id: string, change: number): Promise<void> {
     // Read at each attempt, so that a second one never undoes a later change.
     const attempt = (): Promise<void> => {
       const text = this.kept.get(id)?.text;

@@ -43,6 +43,8 @@ export interface Save extends OfEvent {
   /** Added on the spot. Such a save has no changes. */
   newcomers?: Newcomers;
   stop?: Stop;
+  /** The server fails on this save, with these words if it gave any. It is still tried again by itself. */
+  failure?: { message?: string };
   /** Set once the server has it. It is kept until the phone's copy of the meet reaches this version. */
   savedVersion?: number;
 }
@@ -77,3 +79,4 @@ export const EMPTY_OUTBOX: OutboxState = {
 
 export const isUnsent = (save: Save): boolean => save.savedVersion === undefined;
 export const isWaiting = (save: Save): boolean => isUnsent(save) && !save.stop;
+export const isInTrouble = (save: Save): boolean => !!(save.stop ?? save.failure);

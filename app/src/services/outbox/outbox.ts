@@ -1,15 +1,25 @@
-import type { ErrorAnswer } from '@tfr/contract';
 import type { ApiClient } from '@tfr/contract/client';
 import { ascending } from '@tfr/rules';
 import { createStore } from 'zustand/vanilla';
+import { isUnreachable } from '../api/errors';
 import { sharesARow } from './changes';
 import { DeviceShelf, type DeviceStorage } from './deviceShelf';
-import { EMPTY_OUTBOX, isUnsent, isWaiting, type Draft, type OutboxState, type Save } from './model';
-import { afterRefusal, followersOf, isRefusal, joined, overruling } from './refusals';
+import {
+  EMPTY_OUTBOX,
+  isInTrouble,
+  isUnsent,
+  isWaiting,
+  type Draft,
+  type OutboxState,
+  type Save,
+} from './model';
+import { freeToGo } from './order';
+import { failed, followersOf, isRefusal, isServerFault, joined, overruling, refused } from './refusals';
 import { nextBatch, send } from './requests';
 
 export const OUTBOX_KEYS = 'outbox/';
 const RETRY_DELAYS_MS = [1_000, 2_000, 4_000, 8_000];
+const SILENCES_BEFORE_BLAME = 3;
 const SAVED_KEPT_MS = 24 * 60 * 60 * 1_000;
 
 interface OutboxSettings {
@@ -33,6 +43,11 @@ export class Outbox {
   private retry: ReturnType<typeof setTimeout> | undefined;
   private failures = 0;
   private isOpen = false;
+  private serverIsUp = false;
+  /** A batch that is turned down goes again save by save, to find the one at fault. */
+  private readonly suspects = new Set<string>();
+  /** Saves that have just failed, and wait for the next retry. */
+  private readonly resting = new Set<string>();
 
   constructor(private readonly settings: OutboxSettings) {
     const { storage, makeRoom, serverAddress, timerId } = settings;
@@ -66,9 +81,16 @@ export class Outbox {
     this.retryLater();
   }
 
-  /** Settles when nothing is waiting, or the server cannot be reached. */
+  /** Settles when nothing more can go, or the server cannot be reached. */
   flush(): Promise<void> {
-    return (this.sending = this.sending.then(() => this.sendWaiting()));
+    // A rejection left in this chain would end all sending.
+    return (this.sending = this.sending.then(() => this.sendWaiting()).catch(() => this.noteAnswer(false)));
+  }
+
+  /** The server has just answered another request, after a silence. */
+  resume(): Promise<void> {
+    this.serverIsUp = true;
+    return this.flush();
   }
 
   /** A stopped save of the same rows is mended by this one, so they go together; so do those of `joinIds`. */
@@ -82,26 +104,30 @@ export class Outbox {
       ...change,
       baseVersion: Math.min(change.baseVersion, earlier.get(change.id) ?? Infinity),
     }));
+    const added = { ...save, changes, order: Math.max(Date.now(), (this.all.at(-1)?.order ?? 0) + 1) };
+    const mends = (stopped: Save, index: number): boolean =>
+      sharesARow(stopped, added) && followersOf(stopped, [...unsent.slice(index + 1), added]).includes(added);
     const mended = unsent.filter(
-      (each) => each.stop && (joinIds.includes(each.id) || sharesARow(each, save)),
+      (each, index) => each.stop && (joinIds.includes(each.id) || mends(each, index)),
     );
-    const order = Math.max(Date.now(), (this.all.at(-1)?.order ?? 0) + 1);
-    return this.replace(mended, joined(mended, { ...save, changes, order }));
+    return this.replace(mended, joined(mended, added));
   }
 
-  /** Sends a stopped save again. After a clash, that keeps this device's values. */
+  /** Sends a stopped or failing save again now. After a clash, that keeps this device's values. */
   async sendAgain(saveId: string): Promise<void> {
     const save = this.all.find(({ id }) => id === saveId);
-    if (!save?.stop) return;
+    if (!save || !isInTrouble(save)) return;
+    this.resting.delete(saveId);
     await this.replace(
       [],
-      save.stop.kind === 'clash' ? overruling(save, save.stop) : { ...save, stop: undefined },
+      save.stop?.kind === 'clash' ? overruling(save, save.stop) : { ...save, stop: undefined },
     );
   }
 
-  /** Gives up a stopped save. After a clash, that keeps the other device's values. */
+  /** Gives up a stopped or failing save. After a clash, that keeps the other device's values. */
   discard(saveId: string): void {
-    this.forget(({ id, stop }) => id === saveId && !!stop);
+    this.forget((save) => save.id === saveId && isInTrouble(save));
+    void this.flush();
   }
 
   /** The phone's copy of the meet now shows what was saved up to `version`. */
@@ -135,35 +161,49 @@ export class Outbox {
   }
 
   private async sendWaiting(): Promise<void> {
-    // A refused batch goes again save by save, to find the one at fault.
-    const suspects = new Set<string>();
     while (this.isOpen) {
       await this.saves.reload();
-      const [first, ...rest] = nextBatch(this.all.filter(isWaiting));
+      const [first, ...rest] = nextBatch(this.nextInTurn());
       if (!first || !this.isOpen) break;
-      const others = suspects.has(first.id) ? [] : rest;
+      const others = this.suspects.has(first.id) ? [] : rest;
+      // Silence is a lost connection, unless it keeps meeting these saves while other requests are answered.
+      const blamesSilence = this.serverIsUp && this.failures >= SILENCES_BEFORE_BLAME;
+      this.serverIsUp = false;
+      clearTimeout(this.retry);
       try {
         const savedVersion = await send(this.settings.call, first, others);
-        await this.saves.change([first, ...others].map((save) => ({ ...save, savedVersion })));
+        await this.saves.change(
+          [first, ...others].map((save) => ({ ...save, savedVersion, failure: undefined })),
+        );
+        this.noteAnswer(true);
       } catch (error) {
-        if (!isRefusal(error)) return this.noteAnswer(false);
-        if (others.length) for (const { id } of [first, ...others]) suspects.add(id);
-        else await this.noteRefusal(first, error.answer);
+        this.noteAnswer(isRefusal(error));
+        if (!isRefusal(error) && !isServerFault(error) && !(blamesSilence && isUnreachable(error))) return;
+        if (others.length) for (const { id } of [first, ...others]) this.suspects.add(id);
+        else await this.noteTurnedDown(first, error);
       }
-      this.noteAnswer(true);
     }
   }
 
-  private async noteRefusal(save: Save, answer: ErrorAnswer): Promise<void> {
+  /** Saves that have failed come last, so that they cost the others no time. */
+  private nextInTurn(): Save[] {
+    const unsent = this.all.filter(isUnsent);
+    const untried = freeToGo(unsent, ({ failure }) => !!failure);
+    return untried.length ? untried : freeToGo(unsent, ({ id }) => this.resting.has(id));
+  }
+
+  private async noteTurnedDown(save: Save, error: unknown): Promise<void> {
+    this.suspects.delete(save.id);
     // Another tab may have sent it meanwhile, and a later edit after it.
     await this.saves.reload();
     const index = this.all.findIndex((each) => each.id === save.id && isWaiting(each));
     if (index < 0) return;
-    const outcome = afterRefusal(save, answer);
-    const followers = outcome.stop ? followersOf(save, this.all.slice(index + 1).filter(isUnsent)) : [];
-    const last = followers.pop();
-    if (last) await this.saves.change([joined([save, ...followers], last)], idsOf([save, ...followers]));
-    else if (outcome.stop || outcome.changes.length) await this.saves.change([outcome]);
+    const later = this.all.slice(index + 1).filter(isUnsent);
+    const { outcome, menders } = isRefusal(error) ? refused(save, later, error) : failed(save, later, error);
+    const last = menders.pop();
+    if (outcome.failure) this.resting.add(save.id);
+    if (last) await this.saves.change([joined([save, ...menders], last)], idsOf([save, ...menders]));
+    else if (outcome.stop || outcome.failure || outcome.changes.length) await this.saves.change([outcome]);
     else await this.saves.change([], [save.id]);
   }
 
@@ -174,9 +214,12 @@ export class Outbox {
 
   private retryLater(): void {
     clearTimeout(this.retry);
-    if (!this.isOpen || !this.all.some(isWaiting)) return;
+    if (!this.isOpen || !freeToGo(this.all.filter(isUnsent), () => false).length) return;
     const delay = RETRY_DELAYS_MS[Math.max(this.failures - 1, 0)] ?? RETRY_DELAYS_MS.at(-1);
-    this.retry = setTimeout(() => void this.flush(), delay);
+    this.retry = setTimeout(() => {
+      this.resting.clear();
+      void this.flush();
+    }, delay);
   }
 }
 

@@ -1,8 +1,10 @@
 import type { ErrorAnswer } from '@tfr/contract';
 import { ApiError } from '@tfr/contract/client';
 import { asTyped, competitorKey, type TypedRow } from '@tfr/rules';
+import { isUnreachable } from '../api/errors';
 import { combine, essentials, lineOf, replay, saysTheSame, sharesARow } from './changes';
 import type { Save, Stop } from './model';
+import { hasInsert, nextEditOf } from './order';
 
 // Sign in again, wait, slow down: none of these is a verdict on the rows.
 const TRY_AGAIN = [401, 408, 429];
@@ -10,11 +12,34 @@ const TRY_AGAIN = [401, 408, 429];
 export const isRefusal = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.status < 500 && !TRY_AGAIN.includes(error.status);
 
-/** The save after the server turned it down: stopped, or set to go again where nobody else changed its rows. */
-export function afterRefusal(save: Save, answer: ErrorAnswer): Save {
+export const isServerFault = (error: unknown): error is ApiError =>
+  error instanceof ApiError && error.status >= 500 && !isUnreachable(error);
+
+interface Aftermath {
+  outcome: Save;
+  /** Later edits of the same rows. They may be what mends the save, so it goes again as one with them. */
+  menders: Save[];
+}
+
+export function refused(save: Save, later: Save[], { answer }: ApiError): Aftermath {
+  const outcome = afterRefusal({ ...save, failure: undefined }, answer);
+  return { outcome, menders: outcome.stop ? followersOf(save, later) : [] };
+}
+
+export function failed(save: Save, later: Save[], error: unknown): Aftermath {
+  // After silence the save may be stored, and joined to a later edit it would clash with itself.
+  if (!isServerFault(error)) return { outcome: { ...save, failure: {} }, menders: [] };
+  return {
+    outcome: { ...save, failure: { message: error.message } },
+    menders: nextEditOf(save, later),
+  };
+}
+
+/** Stopped, or set to go again where nobody else changed its rows. */
+function afterRefusal(save: Save, answer: ErrorAnswer): Save {
   const { version, code, message } = answer;
-  const refused: Save = { ...save, stop: { kind: 'refused', message, official: code === 'official' } };
-  if (code !== 'clash' || version === undefined) return refused;
+  const stopped: Save = { ...save, stop: { kind: 'refused', message, official: code === 'official' } };
+  if (code !== 'clash' || version === undefined) return stopped;
 
   const stored = (answer.rows ?? []).map((row) => essentials(asTyped(row)));
   const theirs: Record<string, TypedRow | null> = {};
@@ -35,7 +60,7 @@ export function afterRefusal(save: Save, answer: ErrorAnswer): Save {
   const isNoFurther =
     changes.length === save.changes.length && changes.every((each) => each.baseVersion >= version);
   return isNoFurther
-    ? refused
+    ? stopped
     : { ...save, changes: changes.map((each) => ({ ...each, baseVersion: version })) };
 }
 
@@ -50,9 +75,10 @@ export function overruling(save: Save, { theirs, version }: Extract<Stop, { kind
   return { ...save, changes, stop: undefined };
 }
 
-/** Later saves of a refused save's rows cannot go without it, and may be what mends it. */
-export function followersOf(refused: Save, later: Save[]): Save[] {
-  const group = [refused];
+export function followersOf(first: Save, later: Save[]): Save[] {
+  // The places in later saves count on the room that an insert makes, so it must stay ahead of them.
+  if (hasInsert(first)) return nextEditOf(first, later);
+  const group = [first];
   for (const save of later) if (group.some((member) => sharesARow(member, save))) group.push(save);
   return group.slice(1);
 }

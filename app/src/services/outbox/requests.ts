@@ -1,10 +1,12 @@
 import type { ApiClient } from '@tfr/contract/client';
+import { NoAnswerError } from '../api/errors';
 import { sharesARow } from './changes';
 import type { Save } from './model';
+import { hasInsert } from './order';
 
 const SAVES_PER_REQUEST = 200;
 
-const travelsAlone = (save: Save): boolean => !!save.newcomers || save.changes.some(({ insert }) => insert);
+const travelsAlone = (save: Save): boolean => !!save.newcomers || hasInsert(save);
 
 /** The first waiting saves that one request can carry, so that a backlog does not take a round trip a row. */
 export function nextBatch(waiting: Save[]): Save[] {
@@ -23,12 +25,17 @@ export function nextBatch(waiting: Save[]): Save[] {
 
 /** Gives the meet's version with the saves in it. Ids are the phone's own, so a repeat changes nothing. */
 export async function send(call: ApiClient, first: Save, others: Save[]): Promise<number> {
-  if (first.newcomers) {
-    return (await call('POST /meets/:id/setup', { id: first.meetId, body: first.newcomers })).version;
-  }
+  const { version } = await post(call, first, others);
+  // A Wi-Fi's sign-in page can answer 200 to anything.
+  if (!Number.isInteger(version)) throw new NoAnswerError();
+  return version;
+}
+
+function post(call: ApiClient, first: Save, others: Save[]): Promise<{ version: number }> {
+  if (first.newcomers) return call('POST /meets/:id/setup', { id: first.meetId, body: first.newcomers });
   const changes = [first, ...others].flatMap((save) => save.changes);
   const deletions = changes.filter(({ after }) => !after);
-  const { version } = await call('POST /events/:id/results', {
+  return call('POST /events/:id/results', {
     id: first.eventId,
     body: {
       rows: changes.flatMap(({ after, baseVersion, insert }) =>
@@ -40,5 +47,4 @@ export async function send(call: ApiClient, first: Save, others: Save[]): Promis
         : undefined,
     },
   });
-  return version;
 }

@@ -68,6 +68,9 @@ export const entry = {
   stop: {
     held: 'Waiting for the places to agree: another row holds this one. Change a place, or mark a tie.',
     refused: 'The server did not take this',
+    failing: 'The server could not save this',
+    silence: 'It answers other requests, but not this one',
+    triedAgain: 'It is kept on this device and is tried again by itself. Rows that depend on it wait.',
     clash: 'Changed on another device',
     values: '{{name}}\nHere: {{mine}}\nOther device: {{theirs}}',
     together_one: 'It goes together with {{count}} other row.',

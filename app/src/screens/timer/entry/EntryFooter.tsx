@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { Button, Icon, IconButton, Notice, Text, Touchable, useBottomClearance } from '../../../components';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useOutboxState, useUnsentCount } from '../../../hooks/useOutbox';
+import { isInTrouble } from '../../../services/outbox/model';
 import { column, spacing, useTheme } from '../../../theme';
 import { errorMessage } from '../../../utils/errorMessage';
 import { useDesk } from './desk/context';
@@ -30,8 +31,7 @@ export function EntryFooter({ sheet, onPublish }: EntryFooterProps): ReactElemen
   const isOfficial = event.status === 'official';
   const lastStep = useStore(desk.steps, (steps) => (isOfficial ? undefined : steps.at(-1)));
 
-  const { icon, tint } =
-    STATE_LOOKS[saves.some(({ stop }) => stop) ? 'stopped' : unsent ? 'waiting' : 'saved'];
+  const { icon, tint } = STATE_LOOKS[saves.some(isInTrouble) ? 'stopped' : unsent ? 'waiting' : 'saved'];
   const color = colors.tints[tint].text;
   const remark = isOfficial ? t('entry.footer.officialHint') : lastStep?.label;
   const summary = (

@@ -6,6 +6,7 @@ import { Chip, ChipRow, EventStatusBadge, Notice } from '../../../components';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useOutboxState } from '../../../hooks/useOutbox';
 import { lineOf } from '../../../services/outbox/changes';
+import { isInTrouble } from '../../../services/outbox/model';
 import { spacing, TOUCH_TARGET } from '../../../theme';
 import { errorMessage } from '../../../utils/errorMessage';
 import { useDesk, useDraft } from './desk/context';
@@ -23,12 +24,13 @@ export function SheetHeader({ sheet }: { sheet: EntrySheet }): ReactElement {
   const unit = useDraft(UNIT_SLOT)?.unit ?? sheet.unit;
   const { event, saves, lineByKey, roster } = sheet;
   const lineless = saves.filter(
-    ({ stop, changes: [first] }) => stop && !(first && lineByKey.has(lineOf(first))),
+    (save) =>
+      isInTrouble(save) && !(save.changes[0] && lineByKey.get(lineOf(save.changes[0]))?.unsent === save),
   );
 
   const ofDeletedEvents = useOutboxState((state) => state.saves).filter(
-    ({ stop, meetId, eventId }) =>
-      stop && meetId === event.meetId && !findById(desk.snapshot.events, eventId),
+    (save) =>
+      isInTrouble(save) && save.meetId === event.meetId && !findById(desk.snapshot.events, save.eventId),
   );
 
   return (

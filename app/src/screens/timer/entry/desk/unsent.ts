@@ -1,5 +1,6 @@
 // Unsent work blocks Publish, so the timer must always be able to reach it.
 import { findById } from '@tfr/rules';
+import { isInTrouble } from '../../../../services/outbox/model';
 import type { Desk } from './desk';
 import { blankRow } from './entrySheet';
 import { blankSlot, CHUTE_SLOT, windSlot } from './slots';
@@ -7,7 +8,7 @@ import { blankSlot, CHUTE_SLOT, windSlot } from './slots';
 /** One that needs the timer comes before one that only waits for the network. */
 export function firstUnsentLine({ sheet: { lines }, drafts }: Desk): string | undefined {
   const typedOn = new Set(drafts.map(({ line }) => line));
-  const needsTimer = lines.find(({ key, unsent }) => unsent?.stop || typedOn.has(key));
+  const needsTimer = lines.find(({ key, unsent }) => (unsent && isInTrouble(unsent)) || typedOn.has(key));
   return (needsTimer ?? lines.find(({ unsent }) => unsent))?.key;
 }
 

@@ -16,6 +16,7 @@ import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { Notice, RowSurface, SchoolMark, Text } from '../../../../components';
 import { lineOf } from '../../../../services/outbox/changes';
+import { isInTrouble } from '../../../../services/outbox/model';
 import { spacing } from '../../../../theme';
 import { dotted, pointsText } from '../../../../utils/wording';
 import { useTextWidth } from '../../form';
@@ -95,7 +96,8 @@ const LineBody = memo(function LineBody({ line, event, roster }: LineRowProps): 
       pointsText(result.multiPoints, t),
     ...extrasOf(row, roster, t),
   );
-  const stopped = unsent?.stop && unsent.changes[0] && lineOf(unsent.changes[0]) === key ? unsent : undefined;
+  const stopped =
+    unsent?.changes[0] && isInTrouble(unsent) && lineOf(unsent.changes[0]) === key ? unsent : undefined;
   const problem = typing.problem ?? (stopped ? undefined : line.placeProblem);
 
   return (

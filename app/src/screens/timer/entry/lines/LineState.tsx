@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, type IconName } from '../../../../components';
+import { isInTrouble } from '../../../../services/outbox/model';
 import { spacing, useTheme, type TintName } from '../../../../theme';
 import type { Line } from '../desk/entrySheet';
 import { spelledOut } from '../wording';
@@ -28,7 +29,7 @@ interface LineStateProps {
 export function LineState({ line, measure, reading, isCurrent, hasText }: LineStateProps): ReactElement {
   const { t } = useTranslation();
   const { tints } = useTheme().colors;
-  const sent = line.unsent ? (line.unsent.stop ? 'stopped' : 'waiting') : line.result && 'saved';
+  const sent = line.unsent ? (isInTrouble(line.unsent) ? 'stopped' : 'waiting') : line.result && 'saved';
   const state = reading || hasText ? 'typing' : sent;
   // It keeps its height, so that the first key moves nothing.
   if (!state) return <View style={styles.state} />;

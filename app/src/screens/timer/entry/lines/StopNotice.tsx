@@ -18,7 +18,10 @@ interface StopNoticeProps {
 export function StopNotice({ save, roster, standsAlone }: StopNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const outbox = useOutbox();
-  const { stop, changes, newcomers } = save;
+  const { failure, changes, newcomers } = save;
+  const stop =
+    save.stop ??
+    (failure && { kind: 'failing' as const, message: failure.message ?? t('entry.stop.silence') });
   if (!stop) return null;
 
   const nameIn = ({ after, before }: RowChange): string => competitorName(after ?? before ?? {}, roster);
@@ -40,13 +43,14 @@ export function StopNotice({ save, roster, standsAlone }: StopNoticeProps): Reac
         })
       : [...(standsAlone ? contents : []), stop.kind === 'held' ? t('entry.stop.held') : stop.message];
   const together = changes.length > 1 ? [t('entry.stop.together', { count: changes.length - 1 })] : [];
+  const promise = stop.kind === 'failing' ? [t('entry.stop.triedAgain')] : [];
   const isClash = stop.kind === 'clash';
 
   return (
     <Notice
       tint={stop.kind === 'refused' ? 'error' : 'warning'}
       title={stop.kind === 'held' ? undefined : t(`entry.stop.${stop.kind}`)}
-      message={[...reasons, ...together].join('\n')}
+      message={[...reasons, ...together, ...promise].join('\n')}
     >
       <Button
         variant="secondary"
