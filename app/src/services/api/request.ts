@@ -33,15 +33,21 @@ export async function callApi<Key extends RouteKey>(
   const token = route === 'POST /auth/login' ? null : session.getState().token;
 
   const request = new AbortController();
+  // Android's fetch never settles a body that is first read after an abort, and the outbox would wait for ever.
+  const aborted = new Promise<never>((_, reject) => request.signal.addEventListener('abort', reject));
   const abort = (): void => request.abort();
   const timeout = setTimeout(abort, timeoutMs);
   if (options.signal?.aborted) abort();
   options.signal?.addEventListener('abort', abort);
   try {
-    const answer = await createClient({ baseUrl, token, fetch: fetchFromServer })(route, {
-      ...options,
-      signal: request.signal,
-    });
+    const client = createClient({ baseUrl, token, fetch: fetchFromServer });
+    const answer = await Promise.race([
+      client(route, {
+        ...options,
+        signal: request.signal,
+      }),
+      aborted,
+    ]);
     noteAnswer();
     return answer;
   } catch (cause) {

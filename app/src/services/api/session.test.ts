@@ -13,7 +13,8 @@ jest.mock('expo-secure-store', () => {
   return {
     keychain,
     getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device',
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
@@ -31,6 +32,7 @@ beforeEach(async () => {
 });
 
 test('the token is in the keychain alone, under a key that it accepts', async () => {
+  expect(SecureStore.setItemAsync.mock.lastCall[2]).toEqual({ keychainAccessible: 'this device' });
   expect([...SecureStore.keychain]).toEqual([
     [expect.stringMatching(/^[\w.-]+$/), expect.stringContaining(ann.token)],
   ]);
@@ -90,6 +92,11 @@ test('signing out needs no answer', async () => {
   expect(tokenSent()).toBe('Bearer ann-token');
   expect(session.getState()).toEqual({ token: null, lastTimer: null });
   expect(SecureStore.keychain.size).toBe(0);
+});
+
+test('an answer whose body never arrives times out', async () => {
+  globalThis.fetch = async () => ({ ok: true, json: () => new Promise(() => {}) });
+  expect(await myMeets(1)).toBeInstanceOf(NoAnswerError);
 });
 
 test('every failure has words for people', async () => {
