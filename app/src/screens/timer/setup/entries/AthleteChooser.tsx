@@ -2,10 +2,11 @@ import { athleteName, findById } from '@tfr/rules';
 import { certainAthlete, findAthletes, suits } from '@tfr/rules/entry';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, EmptyState, List, NoMatches, SearchBox, SectionHeading } from '../../../../components';
+import { Chip, List, SearchBox, SectionHeading } from '../../../../components';
 import { dotted } from '../../../../utils/wording';
 import { CheckRow } from '../CheckRow';
 import { listAthletes, rosterKey, rosterType } from '../roster/listAthletes';
+import { NobodyListed } from '../roster/NobodyListed';
 import type { ChooserProps } from './chooser';
 
 export function AthleteChooser({
@@ -59,15 +60,12 @@ export function AthleteChooser({
         </>
       }
       empty={
-        query ? (
-          <NoMatches />
-        ) : (
-          <EmptyState
-            icon="people-outline"
-            title={t('setup.entries.nobody')}
-            message={t('setup.entries.nobodyHint')}
-          />
-        )
+        <NobodyListed
+          isSearching={!!query}
+          icon="people-outline"
+          title={t('setup.entries.nobody')}
+          message={t('setup.entries.nobodyHint')}
+        />
       }
       renderItem={({ item }) => {
         if ('school' in item) {

@@ -2,20 +2,12 @@ import { athleteName, findById, type MeetView } from '@tfr/rules';
 import { findSchools } from '@tfr/rules/search';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyState,
-  IconButton,
-  List,
-  ListRow,
-  NoMatches,
-  SchoolMark,
-  SearchBox,
-  SectionHeading,
-} from '../../../../components';
+import { IconButton, List, ListRow, SchoolMark, SearchBox, SectionHeading } from '../../../../components';
 import { useAppNavigation } from '../../../../navigation/types';
 import { dotted } from '../../../../utils/wording';
 import type { Action } from '../ActionSheet';
 import { athletesBySchool, listAthletes, rosterKey, rosterType } from '../roster/listAthletes';
+import { NobodyListed } from '../roster/NobodyListed';
 import { Toolbar } from './Toolbar';
 
 export function SchoolsTab({ view: { meet, schools, athletes } }: { view: MeetView }): ReactElement {
@@ -44,15 +36,12 @@ export function SchoolsTab({ view: { meet, schools, athletes } }: { view: MeetVi
         </>
       }
       empty={
-        schools.length ? (
-          <NoMatches />
-        ) : (
-          <EmptyState
-            icon="school-outline"
-            title={t('setup.school.empty')}
-            message={t('setup.school.emptyHint')}
-          />
-        )
+        <NobodyListed
+          isSearching={schools.length > 0}
+          icon="school-outline"
+          title={t('setup.school.empty')}
+          message={t('setup.school.emptyHint')}
+        />
       }
       renderItem={({ item: school }) => (
         <ListRow
@@ -102,15 +91,12 @@ export function AthletesTab({ view: { meet, schools, athletes } }: { view: MeetV
         </>
       }
       empty={
-        athletes.length ? (
-          <NoMatches />
-        ) : (
-          <EmptyState
-            icon="people-outline"
-            title={t('setup.athlete.empty')}
-            message={t('setup.athlete.emptyHint')}
-          />
-        )
+        <NobodyListed
+          isSearching={athletes.length > 0}
+          icon="people-outline"
+          title={t('setup.athlete.empty')}
+          message={t('setup.athlete.emptyHint')}
+        />
       }
       renderItem={({ item }) => {
         if ('school' in item) {
