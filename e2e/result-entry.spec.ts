@@ -234,6 +234,22 @@ test('a row that the server keeps failing on says so, and holds back no other', 
   await entry.expectAllSaved();
 });
 
+test('typed attempts give the mark, and settle equal ones', async ({ api, timerPage }) => {
+  const meet = await meetForEntry(api, { name: 'Long Jump', kind: 'field' });
+  const entry = await new ResultEntryPage(timerPage).open(meet);
+  const typeAttempts = async (name: string, text: string) => {
+    await entry.openDetails(name);
+    await entry.field('Attempts').fill(text);
+    await expect(timerPage.getByText('The mark becomes 5.30 m.')).toBeVisible();
+    await entry.field('Attempts').press('Enter');
+  };
+  await typeAttempts(ADA, '5.10 x 5.30');
+  await typeAttempts(BEA, '5.30 5.20 p');
+  await entry.expectAllSaved();
+  expect(await meet.stored()).toEqual(['1 Bea 5.30', '2 Ada 5.30']);
+  await expect(entry.line(ADA)).toContainText('5.10, FOUL, 5.30');
+});
+
 test('a chute takes bibs in order, splits before the finish, and a missed runner', async ({
   api,
   timerPage,

@@ -172,6 +172,16 @@ export const entry = {
     discard: 'Discard changes',
     remove: 'Remove row',
   },
+  attempts: {
+    label: 'Attempts',
+    hint: 'Like 6.12 X 6.30 P, with X for a foul and P for a pass. The best becomes the mark.',
+    barHint: 'Each height with its tries, like 1.70 O 1.75 XXO. The best becomes the mark.',
+    becomes: 'The mark becomes {{mark}}.',
+    triesNeeded: '{{mark}} needs its tries after it, like O, XO or XXX.',
+    noAttempt: '“{{word}}” is not a distance.',
+    wind: 'The wind in “{{word}}” does not read. Type it like 6.30(+1.2).',
+    tooMany: 'A result holds at most {{most}} attempts.',
+  },
   publish: {
     title: 'Publish {{event}}',
     confirm: 'Publish as official',

@@ -47,6 +47,7 @@ export function extrasOf(row: TypedRow, roster: Roster, t: TFunction): string[] 
     row.exhibition && t('entry.line.exhibition'),
     row.nonScoring && t('entry.line.nonScoring'),
     ...(row.splits ?? []).map(({ mile, elapsedText }) => `${splitName(mile, t)} ${elapsedText}`),
+    row.attempts?.map(({ mark, tries }) => `${mark} ${tries ?? ''}`.trim()).join(', '),
     runners.length > 0 && t('entry.line.runners', { names: runners.join(', ') }),
     row.note,
   ].flatMap((part) => part || []);

@@ -130,7 +130,8 @@ export class Desk {
     this.steps.setState((steps) => steps.slice(0, -1), true);
     const edits = step.changes.flatMap(({ id, before, after }): Edit[] => {
       const now = findById(this.sheet.rows, id);
-      if (!before) return now ? [{ row: { ...now, markText: '', splits: [], place: undefined } }] : [];
+      if (!before)
+        return now ? [{ row: { ...now, markText: '', splits: [], attempts: [], place: undefined } }] : [];
       const row = now || !after ? replay({ before: after, after: before }, now ?? null) : null;
       return row ? [{ row: { ...row, seq: now?.seq ?? 0 } }] : [];
     });

@@ -15,9 +15,10 @@ import { windIsPerHeat } from '../desk/wind';
 import type { EntrySheet, Line } from '../desk/entrySheet';
 import { detailsSlot } from '../desk/slots';
 import { WindField } from '../WindField';
-import { nameOf } from '../wording';
+import { nameOf, spelledOut } from '../wording';
 import { AthleteSearch } from './AthleteSearch';
-import { idsIn, lacksTime, splitField } from './detailFields';
+import { hasBar, takesAttempts } from './attempts';
+import { idsIn, lacksTime, readSeries, splitField } from './detailFields';
 import { RelayRunners } from './RelayRunners';
 import { useDetailsForm } from './useDetailsForm';
 
@@ -54,6 +55,12 @@ export function DetailsSheet({ line, sheet, onClose }: DetailsSheetProps): React
     const mark = reading.kind === 'read' ? reading.markText : text;
     return mark === text ? undefined : t('entry.mark.reads', { mark });
   };
+  const attemptsHint = (): string => {
+    const read = readSeries(desk, texts.attempts ?? '', row, t);
+    const mark = typeof read === 'object' && read.markText !== row.markText && read.markText;
+    if (mark) return t('entry.attempts.becomes', { mark: spelledOut(mark, 'distance', t) });
+    return t(hasBar(event) ? 'entry.attempts.barHint' : 'entry.attempts.hint');
+  };
   const switchFor = (name: 'noTime' | 'nonScoring'): ComponentProps<typeof SwitchRow> => ({
     label: t(`entry.details.${name}`),
     hint: t(`entry.details.${name}Hint`),
@@ -88,6 +95,15 @@ export function DetailsSheet({ line, sheet, onClose }: DetailsSheetProps): React
             />
             {event.kind !== 'field' && <TextInput {...whole} name="lane" label={t('entry.details.lane')} />}
           </FieldRow>
+        )}
+        {takesAttempts(event) && (
+          <TextInput
+            control={control}
+            name="attempts"
+            label={t('entry.attempts.label')}
+            hint={attemptsHint()}
+            autoCapitalize="characters"
+          />
         )}
         {miles.map((mile) => (
           <TextInput

@@ -1,10 +1,11 @@
 // A row's details as the text of a form, and back.
-import { formatWind, type EnteredRow } from '@tfr/rules';
+import { formatWind, markOf, type EnteredRow } from '@tfr/rules';
 import { readKeyedSplit, readKeyedWind } from '@tfr/rules/entry';
 import type { TFunction } from 'i18next';
-import { NO_TIME } from '../desk/desk';
+import { NO_TIME, type Desk } from '../desk/desk';
 import { readWholeNumber } from '../wholeNumber';
 import { doubtAbout } from '../wording';
+import { attemptsText, bestOf, readAttempts } from './attempts';
 
 export type DetailTexts = Record<string, string>;
 
@@ -21,6 +22,7 @@ export function textsOf(row: EnteredRow, miles: number[]): DetailTexts {
     ...Object.fromEntries(WHOLE_NUMBERS.map((field) => [field, `${row[field] ?? ''}`])),
     ...Object.fromEntries(miles.map((mile) => [splitField(mile), elapsedAt(mile)])),
     wind: row.wind === undefined ? '' : formatWind(row.wind),
+    attempts: attemptsText(row.attempts),
     note: row.note ?? '',
     noTime: row.markText === NO_TIME ? 'yes' : '',
     nonScoring: row.nonScoring ? 'yes' : '',
@@ -41,18 +43,24 @@ interface ReadDetails {
 
 /** `edited` holds only the texts that the timer changed, so that every other field stays as it is. */
 export function readDetails(
+  desk: Desk,
   edited: DetailTexts,
   row: EnteredRow,
   miles: number[],
   t: TFunction,
 ): ReadDetails {
-  const { wind, note, noTime, nonScoring, athleteId, letter, runners } = edited;
+  const { attempts, wind, note, noTime, nonScoring, athleteId, letter, runners } = edited;
   const { fields, errors } = readSplits(edited, row, miles, t);
 
   for (const field of WHOLE_NUMBERS.filter((name) => name in edited)) {
     const value = readWholeNumber(edited[field] ?? '', LEAST[field]);
     if (value === null) errors[field] = t('entry.details.wholeNumber');
     else fields[field] = value;
+  }
+  if (attempts !== undefined) {
+    const read = readSeries(desk, attempts, row, t);
+    if (typeof read === 'string') errors.attempts = read;
+    else Object.assign(fields, read);
   }
   if (wind !== undefined) {
     fields.wind = readKeyedWind(wind);
@@ -69,6 +77,22 @@ export function readDetails(
     if (!/^[A-Z]$/.test(fields.relay.letter)) errors.letter = t('entry.details.oneLetter');
   }
   return { fields, errors };
+}
+
+/** The attempts with the mark and wind that follow from them, or what is wrong with the text. */
+export function readSeries(
+  desk: Desk,
+  text: string,
+  row: EnteredRow,
+  t: TFunction,
+): Partial<EnteredRow> | string {
+  const attempts = readAttempts(text, desk.sheet.event, desk.unit, t);
+  if (typeof attempts === 'string') return attempts;
+  const [best, held] = [bestOf(attempts), markOf(row.markText, 'distance')];
+  // A DQ or a DNS stands, whatever the attempts were.
+  if (!best || !['ok', 'pending', 'no_mark'].includes(held.status)) return { attempts };
+  const isSameMark = markOf(best.mark, 'distance').text === held.text;
+  return { attempts, markText: best.mark, wind: best.wind ?? (isSameMark ? row.wind : undefined) };
 }
 
 function readSplits(edited: DetailTexts, row: EnteredRow, miles: number[], t: TFunction): ReadDetails {

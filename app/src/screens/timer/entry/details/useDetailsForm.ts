@@ -35,7 +35,7 @@ export function useDetailsForm({ key, row }: Line, miles: number[], onSaved: () 
   function save(): void {
     clearErrors();
     const draft = desk.draft(slot);
-    const { fields, errors } = readDetails(draft?.fields ?? {}, row, miles, t);
+    const { fields, errors } = readDetails(desk, draft?.fields ?? {}, row, miles, t);
     for (const [field, message] of Object.entries(errors)) setError(field, { message });
     if (Object.keys(errors).length) return;
 
