@@ -7,7 +7,7 @@ import { makeRoom } from './offlineCache';
 
 interface StoreSettings<State> {
   name: string;
-  /** Raise it when the shape changes: what an earlier version stored is then left unread. */
+  /** Part of the key: whoever raises it must carry the earlier state over, as `released.test.ts` checks. */
   version: number;
   /** Plain JSON. Change it with the store's `setState`. */
   initial: State;

@@ -24,6 +24,10 @@ export const myMeets = {
   unsentTitle_other: '{{count}} rows are not sent yet',
   unsentMessage:
     'Unsent rows stay on this device. Spectators will not see them until you sign in here again.',
+  leftBehind_one:
+    '{{count}} row typed for {{address}} is not sent yet. Choose that address in Settings to send or read it.',
+  leftBehind_other:
+    '{{count}} rows typed for {{address}} are not sent yet. Choose that address in Settings to send or read them.',
   signOutAnyway: 'Sign out anyway',
   staySignedIn: 'Stay signed in',
   password: {

@@ -13,6 +13,7 @@ import {
 } from '../../../components';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useUnsentCount } from '../../../hooks/useOutbox';
+import { useRowsLeftBehind } from '../../../hooks/useRowsLeftBehind';
 import { useAppNavigation, type ScreenPropsOf } from '../../../navigation/types';
 import { formatDays } from '../../../utils/dates';
 import { dotted } from '../../../utils/wording';
@@ -45,6 +46,7 @@ function MyMeets({ passwordChanged }: { passwordChanged: boolean }): ReactElemen
   const { data, error, refetch } = useApiQuery('GET /timer/meets', {}, { offline: true });
   // A first mark changes a meet's status while this list is covered.
   useEffect(() => navigation.addListener('focus', () => void refetch()), [navigation, refetch]);
+  const leftBehind = useRowsLeftBehind();
   const [menu, setMenu] = useState<Menu>();
   const [asked, setAsked] = useState<MeetAct>();
   const create = { label: t('setup.meet.new'), onPress: () => navigation.navigate('NewMeet') };
@@ -88,6 +90,9 @@ function MyMeets({ passwordChanged }: { passwordChanged: boolean }): ReactElemen
           header={
             <>
               {passwordChanged && <Notice tint="success" message={t('myMeets.password.changed')} />}
+              {leftBehind.map((left) => (
+                <Notice key={left.address} tint="warning" message={t('myMeets.leftBehind', { ...left })} />
+              ))}
               {data.meets.length > 0 && <Button icon="add" {...create} />}
             </>
           }
