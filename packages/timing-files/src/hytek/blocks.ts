@@ -4,7 +4,6 @@ import { tidy } from '../text/cells';
 import { readTitle } from '../text/titles';
 import { readHeading } from './heading';
 import type { TextLine } from './html';
-import { ROW_START } from './row';
 import { isTableTitle } from './team-tables';
 
 export interface Block {
@@ -14,8 +13,10 @@ export interface Block {
 }
 
 const LONGEST_LINE = 400;
+export const MOST_RECORD_LINES = 30;
 const RULE = /^\s*[=_]{3,}\s*$|^\s*-{8,}\s*$/;
 const NUMBERED_TITLE = /^[\s.]*Event\s+#?(\d+[A-Z]?)\s+(?=\S)/i;
+const CONTINUED = /^\s*\.{3}/;
 const PAGE_FURNITURE = /licensed to|contractor license|hy-tek|\bpage \d+\s*$/i;
 
 export function titleOf(text: string): { number?: string; name: string } {
@@ -24,15 +25,19 @@ export function titleOf(text: string): { number?: string; name: string } {
   return { number, name };
 }
 
+const isSameTitle = (text: string, other = ''): boolean => titleOf(text).name === titleOf(other).name;
+
 function isEventTitle(text: string, next = ''): boolean {
   if (NUMBERED_TITLE.test(text)) return true;
-  if (/\d\/\d|: .*\d[.-]\d|^\s*\d\)|\d[.:]\d\d(?! ?mi)/i.test(text) || readHeading(text)) return false;
-  const isUnderlined = RULE.test(next) || readHeading(next) !== undefined;
-  if (!isUnderlined && (ROW_START.test(text) || !/^[\s.]*(wo)?(men|boys|girls|mixed)\b/i.test(text)))
-    return false;
+  const isRuled = RULE.test(next) || CONTINUED.test(text);
+  const startsWithGender = /^[\s.]*(wo)?(men|boys|girls|mixed)\b/i.test(text);
+  if (!isRuled && !readHeading(next) && !startsWithGender) return false;
+  // Record lines hold marks and dates, and a multi's grid is headed by "Points" and its parts.
+  const hasFigures = /\d\/\d|: .*\d[.-]\d|^\s*(\d\)|points )|\d[.:]\d\d(?! ?mi)/i.test(text);
+  if ((hasFigures && !(isRuled && startsWithGender)) || readHeading(text)) return false;
   const { gender, name } = readTitle(tidy(text));
   const isKnown = readDiscipline(name).family !== 'unknown';
-  return RULE.test(next) ? isKnown || gender !== undefined : isKnown && gender !== undefined;
+  return isRuled ? isKnown || gender !== undefined : isKnown && gender !== undefined;
 }
 
 /** An e-mailed report has its last column wrapped onto a line of its own. */
@@ -62,11 +67,17 @@ export function splitBlocks(source: TextLine[]): Block[] {
   );
   let block: Block = { kind: 'preamble', lines: [] };
   const blocks = [block];
-  // Each page of a printed report repeats the meet's name.
+  // Each page of a printed report repeats the meet's name, and the title and records of an event that runs on.
   const preamble = new Set<string>();
+  let records = new Set<string>();
   lines.forEach((line, index) => {
     const { text } = line;
     if (RULE.test(text)) return;
+    if (CONTINUED.test(text) && block.kind === 'event' && isSameTitle(text, block.lines[0]?.text)) {
+      const headingAt = block.lines.slice(0, MOST_RECORD_LINES).findIndex((each) => readHeading(each.text));
+      records = new Set(block.lines.slice(0, Math.max(0, headingAt)).map((each) => each.text.trim()));
+      return;
+    }
     const kind = isTableTitle(text)
       ? 'table'
       : isEventTitle(text, lines[index + 1]?.text)
@@ -74,7 +85,8 @@ export function splitBlocks(source: TextLine[]): Block[] {
         : undefined;
     if (kind) blocks.push((block = { kind, lines: [] }));
     if (block.kind === 'preamble') preamble.add(text.trim());
-    if (kind || block.kind === 'preamble' || !preamble.has(text.trim())) block.lines.push(line);
+    const isRepeated = preamble.has(text.trim()) || records.has(text.trim());
+    if (kind || block.kind === 'preamble' || !isRepeated) block.lines.push(line);
   });
   return blocks;
 }

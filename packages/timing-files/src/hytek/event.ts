@@ -4,7 +4,7 @@ import { measureOfTitle } from '../text/marks';
 import { quoted, readEach, Unreadable, type LineProblem } from '../text/problems';
 import { readTitle } from '../text/titles';
 import { readWind, roundOf } from '../text/values';
-import { titleOf } from './blocks';
+import { MOST_RECORD_LINES, titleOf } from './blocks';
 import { addDetails } from './details';
 import { noHeading, readHeading } from './heading';
 import type { TextLine } from './html';
@@ -16,6 +16,8 @@ const PART_TITLE = /^([^:]*athlon[^:]*): *#(\d+) +(.+)/i;
 const SUBHEADING =
   /^[\s.]*(?:(?:section|heat|flight) +(\d+)\b *)?((?:semi-?|quarter-?)?finals?|preliminaries|prelims|semis)?[ .]*(?:wind: *(\S+).*)?(?:\(.*)?$/i;
 
+// "Meet Record: M 10.33"
+const RECORD_TAG = /: +(\S) +\d/;
 const NO_TITLE = 'This result is under no event title that can be read';
 
 /** Results in a report's preamble or among its team tables. */
@@ -39,6 +41,7 @@ export function readEventBlock(
   let section: { round?: Round; heat?: number; wind?: number } = {};
   let row: FileRow | undefined;
   let hasRows = false;
+  const tags = lines.slice(0, MOST_RECORD_LINES).flatMap(({ text }) => RECORD_TAG.exec(text)?.[1] ?? []);
   // Above a heading, even a line that starts with a number is a record.
   const isHeadless = !lines.some(({ text }) => readHeading(text));
   let [isAfterUnreadLine, isLost] = [false, false];
@@ -65,7 +68,7 @@ export function readEventBlock(
     const newHeading = readHeading(source.text);
     const [, heat, round, wind] = SUBHEADING.exec(source.text) ?? [];
     if (newHeading) {
-      heading = newHeading;
+      heading = { ...newHeading, tags };
       hasRows = false;
     } else if (heat || round) {
       isAfterUnreadLine &&= !heat;

@@ -27,7 +27,7 @@ export type Figures = Pick<
 const STATUS = 'DNS|DNF|DQ|FS|SCR|NT|NH|NM|ND|NS|FOUL|FAIL|PASS';
 const SHAPES: Record<Measure, string> = {
   time: String.raw`\d+(?::\d\d){0,2}[.,]\d+h?|\d+(?::\d\d){1,2}h?`,
-  distance: String.raw`\d+-\d+(?:[.,]\d+)?|\d+[.,]\d+m?`,
+  distance: String.raw`(?!0\d)\d+[-']\d+(?:[.,]\d+)?|\d+[.,]\d+m?`,
   points: String.raw`\d{2,5}`,
 };
 // After the mark come Q or q for advancing, and a record's tag, which may be any one character.
@@ -37,10 +37,12 @@ const PRINTED: Record<Measure, RegExp> = {
   distance: decorated(SHAPES.distance),
   points: decorated(SHAPES.points),
 };
+const MOST_POINTS = 20;
+const CONVERSION = /^(\d+[-']\d|\d+[.,]\d+m)/;
 const COLUMN_SHAPES: Record<FigureColumn, RegExp> = {
   wind: /^([+-]?\d{1,2}[.,]\d|NWI)$/,
   heat: /^\d{1,3}$/,
-  points: /^(\d{1,4}|\d{0,3}[.,](\d\d?|\d{4,}))$/,
+  points: /^(\d{1,4}|\d{0,3}[.,](\d\d?|\d{5,}))$/,
 };
 
 export function wordsOf(text: string, from = 0): Word[] {
@@ -60,16 +62,22 @@ export function printedMark({ text, start, end }: Word, measure: Measure): Print
   return mark && { text, start, end, mark, prefix, plain };
 }
 
-const isInFeet = ({ plain }: PrintedMark): boolean => plain.includes('-');
+const isInFeet = ({ plain }: PrintedMark): boolean => /[-']/.test(plain);
 
 /** Whether the second of two marks is the result, and not a conversion, a tie-break time or points. */
-function isResultAfter(first: PrintedMark, second: PrintedMark, { hasPace }: Heading): boolean {
+function isResultAfter(first: PrintedMark, second: PrintedMark, { hasPace, figures }: Heading): boolean {
   const [earlier, later] = [first.mark.official, second.mark.official];
-  if (hasPace || later === null || earlier === null) return true;
-  if (/[.,]\d{3}$/.test(second.plain) && !/[.,]\d{3}$/.test(first.plain)) return false;
+  if (hasPace || later === null) return true;
+  if (earlier === null) return !(figures?.includes('wind') && COLUMN_SHAPES.wind.test(second.text));
+  if (/[.,]\d{3,4}$/.test(second.plain) && !/[.,]\d{3}$/.test(first.plain)) return false;
   const ratio = later / earlier;
-  if (isInFeet(first) !== isInFeet(second)) return /[m-]/.test(second.plain) && Math.abs(ratio - 1) > 0.006;
-  return ratio > 0.6 && ratio < 4;
+  if (isInFeet(first) !== isInFeet(second)) return /[m'-]/.test(second.plain) && Math.abs(ratio - 1) > 0.006;
+  if (first.plain.endsWith('m')) return second.plain.endsWith('m');
+  // A seed can be anything, so only a number that could be wind or points needs to be near it.
+  const couldBeFigure =
+    Number(second.text.replace(',', '.')) <= MOST_POINTS &&
+    (figures ?? ['points' as const]).some((column) => COLUMN_SHAPES[column].test(second.text));
+  return !couldBeFigure || (ratio > 0.6 && ratio < 4);
 }
 
 function findResult(
@@ -104,16 +112,20 @@ export function readFigures(words: Word[], measure: Measure, heading: Heading, r
     nonScoring: result.prefix.includes('x') || undefined,
   };
 
-  const rest = words.filter(({ start }) => start > result.start).map(({ text }) => text);
-  const isConversion = (text = ''): boolean => measure === 'distance' && /^(\d+-\d|\d+[.,]\d+m)/.test(text);
+  // A mark's conversion comes before or after its wind, and has no heading.
+  const rest = words
+    .filter(({ start, text }) => start > result.start && !(measure === 'distance' && CONVERSION.test(text)))
+    .map(({ text }) => text);
   if (/^([A-Zq*#@$%!&])$/.test(rest[0] ?? '')) rest.shift();
-  if (isConversion(rest[0])) rest.shift();
   for (const column of heading.figures ?? ['points' as const]) {
     const [text = ''] = rest;
     if (!COLUMN_SHAPES[column].test(text)) continue;
     figures[column] = column === 'wind' ? readWind(text) : Number(text.replace(',', '.'));
     rest.shift();
   }
+
+  // What stands there is the second-best mark that broke a tie.
+  if (figures.nonScoring && figures.points) figures.points = undefined;
 
   const finer = /(?<!\S)\(?([\d:]+[.,]\d{3,4})\)?(?!\S)/.exec(rest.join(' '))?.[1];
   const official = result.mark.official;

@@ -14,6 +14,8 @@ export interface Heading {
   /** An age is not kept. */
   hasAge: boolean;
   round?: Round;
+  /** The tags of the records above it. */
+  tags?: string[];
   /** The columns after the result. Undefined where the report has no heading. */
   figures?: FigureColumn[];
 }

@@ -24,18 +24,18 @@ export function linesOfHtml(html: string): TextLine[] {
     lines.push(current);
     current = { line, text: '' };
   };
-  const enter = (tag: string, step: 1 | -1): void => {
+  const enter = (tag: string, step: 1 | -1, isImplied = false): void => {
     depth += step;
     if (depth > DEEPEST)
       throw new FileRefused(`The page leaves more than ${DEEPEST.toLocaleString('en-US')} tags open`);
     if (UNSEEN.has(tag)) unseenDepth = Math.max(0, unseenDepth + step);
-    if (tag === 'pre') preDepth = Math.max(0, preDepth + step);
+    if (tag === 'pre' && !isImplied) preDepth = Math.max(0, preDepth + step);
     if (BLOCKS.has(tag) && current.text) endLine();
   };
 
   const parser = new Parser({
     onopentagname: (tag) => enter(tag, 1),
-    onclosetag: (tag) => enter(tag, -1),
+    onclosetag: (tag, isImplied) => enter(tag, -1, isImplied),
     ontext: (text) => {
       for (; counted < parser.startIndex; counted++) if (html[counted] === '\n') line++;
       if (unseenDepth) return;

@@ -5,8 +5,8 @@ import { readTitle } from '../text/titles';
 /** Reports round thirds, and the errors add up. */
 const SLACK = 0.2;
 
-/** A gender, or the line of a cross country race. */
-type Contest = string | number | undefined;
+/** The line of a cross country race, or a gender and a division. */
+type Contest = number | string;
 
 /** Each school's points in the team tables that no row under its name accounts for. They show whom a nickname means. */
 export class PointsLedger {
@@ -15,15 +15,16 @@ export class PointsLedger {
 
   constructor(events: FileEvent[], tables: TeamTable[]) {
     // A table may be printed twice.
-    for (const { gender, raceLine, teams } of new Map(
+    for (const { gender, division, raceLine, teams } of new Map(
       tables.map((table) => [JSON.stringify(table), table]),
     ).values()) {
-      const lacks = this.missing.get(raceLine ?? gender) ?? new Map<string, number>();
+      const contest = raceLine ?? `${gender}|${division}`;
+      const lacks = this.missing.get(contest) ?? new Map<string, number>();
       for (const { school, points } of teams) lacks.set(school, (lacks.get(school) ?? 0) + points);
-      this.missing.set(raceLine ?? gender, lacks);
+      this.missing.set(contest, lacks);
     }
-    for (const { name, line, crossCountry, rows } of events.filter(({ part }) => !part)) {
-      const contest = crossCountry ? line : readTitle(name).gender;
+    for (const { name, line, division, crossCountry, rows } of events.filter(({ part }) => !part)) {
+      const contest = crossCountry ? line : `${readTitle(name).gender}|${division ?? undefined}`;
       const lacks = this.missing.get(contest);
       for (const [school, squad] of groupBy(rows, (row) => row.school)) {
         const counted = crossCountry ? squad.slice(0, XC_SCORERS) : squad;
@@ -48,9 +49,13 @@ export class PointsLedger {
     return this.scores(rows).every(({ lacks }) => (lacks.get(school) ?? Infinity) > SLACK);
   }
 
+  byGender(rows: FileRow[]): FileRow[][] {
+    return [...groupBy(rows, (row) => String(this.contestOf.get(row)).split('|')[0]).values()];
+  }
+
   private scores(rows: FileRow[]): { lacks: Map<string, number>; points: number }[] {
     const scorers = rows.filter((row) => row.points && this.contestOf.has(row));
-    return [...groupBy(scorers, (row) => this.contestOf.get(row))].flatMap(([contest, inContest]) => {
+    return [...groupBy(scorers, (row) => this.contestOf.get(row) ?? '')].flatMap(([contest, inContest]) => {
       const lacks = this.missing.get(contest);
       return lacks ? [{ lacks, points: pointsOf(inContest) }] : [];
     });

@@ -1,6 +1,7 @@
 // Hy-Tek's printed results, as text or HTML.
-import { readDiscipline } from '@tfr/rules';
+import { groupBy, readDiscipline } from '@tfr/rules';
 import { FileRefused, type FileEvent, type TeamTable, type TimingFile } from '../model';
+import type { LineProblem } from '../text/problems';
 import { cutNameKey } from '../text/schools';
 import { splitBlocks, type Block } from './blocks';
 import { readEventBlock, strayResults } from './event';
@@ -9,6 +10,7 @@ import { mergeBlocks } from './merge-blocks';
 import { spellSchoolsOut } from './school-names';
 import { setDivisions, setScoring } from './scoring';
 import { readTeamTable } from './team-tables';
+import { completeRows } from './whole-event';
 
 const SHORTEST_CUT_NAME = 10;
 
@@ -20,15 +22,7 @@ export function readHytekReport(text: string): TimingFile | undefined {
   const blocks = splitBlocks(lines);
   const teamTables = readTables(blocks);
 
-  const keys = teamTables.flatMap(({ teams }) => teams.map(({ school }) => cutNameKey(school)));
-  const knownStarts = new Set(keys.map((key) => key.slice(0, SHORTEST_CUT_NAME)));
-  const isSchool = (name: string): boolean => knownStarts.has(cutNameKey(name).slice(0, SHORTEST_CUT_NAME));
-  const problems = blocks.flatMap(({ kind, lines: within }) =>
-    kind === 'event' ? [] : strayResults(within),
-  );
-  const printed = blocks.flatMap((block) =>
-    block.kind === 'event' ? readEventBlock(block.lines, problems, isSchool) : [],
-  );
+  const { printed, problems } = readEvents(blocks, teamTables, !/\S {3,}\S/.test(text));
   if (!printed.length && teamTables.length)
     throw new FileRefused('This report holds team scores and no results');
   if (!printed.length) return undefined;
@@ -40,10 +34,38 @@ export function readHytekReport(text: string): TimingFile | undefined {
     event.crossCountry ||= isRace || readDiscipline(event.name).family === 'cross_country' || undefined;
   }
   const events = mergeBlocks(printed);
-  spellSchoolsOut(events, teamTables);
   setDivisions(events, teamTables);
+  spellSchoolsOut(events, teamTables);
+  events.forEach(completeRows);
   setScoring(events, teamTables);
   return { format: 'hytek-results', events, teamTables, problems };
+}
+
+function readEvents(
+  blocks: Block[],
+  tables: TeamTable[],
+  isUnaligned: boolean,
+): { printed: FileEvent[]; problems: LineProblem[] } {
+  const startOf = (school: string): string => cutNameKey(school).slice(0, SHORTEST_CUT_NAME);
+  const known = new Set(tables.flatMap(({ teams }) => teams.map(({ school }) => startOf(school))));
+  const read = (problems: LineProblem[] = []): { printed: FileEvent[]; problems: LineProblem[] } => {
+    const printed = blocks.flatMap(({ kind, lines }) => {
+      if (kind === 'event') return readEventBlock(lines, problems, (name) => known.has(startOf(name)));
+      for (const stray of strayResults(lines)) problems.push(stray);
+      return [];
+    });
+    return { printed, problems };
+  };
+  const reading = read();
+  const athletes = isUnaligned
+    ? reading.printed.flatMap(({ rows }) => rows.filter(({ relay }) => !relay))
+    : [];
+  if (athletes.filter(({ grade }) => !grade).length <= athletes.length / 2) return reading;
+
+  // With no columns and no years, the schools that several athletes share show where longer names end.
+  for (const [school, rows] of groupBy(athletes, (row) => row.school))
+    if (new Set(rows.map(({ last }) => last)).size >= 3) known.add(startOf(school));
+  return read();
 }
 
 function isLongRun({ name }: FileEvent): boolean {

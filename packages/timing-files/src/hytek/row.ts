@@ -7,9 +7,10 @@ import { printedMark, readFigures, wordsOf } from './figures';
 import type { Heading } from './heading';
 import type { TextLine } from './html';
 
-export const ROW_START =
-  /^\s*(\d{1,4}|-{2,3})\s+(?=#\s*\d|\d+ \p{L}[\p{L}']|[\p{L}'"(*?]|\d+(?:st|nd|rd|th)\b)/u;
+export const ROW_START = /^\s*(\d{1,4}|-{1,3})\s+(?=#\s*\d|\d+ *\p{L}|[\p{L}'"(*?])/u;
 const BIB = /^\s*(?:#\s*)?(\d+)(?= )/;
+// Without the #, a number is the start of a club's name.
+const TEAM_BIB = /^#\s*(\d+)(?= )/;
 const GRADE = /^(?:\d{1,2}|FR|SO|JR|SR|Fr|So|Sr|Jr|GR|[MWF]\d{1,2})$/;
 const GRADE_OR_YEAR = /^(?:\d{4}|[A-Z]{2}-\d)$/;
 
@@ -30,7 +31,7 @@ export function readRow(
   isSchool: (name: string) => boolean,
 ): FileRow {
   const [start = '', place = ''] = ROW_START.exec(text) ?? [];
-  const [bibText = '', bib] = BIB.exec(text.slice(start.length)) ?? [];
+  const [bibText = '', bib] = (heading.isRelay ? TEAM_BIB : BIB).exec(text.slice(start.length)) ?? [];
   const from = start.length + bibText.length;
   const { school: schoolColumn = 0, resultEnd } = heading.aligned ?? {};
   const isAligned = heading.isRelay
@@ -40,13 +41,17 @@ export function readRow(
   const words = wordsOf(text, from);
   const firstMark = words.findIndex((word, index) => {
     const isPastName = index > 0 && (!isAligned || word.start > schoolColumn);
+    // In "Alder - NH", NH is a state.
+    if (/^N[DHM]$/.test(word.text) && /[-,]$/.test(words[index - 1]?.text ?? '')) return false;
     // A multi's total is a plain number, as a grade is.
     return isPastName && printedMark(word, measure) && (measure !== 'points' || word.text.length > 2);
   });
   if (firstMark < 0) throw new Unreadable('The row has no mark that can be read');
   const figures = readFigures(words.slice(firstMark), measure, heading, isAligned ? resultEnd : undefined);
-  // A record's tag can stand alone in front of the mark.
-  const left = text.slice(0, words[firstMark]?.start).replace(/ {2,}[A-Z*#@] $/, '');
+  // A record's tag stands alone in front of a mark that has a Q after it.
+  const tag =
+    /q$/i.test(words[firstMark]?.text ?? '') && heading.tags?.includes(words[firstMark - 1]?.text ?? '');
+  const left = text.slice(0, words[tag ? firstMark - 1 : firstMark]?.start).replace(/ {2,}[A-Z*#@] $/, '');
 
   const who = heading.isRelay
     ? readTeam(left.slice(from))
@@ -63,7 +68,7 @@ export function readRow(
 }
 
 function readTeam(text: string): Who & Pick<FileRow, 'relay'> {
-  const [, school = '', letter = 'A'] = /^(.*?)(?: ['‘’"]([A-Z])['’"].*)?$/.exec(tidy(text)) ?? [];
+  const [, school = '', letter = ''] = /^(.*?)(?: ['‘’"]([A-Z])['’"].*)?$/.exec(tidy(text)) ?? [];
   return { first: '', last: '', school, relay: { letter, runners: [] } };
 }
 
@@ -84,9 +89,13 @@ function byWords(text: string, heading: Heading, isSchool: (name: string) => boo
       words.slice(year ? nameEnd + 1 : nameEnd).join(' '),
       heading,
     );
-  // "Bo Reed Jr 11": the later of two is the year.
+  // In "Bo Reed Jr 11" the later of two is the year, and "Bo Reed Alder 2040" has none.
   const year = words.findIndex(
-    (word, at) => at > 0 && isYear(word) && !(/^[JS]r$/.test(word) && isYear(words[at + 1])),
+    (word, at) =>
+      at > 0 &&
+      (at <= 2 || at < words.length - 1) &&
+      isYear(word) &&
+      !(/^[JS]r$/i.test(word) && isYear(words[at + 1])),
   );
   if (year > 0) return cutAt(year, words[year]);
 

@@ -67,9 +67,13 @@ export function spellSchoolsOut(events: FileEvent[], tables: TeamTable[]): void 
       (name) => !isRelays && !hasRows.has(name) && ledger.hasRoomFor(name, group),
     );
     const name = only(owed.filter((school) => alike.includes(school))) ?? only(owed) ?? only(possible);
-    if (!name) continue;
-    rename(group, name);
-    hasRows.add(name);
+    if (name) {
+      rename(group, name);
+      hasRows.add(name);
+    } else if (owed.length > 1) {
+      // A school's boys and girls may be two teams with one nickname.
+      for (const part of ledger.byGender(group)) rename(part, only(ledger.schoolsOwed(part)) ?? spelling);
+    }
   }
   for (const { relay, school } of relays) rename(relay?.runners ?? [], school);
 }

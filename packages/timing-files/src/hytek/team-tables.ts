@@ -15,7 +15,7 @@ export const isTableTitle = (text: string): boolean => TABLE_TITLE.test(text);
 /** `lines` start at the table's title. `raceLine` is where the event above it starts. */
 export function readTeamTable([title, ...lines]: TextLine[], raceLine?: number): TeamTable {
   const { gender, name } = readTitle(`${title?.text.split(TABLE_TITLE)[0]} ~`);
-  const division = name.replace(/[-~ ]+$/, '');
+  const division = name.replace(/^[-. ]+|[-~ ]+$/g, '');
   const isRace = lines.some(({ text }) => /total time/i.test(text));
   return {
     gender,

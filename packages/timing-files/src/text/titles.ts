@@ -17,9 +17,11 @@ export interface Title {
 const GENDER_WORD = /\b(?:(?:wo)?men|boys?|girls?|ladies|(?:fe)?male|mixed|co-?ed)(?:['’]?s|['’])?(?!\w)/i;
 // After a number, "M" is metres.
 const GENDER_LETTER = /(?<!\d )(?<![^ ])[MWF](?![^ ,])/;
+// "W35" is an age group, and stays in the name.
+const AGE_GROUP = /^[MW](?=\d\d\b)/;
 const ROUND_WORD = /\b(?:(?:timed )?finals?|semi-?(?:finals?|s)|prelim(?:s|inary|inaries)?|heats|trials)\b/i;
-const MULTI_WORD = /\b(?:indoor )?(?:(?:dec|hept|pent|oct)athlon|dec|hept?|pent?)\b(?: indoor)?/gi;
-const MULTI_NAMES = ['Decathlon', 'Heptathlon', 'Pentathlon', 'Octathlon'];
+const MULTI_WORD = /\b(?:(?:in|out)door )?(?:[a-z]+athlon|dec|hept?|pent?)\b(?: (?:in|out)door)?/gi;
+const MULTI_NAMES = ['Decathlon', 'Heptathlon', 'Pentathlon', 'Octathlon', 'Tetrathlon', 'Triathlon'];
 const DISCIPLINE_TEXT = new RegExp(
   [
     String.raw`(?<![\w.&-])(?:\d ?x ?)?(?:\d[\d,.]*|one|two)[ -]?(?:met(?:er|re)s?|yards?|miles?|kilomet(?:er|re)s?|km?|m?h|msc|m|y)\b`,
@@ -43,9 +45,9 @@ export function readTitle(title: string): Title {
   const whole = trimmed(ungendered.replace(ROUND_WORD, '').replace(/^\d{1,2}:\d\d\b/, ''));
   const withoutMulti = trimmed(whole.replace(MULTI_WORD, ''));
   const isPart = withoutMulti !== whole && readDiscipline(withoutMulti).family !== 'unknown';
-  const [multiWord = ''] = /dec|hep|pen|oct/i.exec(whole.match(MULTI_WORD)?.[0] ?? '') ?? [];
+  const [multiWord = ''] = /dec|hep|pen|oct|tet|tri/i.exec(whole.match(MULTI_WORD)?.[0] ?? '') ?? [];
   return {
-    gender: genderOf(genderMatch?.[0] ?? ''),
+    gender: genderOf((genderMatch ?? AGE_GROUP.exec(title))?.[0] ?? ''),
     round: roundOf(round.replace(/timed/i, '')),
     name: (isPart ? withoutMulti : whole) || title,
     qualifier: trimmed(withoutMulti.replace(DISCIPLINE_TEXT, '')),
