@@ -24,6 +24,12 @@ const noApiCalls = {
 };
 const noAlert = { name: 'react-native', importNames: ['Alert'], message: 'Alert does nothing on the web.' };
 
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+].map((call) => ({ ...call, message: 'Hermes, which runs the app on phones, lacks this.' }));
+
 const layer = (files, patterns, paths = []) => ({
   files,
   ignores: TESTS,
@@ -72,6 +78,11 @@ export default defineConfig([
     [{ regex: '^(?![.]|dequal)', message: 'The rules are pure: no I/O or framework.' }],
   ),
   {
+    files: ['app/src/**', 'packages/contract/src/**', 'packages/timing-files/src/{table,text}/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+  },
+  {
     files: ['packages/rules/src/**'],
     rules: {
       'no-restricted-globals': ['error', 'fetch', 'process', 'console', 'setTimeout', 'performance'],
@@ -79,6 +90,7 @@ export default defineConfig([
         'error',
         { object: 'Date', property: 'now' },
         { object: 'Math', property: 'random' },
+        ...NOT_IN_HERMES,
       ],
     },
   },

@@ -1,6 +1,6 @@
 import { findById, meetProgress } from '@tfr/rules';
 import { dequal } from 'dequal';
-import { findItem, isEventList, type StoredEdit } from '../meets/edits';
+import type { StoredEdit } from '../meets/edits';
 import type { MeetState } from '../meets/meet-state';
 import { invalid } from '../refusal';
 import { locateItem } from './read-meet';
@@ -98,7 +98,7 @@ function toLine({ entered }: MeetState, after: MeetState, edit: StoredEdit): Cha
     version,
     data: toJson(value),
     at: after.entered.meet.updatedAt,
-    previous: kind === 'rows' ? toJson(findItem(entered, edit)) : null,
+    previous: kind === 'rows' ? toJson(findById(entered.rows[eventId ?? ''] ?? [], id)) : null,
     new_status: hasMoved ? status : null,
   };
 }
@@ -107,7 +107,7 @@ const toItem = ({ kind, id, meet_id, event_id, version, data }: ChangesTable): I
   kind,
   id,
   meet_id,
-  event_id: isEventList(kind) ? event_id : null,
+  event_id: kind === 'events' ? null : event_id,
   version,
   data,
 });
