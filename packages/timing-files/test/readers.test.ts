@@ -140,6 +140,11 @@ it('reads headings in any case, and event titles between the rows', async () => 
   ]);
 });
 
+it('reports a damaged first line of a schedule, and a row of dashes among entries', () => {
+  expect(readTimingText(',1,1\n1,1,2\n2,1,1').problems).toMatchObject([{ line: 1 }]);
+  expect(readTimingText('Event,Name,Bib\n,,-\n100m,Ada Moss,7').problems).toMatchObject([{ line: 2 }]);
+});
+
 it('refuses a time that a spreadsheet turned into hours', async () => {
   const { problems } = await read('Event,Name,Time\nGirls 5K,Ada Moss,19:39:00');
   expect(problems).toEqual([{ message: expect.stringContaining('reads as hours') }]);

@@ -209,3 +209,20 @@ it('reads a page whose <pre> is closed only by the tag around it', () => {
   );
   expect(readTimingText(`<center><pre>Results</center>\n${lines.join('\n')}`).events).toHaveLength(1);
 });
+
+it('says so where a race was scored with four runners', () => {
+  const rows = [...'ABCDE'].map(
+    (letter, index) => `  ${index + 1} ${letter}da Moss 11 Alder 18:0${index}.16 ${index + 1}`,
+  );
+  const report = (total: number) =>
+    [
+      ...event('Girls 5k Run CC', 'Name Year School Finals Points', ...rows),
+      'Team Scores',
+      `1 Alder ${total} 1 2 3 4 5`,
+      'Total Time: 1:30:10.80',
+    ].join('\n');
+  expect(readTimingText(report(15)).problems).toEqual([]);
+  expect(readTimingText(report(10)).problems).toEqual([
+    { line: 1, message: expect.stringContaining('5 of 7 runners') },
+  ]);
+});

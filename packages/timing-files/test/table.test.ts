@@ -11,6 +11,7 @@ describe('a roster', () => {
       'Spring roster\r\n\r\nBIB #;LAST NAME;first_name;Team;Sex;Yr\r\n;;\r\n0107;Moss;Ada;Alder High;W;11',
     ],
     ['one name column', 'Athlete\tTeam\tGender\tGrade\tBib\rMoss, Ada\t Alder  High\tGirls\t11\t107'],
+    ['whole numbers with a point', 'First,Last,School,Gender,Grade,Bib\nAda,Moss,Alder High,F,11.0,107.0'],
     ['no headings', 'Ada\tMoss\tAlder High\tF\t11\t107'],
     ['no headings, in another order', '107\tAda Moss\t11\tF\tAlder High'],
   ])('reads with %s', (_, text) => {

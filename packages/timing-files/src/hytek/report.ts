@@ -8,7 +8,7 @@ import { readEventBlock, strayResults } from './event';
 import { isHtml, linesOfHtml } from './html';
 import { mergeBlocks } from './merge-blocks';
 import { spellSchoolsOut } from './school-names';
-import { setDivisions, setScoring } from './scoring';
+import { racesScoredOtherwise, setDivisions, setScoring } from './scoring';
 import { readTeamTable } from './team-tables';
 import { completeRows } from './whole-event';
 
@@ -38,7 +38,12 @@ export function readHytekReport(text: string): TimingFile | undefined {
   spellSchoolsOut(events, teamTables);
   events.forEach(completeRows);
   setScoring(events, teamTables);
-  return { format: 'hytek-results', events, teamTables, problems };
+  return {
+    format: 'hytek-results',
+    events,
+    teamTables,
+    problems: problems.concat(racesScoredOtherwise(events, teamTables)),
+  };
 }
 
 function readEvents(

@@ -1,5 +1,6 @@
-import { groupBy } from '@tfr/rules';
+import { groupBy, sum, XC_SCORERS, XC_TEAM_SIZE } from '@tfr/rules';
 import type { FileEvent, TeamTable } from '../model';
+import type { LineProblem } from '../text/problems';
 import { readTitle, squashed } from '../text/titles';
 
 /** The team tables show which words of a title are a division that scores by itself. */
@@ -44,4 +45,19 @@ export function setScoring(events: FileEvent[], tables: TeamTable[]): void {
       if (isTelling) event.scoring = hasPoints(event);
     }
   }
+}
+
+/** Meet Manager can be set to count other numbers of runners than a meet here does. */
+export function racesScoredOtherwise(events: FileEvent[], tables: TeamTable[]): LineProblem[] {
+  const races = new Map(events.map((event) => [event.line, event]));
+  return tables.flatMap(({ raceLine = 0, teams }) => {
+    const scorers = races.get(raceLine)?.rows.filter(({ points }) => points) ?? [];
+    const squads = groupBy(scorers, ({ school }) => school);
+    const differs = teams.some(({ school, points }) => {
+      const places = squads.get(school)?.map((row) => row.points ?? 0);
+      return places && (places.length > XC_TEAM_SIZE || sum(places.slice(0, XC_SCORERS)) !== points);
+    });
+    const message = `The report does not score this race with ${XC_SCORERS} of ${XC_TEAM_SIZE} runners, so its team scores may differ`;
+    return differs ? { line: raceLine, message } : [];
+  });
 }

@@ -47,7 +47,8 @@ export function lynxLines(text: string): LynxLines | undefined {
 
   const problems: LineProblem[] = [];
   const all = cut(rawLines, start.separator, problems);
-  for (const above of all.filter((line) => line.line < start.line && filledCells(line) > 2)) {
+  const isTitle = (line: CellLine): boolean => filledCells(line) <= 2 && /\p{L}/u.test(line.cells.join());
+  for (const above of all.filter((line) => line.line < start.line && !isTitle(line))) {
     problems.push({ line: above.line, message: 'This line is above the start of the file and was not read' });
   }
   return { lines: all.filter(({ line }) => line >= start.line), problems };

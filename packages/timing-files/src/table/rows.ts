@@ -58,7 +58,7 @@ function person({ line, cell }: TableLine): RosterLine {
     school: cell('school') || cell('abbrev'),
     gender: readGender(cell('gender')),
     // A four-digit "year" may be a year of birth.
-    grade: /\d{4}/.test(cell('grade')) ? undefined : cell('grade') || undefined,
+    grade: /\d{4}/.test(cell('grade')) ? undefined : cell('grade').replace(/[.,]0+$/, '') || undefined,
     bib: readBib(cell('bib')),
   };
 }

@@ -41,7 +41,7 @@ export const readBib = (text = ''): string | undefined =>
   /^[1-9]\d*$/.test(text)
     ? text
     : text
-        .replace(/^#?0*/, '')
+        .replace(/^-+$|^#?0*/, '')
         .replace(/^(\d{1,3})[ ,.](\d{3})$/, '$1$2')
         .replace(/^(\d*)[.,]0+$/, '$1') || undefined;
 
