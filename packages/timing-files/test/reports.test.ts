@@ -98,6 +98,17 @@ describe.each(Object.entries(LAYOUTS))('a report %s', (_, layOut) => {
     expect(single.rows.map(({ place }) => place)).toEqual([2, 1, 3, 3]);
   });
 
+  it('parts a heat from the points that touch it', () => {
+    const [dash] = read(
+      event(
+        'Boys 100 Meter Dash',
+        `${NAME}      Finals  H# Points`,
+        '  4 Al Moss                   11 Alder                    12.41   22.33333',
+      ),
+    );
+    expect(dash.rows).toMatchObject([{ heat: 2, points: 2.33333 }]);
+  });
+
   it("letters a school's relays, and keeps the number that starts a club's name", () => {
     const [relay] = read(
       event(

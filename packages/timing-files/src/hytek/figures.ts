@@ -117,6 +117,11 @@ export function readFigures(words: Word[], measure: Measure, heading: Heading, r
     .filter(({ start, text }) => start > result.start && !(measure === 'distance' && CONVERSION.test(text)))
     .map(({ text }) => text);
   if (/^([A-Zq*#@$%!&])$/.test(rest[0] ?? '')) rest.shift();
+  // A third of a point is wide enough to touch the heat: "12.33333" is heat 1.
+  const touching = heading.figures?.includes('heat')
+    ? rest.findIndex((text) => /^\d{2,3}\.\d{5}$/.test(text))
+    : -1;
+  if (touching >= 0) rest.splice(touching, 1, ...(rest[touching]?.split(/(?=\d\.)/) ?? []));
   for (const column of heading.figures ?? ['points' as const]) {
     const [text = ''] = rest;
     if (!COLUMN_SHAPES[column].test(text)) continue;
