@@ -55,7 +55,7 @@ const NUMBER_WORDS: Record<string, string> = { one: '1', two: '2', three: '3' };
 const LENGTH =
   /(\d+(?:\.\d+)?)[ -]?(k(?:m|ilomet(?:er|re)s?)?\b|mi(?:les?)?\b|y(?:ards?|ds?)?\b|m(?:et(?:er|re)s?)?(?=\b|h|sc))/;
 // With no unit, only a multiple of five from 50 up is a distance: "Event 12" and "2027" are not.
-const BARE_LENGTH = /(?<![\d.#])([5-9][05]|[1-9]\d[05]|[1-9]\d{1,2}00)(?![\d.])/;
+const BARE_LENGTH = /(?<![\d.#])([5-9][05]|[1-9]\d[05]|[1-9]\d{1,2}00)(?![\d.g])/;
 const SEPARATE_CLASS = /\b(unified|wheelchair|ambulatory|seated|para)\b/;
 const GENDER_WORDS = new Set(['men', 'mens', 'women', 'womens', 'boys', 'girls', 'mixed']);
 
