@@ -8,8 +8,11 @@ test('a covered list draws no more rows, and returns current and where it was le
   await enterMeet(api, plan);
   await page.goto(`/meets/${plan.meet.id}?tab=results`);
   const cards = page.locator('[aria-label*="Scored"]');
-  await cards.nth(8).scrollIntoViewIfNeeded();
-  const label = await cards.nth(8).getAttribute('aria-label');
+  const first = await cards.first().getAttribute('aria-label');
+  await cards.first().hover();
+  await page.mouse.wheel(0, 1_000);
+  await expect(cards.first()).not.toHaveAttribute('aria-label', first!);
+  const label = await cards.nth(4).getAttribute('aria-label');
   const card = page.getByRole('button', { name: label!, exact: true });
   await card.hover();
   const { y } = (await card.boundingBox())!;

@@ -25,10 +25,9 @@
       * {
         overflow-anchor: none;
       }
-      /* A covered screen keeps its layout. Under display: none, its list would measure nothing and lose its place. */
-      [aria-hidden='true']:has([role='main']) {
-        display: flex !important;
-        visibility: hidden;
+      /* The pressed look of every control. */
+      button:enabled:active {
+        opacity: 0.6;
       }
     </style>
   </head>

@@ -6,19 +6,21 @@ import { i18n } from './i18n';
 import { AppNavigation } from './navigation/AppNavigation';
 import { DataProvider } from './providers/DataProvider';
 import { setSystemTheme } from './services/device/systemTheme';
-import { useFontsReady, useTheme, useThemeChoice } from './theme';
+import { ThemeContext, useCurrentTheme, useFontsReady, useThemeChoice } from './theme';
 
 export function App(): ReactElement | null {
-  const { isDark } = useTheme();
+  const theme = useCurrentTheme();
   const themeChoice = useThemeChoice((state) => state.choice);
   useEffect(() => setSystemTheme(themeChoice), [themeChoice]);
   if (!useFontsReady()) return null;
   return (
     <I18nextProvider i18n={i18n}>
       <SafeAreaProvider>
-        <StatusBar style={isDark ? 'light' : 'dark'} />
+        <StatusBar style={theme.isDark ? 'light' : 'dark'} />
         <DataProvider>
-          <AppNavigation />
+          <ThemeContext value={theme}>
+            <AppNavigation />
+          </ThemeContext>
         </DataProvider>
       </SafeAreaProvider>
     </I18nextProvider>

@@ -1,7 +1,7 @@
 import type { EventStatus, MeetStatus } from '@tfr/rules';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { t } from '../i18n';
 import { radius, spacing, useTheme, useTintStyles, type TintName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Box } from './primitives';
@@ -35,7 +35,6 @@ const MEET_TINTS: Record<MeetStatus, TintName> = {
 };
 
 export function MeetStatusBadge({ status }: { status: MeetStatus }): ReactElement {
-  const { t } = useTranslation();
   return <Badge label={t(`common.meetStatus.${status}`)} tint={MEET_TINTS[status]} />;
 }
 
@@ -47,7 +46,6 @@ const EVENT_LOOKS: Record<EventStatus, Omit<BadgeProps, 'label'>> = {
 };
 
 export function EventStatusBadge({ status }: { status: EventStatus }): ReactElement {
-  const { t } = useTranslation();
   return <Badge label={t(`common.eventStatus.${status}`)} {...EVENT_LOOKS[status]} />;
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { radius, spacing, useTheme } from '../theme';
 import type { ChoiceProps } from './choice';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -24,12 +25,12 @@ export function Chip({ label, icon, selected, style, ...rest }: ChipProps): Reac
       style={[styles.target, style]}
       {...rest}
     >
-      <View style={[styles.pill, fill]}>
+      <Box style={[styles.pill, fill]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <Text variant="caption" weight={600} tone={tone} style={styles.label}>
           {label}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -43,7 +44,7 @@ export function ChipRow<Value>({
   wrap = false,
 }: ChoiceProps<Value> & { wrap?: boolean }): ReactElement {
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.row, wrap && styles.wrap]}>
+    <Box role="radiogroup" aria-label={label} style={[styles.row, wrap && styles.wrap]}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -54,7 +55,7 @@ export function ChipRow<Value>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </Box>
   );
   if (wrap) return chips;
   return (

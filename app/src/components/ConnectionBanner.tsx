@@ -1,16 +1,16 @@
-import type { TFunction } from 'i18next';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useConnection } from '../hooks/useConnection';
+import { t } from '../i18n';
 import { spacing, useTheme } from '../theme';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 /** Most drops mend sooner than this, and a banner for each would jolt the rows beneath it. */
 const GRACE_MS = 1_500;
 
-function offlineText(t: TFunction, updatedAt: number | null): string {
+function offlineText(updatedAt: number | null): string {
   if (updatedAt === null) return t('connection.offline');
   const when = new Date(updatedAt);
   const time = when.toLocaleTimeString(undefined, { hour: '2-digit', minute: '2-digit' });
@@ -34,23 +34,22 @@ function useHasLasted(condition: boolean): boolean {
 
 /** Says when what is on screen may be out of date. The live region stays, so that changes are announced. */
 export function ConnectionBanner(): ReactElement {
-  const { t } = useTranslation();
   const { tints } = useTheme().colors;
   const { state, updatedAt } = useConnection();
   const offline = state === 'offline';
   const shown = useHasLasted(state !== 'live') || offline;
   const { text: color, fill } = offline ? tints.warning : tints.info;
   return (
-    <View role="status" aria-live="polite">
+    <Box role="status" aria-live="polite">
       {shown && (
-        <View style={[styles.banner, { backgroundColor: fill }]}>
+        <Box style={[styles.banner, { backgroundColor: fill }]}>
           <Icon name={offline ? 'cloud-offline-outline' : 'sync-outline'} size={16} color={color} />
           <Text variant="caption" weight={600} tabular style={[styles.text, { color }]}>
-            {offline ? offlineText(t, updatedAt) : t('connection.reconnecting')}
+            {offline ? offlineText(updatedAt) : t('connection.reconnecting')}
           </Text>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type TextProps } from 'react-native';
 import codePoints from '../../generated/ionicons.codepoints';
+import { remembered } from '../utils/remembered';
 import { BareText } from './primitives';
 
 interface GlyphProps extends TextProps {
@@ -12,12 +13,18 @@ interface GlyphProps extends TextProps {
 /** Draws from the small font that the build cuts from Ionicons: see `icon-font.js`. */
 export function Glyph({ name, size, color, style, ...rest }: GlyphProps): ReactElement {
   const codePoint = codePoints[name];
-  const box = { color, fontSize: size, lineHeight: size, width: size };
   return (
-    <BareText style={[styles.glyph, box, style]} {...rest}>
+    <BareText style={[styles.glyph, boxOf(size, color), style]} {...rest}>
       {codePoint && String.fromCodePoint(codePoint)}
     </BareText>
   );
 }
+
+const boxOf = remembered((size: number, color: string) => ({
+  color,
+  fontSize: size,
+  lineHeight: size,
+  width: size,
+}));
 
 const styles = StyleSheet.create({ glyph: { fontFamily: 'Ionicons', userSelect: 'none', flexShrink: 0 } });

@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { column, spacing, useTheme } from '../theme';
+import { Box } from './primitives';
 
 /** Holds a control in a Screen's `headerExtension`. */
 export function HeaderBand({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.band, { borderColor: colors.border }]}>
-      <View style={styles.content}>{children}</View>
-    </View>
+    <Box style={[styles.band, { borderColor: colors.border }]}>
+      <Box style={styles.content}>{children}</Box>
+    </Box>
   );
 }
 

@@ -1,26 +1,25 @@
-import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { column, spacing } from '../theme';
-import { ListCell } from './ListCell';
+import { remembered } from '../utils/remembered';
 import { Box } from './primitives';
 import { useBottomClearance } from './useBottomClearance';
+import { VirtualList } from './VirtualList';
+import type { VirtualListProps } from './virtualListProps';
 
-export interface ListProps<Item> extends FlashListProps<Item> {
-  renderItem: ListRenderItem<Item>;
+type Filled = 'renderItem' | 'keyExtractor' | 'header' | 'footer' | 'drawDistance';
+
+export interface ListProps<Item> extends Omit<VirtualListProps<Item>, Filled> {
+  renderItem: (row: { item: Item; index: number }) => ReactNode;
+  keyExtractor?: (item: Item, index: number) => string;
   /** Scrolls with the rows, above them. */
   header?: ReactNode;
   footer?: ReactNode;
-  empty?: ReactElement;
   /** Between rows. */
   gap?: number;
-  ref?: Ref<FlashListRef<Item>>;
+  drawDistance?: number;
 }
 
-/** A screenful at once. By default the first rows are drawn two at a time, with a layout pass for each pair. */
-const FIRST_DRAW = { initialDrawBatchSize: 10 };
-
-/** The phones' default. The web's is twice this. */
 const DRAW_DISTANCE = 250;
 const DRAW_AHEAD_AFTER_MS = 200;
 
@@ -40,41 +39,36 @@ export function List<Item>({
   keyExtractor,
   header,
   footer,
-  empty,
   gap = spacing.sm,
   ...rest
 }: ListProps<Item>): ReactElement {
-  const paddingBottom = useBottomClearance() + spacing.lg;
+  const clearance = useBottomClearance() + spacing.lg;
   const drawDistance = useDrawDistance();
-  const renderCell = useCallback<ListRenderItem<Item>>(
-    (info) => <Box style={[styles.cell, { paddingBottom: gap }]}>{renderItem(info)}</Box>,
+  const renderCell = useCallback<VirtualListProps<Item>['renderItem']>(
+    (row) => <Box style={[styles.cell, padded(gap)]}>{renderItem(row)}</Box>,
     [renderItem, gap],
   );
-  // FlashList holds the first visible key still as rows come and go. With the first row's key fixed, a reader at
-  // the top stays there and sees a new leader, and a filter in the header does not scroll itself away.
+  // The first visible key is held still as rows come and go. With the first row's key fixed, a reader at the top
+  // stays there and sees a new leader, and a filter in the header does not scroll itself away.
   const keyOf = useCallback(
     (item: Item, index: number) => (index === 0 ? 'top' : (keyExtractor?.(item, index) ?? String(index))),
     [keyExtractor],
   );
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
+    <VirtualList
       drawDistance={drawDistance}
-      overrideProps={FIRST_DRAW}
       keyExtractor={keyOf}
       renderItem={renderCell}
-      CellRendererComponent={ListCell}
-      ListHeaderComponent={
-        <View style={[styles.cell, styles.header, !!header && { paddingBottom: gap }]}>{header}</View>
-      }
-      ListFooterComponent={<View style={[styles.cell, { gap, paddingBottom }]}>{footer}</View>}
-      ListEmptyComponent={empty}
+      header={<Box style={[styles.cell, styles.header, !!header && padded(gap)]}>{header}</Box>}
+      footer={<Box style={[styles.cell, padded(clearance, gap)]}>{footer}</Box>}
       {...rest}
     />
   );
 }
 
+const padded = remembered((paddingBottom: number, gap?: number) => ({ paddingBottom, gap }));
+
 const styles = StyleSheet.create({
-  cell: { ...column, paddingHorizontal: spacing.md },
+  cell: { ...column, marginHorizontal: 'auto', paddingHorizontal: spacing.md },
   header: { gap: spacing.sm, paddingTop: spacing.md },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, useSchoolColour, useTheme } from '../theme';
+import { radius, useSchoolFill, useTheme } from '../theme';
 import { Box } from './primitives';
 
 interface MeterProps {
@@ -13,7 +13,7 @@ interface MeterProps {
 /** A bar that pictures a figure which is also written beside it. */
 export function Meter({ share, colour, height = 6 }: MeterProps): ReactElement {
   const { colors } = useTheme();
-  const fill = { backgroundColor: useSchoolColour(colour ?? colors.accent) };
+  const fill = useSchoolFill(colour ?? colors.accent);
   return (
     <Box style={[styles.track, { height, backgroundColor: colors.sunken }]}>
       {share > 0 && <Box style={[styles.fill, fill, { width: `${share * 100}%` }]} />}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { i18n } from '../i18n';
+import { t } from '../i18n';
 import { fixedColors, radius } from '../theme';
 import { Box } from './primitives';
 import { Text } from './Text';
@@ -14,22 +14,20 @@ export interface PlaceDiscProps {
 
 export function PlaceDisc({ place, tied = false, medal = false }: PlaceDiscProps): ReactElement {
   const metal = medal && place ? fixedColors.medals[place - 1] : undefined;
-  return (
-    <Box style={styles.column}>
-      <Box style={[styles.disc, metal && { backgroundColor: metal }]}>
-        <Text weight={700} tone="secondary" tabular style={metal && styles.onMetal}>
-          {place && tied ? i18n.t('common.tiedPlace', { place }) : (place ?? '–')}
-        </Text>
-      </Box>
-    </Box>
+  const number = (
+    <Text weight={700} tone="secondary" tabular style={metal ? styles.onMetal : styles.plain}>
+      {place && tied ? t('common.tiedPlace', { place }) : (place ?? '–')}
+    </Text>
   );
+  return metal ? <Box style={[styles.disc, { backgroundColor: metal }]}>{number}</Box> : number;
 }
 
 const styles = StyleSheet.create({
-  column: { minWidth: 32, alignItems: 'center' },
+  plain: { minWidth: 32, flexShrink: 0, paddingHorizontal: 2, paddingVertical: 4, textAlign: 'center' },
   disc: {
     minWidth: 28,
     minHeight: 28,
+    marginHorizontal: 2,
     paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',

@@ -34,36 +34,39 @@ export function RankingLine({
   ...disc
 }: RankingLineProps): ReactElement {
   const stacked = PixelRatio.getFontScale() > STACK_ABOVE_SCALE;
+  const words = (
+    <>
+      <Box style={[styles.names, !stacked && styles.fill]}>
+        <Text variant="label">
+          {title}
+          {followed && (
+            <>
+              {' '}
+              <Icon name="star" size={12} tone="accentText" />
+            </>
+          )}
+        </Text>
+        {!!detail && (
+          <Text variant="caption" tone="secondary">
+            {detail}
+          </Text>
+        )}
+      </Box>
+      <Box style={!stacked && styles.figures}>
+        {!!figure && <Text variant="figure">{figure}</Text>}
+        {!!figureDetail && (
+          <Text variant="caption" tone="muted" tabular>
+            {figureDetail}
+          </Text>
+        )}
+      </Box>
+    </>
+  );
   return (
     <Box style={styles.line}>
       <PlaceDisc {...disc} />
       {!!colour && <SchoolMark colour={colour} shape="bar" />}
-      <Box style={stacked ? styles.stacked : styles.sideBySide}>
-        <Box style={[styles.names, !stacked && styles.fill]}>
-          <Text variant="label">
-            {title}
-            {followed && (
-              <>
-                {' '}
-                <Icon name="star" size={12} tone="accentText" />
-              </>
-            )}
-          </Text>
-          {!!detail && (
-            <Text variant="caption" tone="secondary">
-              {detail}
-            </Text>
-          )}
-        </Box>
-        <Box style={!stacked && styles.figures}>
-          {!!figure && <Text variant="figure">{figure}</Text>}
-          {!!figureDetail && (
-            <Text variant="caption" tone="muted" tabular>
-              {figureDetail}
-            </Text>
-          )}
-        </Box>
-      </Box>
+      {stacked ? <Box style={styles.stacked}>{words}</Box> : words}
     </Box>
   );
 }
@@ -96,11 +99,10 @@ export function RankingRow({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  sideBySide: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stacked: { flex: 1, gap: spacing.xs },
   fill: { flex: 1 },
   names: { gap: 2 },
-  figures: { alignItems: 'flex-end', maxWidth: '50%' },
+  figures: { alignItems: 'flex-end', maxWidth: '42%' },
   beneath: { gap: spacing.xs, paddingLeft: 40 },
   pastBar: { paddingLeft: 52 },
 });

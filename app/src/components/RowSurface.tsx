@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { perTheme, radius, spacing } from '../theme';
+import { Box } from './primitives';
 import { Touchable } from './Touchable';
 
 export interface RowSurfaceProps {
@@ -20,7 +21,7 @@ export function RowSurface({ label, onPress, highlighted, style, ...rest }: RowS
   const look = [styles.row, highlighted ? grounds.highlighted : grounds.plain, style];
   if (onPress) return <Touchable aria-label={label} onPress={onPress} style={look} {...rest} />;
   return (
-    <View accessible={!!label} role={label ? 'group' : undefined} aria-label={label} style={look} {...rest} />
+    <Box accessible={!!label} role={label ? 'group' : undefined} aria-label={label} style={look} {...rest} />
   );
 }
 

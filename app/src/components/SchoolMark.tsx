@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, useSchoolColour } from '../theme';
+import { radius, useSchoolFill } from '../theme';
 import { Box } from './primitives';
 
 interface SchoolMarkProps {
@@ -10,7 +10,7 @@ interface SchoolMarkProps {
 }
 
 export function SchoolMark({ colour, shape = 'disc' }: SchoolMarkProps): ReactElement {
-  return <Box style={[styles[shape], { backgroundColor: useSchoolColour(colour) }]} />;
+  return <Box style={[styles[shape], useSchoolFill(colour)]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,16 +1,17 @@
 import { NavigationContext } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../i18n';
 import { watchBackButton } from '../services/device/backButton';
 import { useKeyboardHeight } from '../services/device/keyboard';
 import { setPageTitle } from '../services/device/pageTitle';
-import { column, spacing, useTheme } from '../theme';
+import { column, perTheme, spacing } from '../theme';
 import { dotted } from '../utils/wording';
 import { ConnectionBanner } from './ConnectionBanner';
 import { IconButton } from './IconButton';
+import { Page } from './Page';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 export interface ScreenProps {
@@ -29,13 +30,9 @@ export interface ScreenProps {
   children?: ReactNode;
 }
 
-const TOP_LEFT = { x: 0, y: 0 };
-const BOTTOM_RIGHT = { x: 1, y: 1 };
-
 export function Screen(props: ScreenProps): ReactElement {
   const { title, subtitle, root = false, onBack, actions, headerExtension, children } = props;
-  const { t } = useTranslation();
-  const { colors } = useTheme();
+  const grounds = useGrounds();
   const { top, left, right } = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   const pageTitle = dotted(...new Set([title, t('common.appName')]));
@@ -55,20 +52,9 @@ export function Screen(props: ScreenProps): ReactElement {
   const clear = { paddingLeft: left, paddingRight: right, paddingBottom: useKeyboardHeight() };
 
   return (
-    <View style={[styles.fill, { backgroundColor: colors.page }, clear]}>
-      <LinearGradient
-        colors={[colors.washStart, colors.washMiddle, colors.washEnd]}
-        start={TOP_LEFT}
-        end={BOTTOM_RIGHT}
-        style={StyleSheet.absoluteFill}
-      />
-      <View
-        style={[
-          { backgroundColor: colors.surface, borderColor: colors.border, paddingTop: top },
-          !headerExtension && styles.ruled,
-        ]}
-      >
-        <View style={[styles.header, root && styles.rootHeader]}>
+    <Page style={[styles.fill, clear]}>
+      <Box style={[grounds.header, { paddingTop: top }, !headerExtension && styles.ruled]}>
+        <Box style={[styles.header, root && styles.rootHeader]}>
           {!root && (
             <IconButton
               icon="arrow-back"
@@ -76,7 +62,7 @@ export function Screen(props: ScreenProps): ReactElement {
               onPress={onBack ?? (() => navigation?.goBack())}
             />
           )}
-          <View style={styles.fill}>
+          <Box style={styles.fill}>
             <Text
               role="heading"
               aria-level={1}
@@ -91,18 +77,22 @@ export function Screen(props: ScreenProps): ReactElement {
                 {subtitle}
               </Text>
             )}
-          </View>
+          </Box>
           {actions}
-        </View>
+        </Box>
         {headerExtension}
-      </View>
+      </Box>
       <ConnectionBanner />
-      <View role="main" style={styles.fill}>
+      <Box role="main" style={styles.fill}>
         {children}
-      </View>
-    </View>
+      </Box>
+    </Page>
   );
 }
+
+const useGrounds = perTheme((colors) =>
+  StyleSheet.create({ header: { backgroundColor: colors.surface, borderColor: colors.border } }),
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { haptics } from '../services/device/haptics';
 import { radius, spacing, useTheme } from '../theme';
 import type { ChoiceProps } from './choice';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,7 +17,7 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
     boxShadow: colors.shadow,
   };
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.sunken }]}>
+    <Box role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.sunken }]}>
       {options.map((option) => {
         const selected = option.value === value;
         const tone = selected ? 'accentText' : 'secondary';
@@ -31,16 +32,16 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
             }}
             style={[styles.segment, isLarge ? styles.fitted : styles.equal]}
           >
-            <View style={[styles.thumb, selected && raised]}>
+            <Box style={[styles.thumb, selected && raised]}>
               {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
               <Text weight={selected ? 600 : 500} tone={tone} style={styles.label}>
                 {option.label}
               </Text>
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -21,10 +21,11 @@ interface StatCellsProps {
 
 /** Small labelled figures side by side, which run onto further lines when there is no room. */
 export function StatCells({ stats, cellWidth = 56, spread = false }: StatCellsProps): ReactElement {
+  const cell = { minWidth: cellWidth, flexGrow: spread ? 1 : 0 };
   return (
     <Box style={styles.cells}>
       {stats.map(({ label, value, detail, notable }, index) => (
-        <Box key={index} style={{ minWidth: cellWidth, flexGrow: spread ? 1 : 0 }}>
+        <Box key={index} style={cell}>
           <Text variant="caption" tone="muted">
             {label}
           </Text>

@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { haptics } from '../services/device/haptics';
 import { column, spacing, useTheme } from '../theme';
 import type { ChoiceProps } from './choice';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export function SubTabs<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}>
-      <View role="tablist" aria-label={label} style={styles.tabs}>
+    <Box style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+      <Box role="tablist" aria-label={label} style={styles.tabs}>
         {options.map((option) => {
           const selected = option.value === value;
           const tone = selected ? 'accentText' : 'muted';
@@ -39,8 +40,8 @@ export function SubTabs<Value>({ label, options, value, onChange }: ChoiceProps<
             </Touchable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

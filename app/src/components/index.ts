@@ -30,4 +30,5 @@ export { TextField, type TextFieldProps } from './TextField';
 export { atTextSize, textRoom } from './textRoom';
 export { Touchable, type TouchableProps } from './Touchable';
 export { useBottomClearance } from './useBottomClearance';
+export type { ListHandle } from './virtualListProps';
 export { Box } from './primitives';

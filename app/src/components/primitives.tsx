@@ -1,11 +1,32 @@
-// What rows are built from. On a phone they are View and Text; `primitives.web.tsx` has lighter twins.
-import type { ComponentType } from 'react';
-import { Text, View, type TextProps, type ViewProps } from 'react-native';
+// What screens are built from. On a phone they are View, Text and Pressable; `primitives.web.tsx` has lighter twins.
+import type { AriaAttributes, ComponentType, ReactElement } from 'react';
+import { Pressable, StyleSheet, Text, View, type TextProps, type ViewProps } from 'react-native';
 
-export type BoxProps = Pick<ViewProps, 'style' | 'children'>;
+type Spoken = 'role' | 'accessible' | 'aria-label' | 'aria-live';
 
-/** A View that only lays out and paints. In a browser, absolute children and siblings need a real View. */
+export type BoxProps = Pick<ViewProps, Spoken | 'style' | 'testID' | 'children'>;
+
+export interface BareButtonProps
+  extends
+    BoxProps,
+    Pick<
+      ViewProps,
+      'accessibilityHint' | 'tabIndex' | `aria-${'busy' | 'checked' | 'expanded' | 'selected'}`
+    >,
+    Pick<AriaAttributes, 'aria-current'> {
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+/** A View that only lays out, paints and has a role. In a browser, absolute children and siblings need a real View. */
 export const Box: ComponentType<BoxProps> = View;
 
 /** Text with no type or colour of its own. */
 export const BareText: ComponentType<TextProps> = Text;
+
+/** A control with no look but the pressed one. */
+export function BareButton({ style, ...rest }: BareButtonProps): ReactElement {
+  return <Pressable style={({ pressed }) => [style, pressed && styles.pressed]} {...rest} />;
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

@@ -1,5 +1,6 @@
-import i18next from 'i18next';
+import i18next, { type TFunction } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { remembered } from '../utils/remembered';
 import * as en from './locales/en';
 import type * as lazyEn from './locales/en/lazy';
 
@@ -18,3 +19,9 @@ void i18n.use(initReactI18next).init({
   // React escapes what it renders. Names that users typed are never read as templates.
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
+
+/**
+ * For rows and the frame around them, where `useTranslation` is too slow: it copies the whole of i18next for each
+ * component, and looks every text up afresh. The language is fixed while the app runs.
+ */
+export const t = remembered(i18n.t) as TFunction;

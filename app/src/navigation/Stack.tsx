@@ -1,12 +1,12 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useReducedMotion } from '../theme';
+import { createStack } from './createStack';
 import { routes } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
 import { StillWhileCovered } from './StillWhileCovered';
 import type { RouteName } from './types';
 
-const { Navigator, Screen } = createNativeStackNavigator();
+const { Navigator, Screen } = createStack();
 
 const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
   <ScreenBoundary>{children}</ScreenBoundary>

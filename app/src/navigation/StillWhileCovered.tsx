@@ -3,16 +3,15 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform } from 'react-native';
 
-/**
- * A browser gives a covered screen no size. Its list would then measure every row as 0 high, and draw
- * more and more of them to fill the space, just as the screen above it is opening.
- */
+/** By then the screen above has been painted, and a sheet that closed as it opened that screen is gone. */
+const FREEZE_AFTER_MS = 300;
+
+/** In a browser, a covered screen does not redraw, and those beneath a link are not drawn until they are reached. */
 export function StillWhileCovered({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
-  // A moment late, so that a sheet that closes as it opens another screen is gone before the freeze.
   const [covered, setCovered] = useState(!focused);
   useEffect(() => {
-    const timer = setTimeout(() => setCovered(!focused));
+    const timer = setTimeout(() => setCovered(!focused), focused ? 0 : FREEZE_AFTER_MS);
     return () => clearTimeout(timer);
   }, [focused]);
   return <Freeze freeze={Platform.OS === 'web' && !focused && covered}>{children}</Freeze>;

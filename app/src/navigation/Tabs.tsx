@@ -1,6 +1,6 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,12 +31,16 @@ function BarBackground(): ReactElement {
   );
 }
 
+/** Every screen that opens inside a tab gives the bar new props, and changes nothing that it shows. */
+const Bar = memo(BottomTabBar, (before, now) => before.state.index === now.state.index);
+
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { colors, isDark } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
     <Navigator
+      tabBar={(props) => <Bar key={JSON.stringify([isDark, insets])} {...props} />}
       screenListeners={{ tabPress: haptics.tap }}
       screenOptions={{
         headerShown: false,
@@ -44,7 +48,7 @@ export function Tabs(): ReactElement {
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
-        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + insets.bottom }],
         tabBarBackground: () => <BarBackground />,
       }}
     >

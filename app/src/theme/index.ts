@@ -5,4 +5,4 @@ export * from './perTheme';
 export * from './typography';
 export * from './useTheme';
 export * from './useReducedMotion';
-export * from './useSchoolColour';
+export * from './useSchoolFill';

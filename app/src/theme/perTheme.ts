@@ -1,4 +1,4 @@
-import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { palettes, type Colors, type TintName } from './palette';
 import { useTheme } from './useTheme';
 
@@ -13,7 +13,7 @@ export function perTheme<Styles>(make: (colors: Colors) => Styles): () => Styles
   };
 }
 
-type TintStyles = Record<TintName, { ink: TextStyle; fill: ViewStyle }>;
+type TintStyles = Record<TintName, Record<'ink' | 'fill', Pick<TextStyle, 'color' | 'backgroundColor'>>>;
 
 export const useTintStyles = perTheme(
   ({ tints }) =>

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { Appearance } from 'react-native';
 import { create } from 'zustand';
 import { persistedStore } from '../services/storage/persistedStore';
@@ -25,9 +26,14 @@ function currentTheme(): Theme {
   return (choice === 'system' ? Appearance.getColorScheme() : choice) === 'dark' ? DARK : LIGHT;
 }
 
-/** One store for all: every piece of text asks, and `useColorScheme` would give each a listener of its own. */
-export const useTheme = create<Theme>(currentTheme);
+/** For the app's root, which hands it down through `ThemeContext`. */
+export const useCurrentTheme = create<Theme>(currentTheme);
 
-const refresh = (): void => useTheme.setState(currentTheme(), true);
+const refresh = (): void => useCurrentTheme.setState(currentTheme(), true);
 useThemeChoice.subscribe(refresh);
 Appearance.addChangeListener(refresh);
+
+export const ThemeContext = createContext(LIGHT);
+
+/** A context, because every piece of text asks, and a store would give each a subscription of its own. */
+export const useTheme = (): Theme => useContext(ThemeContext);

@@ -1,8 +1,8 @@
 import { isScoring, NO_RESULTS, schoolIdOf, type MeetEvent, type MeetView } from '@tfr/rules';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Segmented } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Box, Segmented } from '../../components';
+import { t } from '../../i18n';
 import { SchoolFilter } from '../meet/SchoolFilter';
 import { StandingRecords } from '../results/StandingRecords';
 import { RunnersPanel } from './RunnersPanel';
@@ -12,7 +12,6 @@ const PANELS = ['runners', 'teams', 'topSeven'] as const;
 
 /** A cross country race: its runners, its team scores, and each school's top seven. */
 export function RaceResults({ view, event }: { view: MeetView; event: MeetEvent }): ReactElement {
-  const { t } = useTranslation();
   const [panel, setPanel] = useState<(typeof PANELS)[number]>('runners');
   const [schoolId, setSchoolId] = useState<string>();
   const results = view.results[event.id] ?? NO_RESULTS;
@@ -36,9 +35,9 @@ export function RaceResults({ view, event }: { view: MeetView; event: MeetEvent 
         />
       )}
       {racing.length > 1 && (
-        <View style={styles.filter}>
+        <Box style={styles.filter}>
           <SchoolFilter schools={racing} value={schoolId} onChange={setSchoolId} />
-        </View>
+        </Box>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { firstMileOf, placesGained } from '@tfr/rules';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatCells, Text } from '../../components';
+import { t } from '../../i18n';
 import { MISSING, ordinal, sentence, spokenStats } from '../../utils/wording';
 import { ResultLine, type ResultLineProps } from '../results/ResultLine';
 import { splitName } from './raceWording';
@@ -13,7 +13,6 @@ interface RunnerLineProps extends ResultLineProps {
 
 /** A result with each split, the runner's place there, and the places gained since the first mile. */
 export const RunnerLine = memo(function RunnerLine({ miles, ...line }: RunnerLineProps): ReactElement {
-  const { t } = useTranslation();
   const { row } = line;
   const stats = miles.map((mile) => {
     const split = row.splits?.find((each) => each.mile === mile);

@@ -1,19 +1,13 @@
-import {
-  awardsMedals,
-  findById,
-  isCrossCountryMeet,
-  firstMileOf,
-  recordsBrokenBy,
-  splitMiles,
-  type ResultRow,
-} from '@tfr/rules';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { awardsMedals, isCrossCountryMeet, firstMileOf, recordsBrokenBy, splitMiles } from '@tfr/rules';
+import { useMemo, type ReactElement } from 'react';
 import { EmptyState, List, SectionHeading } from '../../components';
+import { t } from '../../i18n';
 import { useRoster } from '../meet/useRoster';
 import { Arrival, useSettledIds } from '../results/Arrival';
 import { EntryLine } from '../results/EntryLine';
 import { ResultSheet } from '../results/ResultSheet';
+import { useOpenRow } from '../results/useOpenRow';
+import { WaitingHeading } from '../results/WaitingHeading';
 import type { PanelProps } from './panel';
 import { raceItems, type RaceItem } from './raceItems';
 import { splitName } from './raceWording';
@@ -22,7 +16,6 @@ import { RunnerStory } from './RunnerStory';
 
 /** Finishers, then runners still on the course by their last split, then the rest of the start list. */
 export function RunnersPanel({ view, race, results, schoolId, header }: PanelProps): ReactElement {
-  const { t } = useTranslation();
   const roster = useRoster(view);
   const entries = race.status === 'official' ? undefined : view.entries[race.id];
   const items = useMemo(
@@ -33,10 +26,9 @@ export function RunnersPanel({ view, race, results, schoolId, header }: PanelPro
   const milesKey = JSON.stringify(splitMiles(results));
   const miles = useMemo(() => JSON.parse(milesKey) as number[], [milesKey]);
   const firstMile = firstMileOf(miles);
+  const hidesPoints = isCrossCountryMeet(view.events);
   const settled = useSettledIds(results.rows);
-  const [openId, setOpenId] = useState<string>();
-  const open = useCallback((row: ResultRow) => setOpenId(row.id), []);
-  const openRow = findById(results.rows, openId);
+  const sheet = useOpenRow(results.rows);
 
   function renderItem({ item }: { item: RaceItem }): ReactElement {
     switch (item.type) {
@@ -50,12 +42,7 @@ export function RunnersPanel({ view, race, results, schoolId, header }: PanelPro
       case 'onCourse':
         return <SectionHeading title={t('race.onCourse')} detail={String(item.count)} />;
       case 'waiting':
-        return (
-          <SectionHeading
-            title={t(results.rows.length ? 'results.toCome' : 'results.startList')}
-            detail={t('results.entrants', { count: item.count })}
-          />
-        );
+        return <WaitingHeading count={item.count} hasBegun={results.rows.length > 0} />;
       case 'entry':
         return <EntryLine entry={item.entry} roster={roster} position="" />;
       case 'result':
@@ -65,10 +52,10 @@ export function RunnersPanel({ view, race, results, schoolId, header }: PanelPro
               row={item.row}
               roster={roster}
               miles={miles}
-              hidesPoints={isCrossCountryMeet(view.events)}
+              hidesPoints={hidesPoints}
               breaks={recordsBrokenBy(view, item.row.id)}
               medal={awardsMedals(race)}
-              onPress={open}
+              onPress={sheet.open}
             />
           </Arrival>
         );
@@ -91,9 +78,9 @@ export function RunnersPanel({ view, race, results, schoolId, header }: PanelPro
           />
         }
       />
-      {openRow && (
-        <ResultSheet view={view} event={race} row={openRow} onClose={() => setOpenId(undefined)}>
-          <RunnerStory row={openRow} distanceMiles={race.distanceMiles} />
+      {sheet.row && (
+        <ResultSheet view={view} event={race} row={sheet.row} onClose={sheet.close}>
+          <RunnerStory row={sheet.row} distanceMiles={race.distanceMiles} />
         </ResultSheet>
       )}
     </>

@@ -1,8 +1,8 @@
 import { awardsMedals, type EventResults, type MeetEvent, type Roster } from '@tfr/rules';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Box, EventStatusBadge, RankingLine, RowSurface, Text } from '../../components';
+import { t } from '../../i18n';
 import { spacing, useTheme } from '../../theme';
 import { formatVenueDayAndTime } from '../../utils/dates';
 import { eventTitle, sentence } from '../../utils/wording';
@@ -20,7 +20,6 @@ interface EventCardProps {
 /** An event with its status, and whoever leads it. */
 export const EventCard = memo(function EventCard(props: EventCardProps): ReactElement {
   const { event, results, hasRecord, roster, timeZone, onPress } = props;
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const title = eventTitle(event, t);
   const time = event.status === 'scheduled' && formatVenueDayAndTime(event.scheduledAt, timeZone);

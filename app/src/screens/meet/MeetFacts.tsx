@@ -1,13 +1,13 @@
 import type { MeetHeader } from '@tfr/rules';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, MeetStatusBadge, Text, type IconName } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Box, Icon, MeetStatusBadge, Text, type IconName } from '../../components';
 import { column, spacing } from '../../theme';
 import { formatDays } from '../../utils/dates';
 
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
-    <View style={styles.fact}>
+    <Box style={styles.fact}>
       <Icon name={icon} size={14} tone="muted" />
       <Text
         variant="caption"
@@ -18,21 +18,21 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
       >
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }
 
 /** Where, when and how far along. Children follow the status. */
 export function MeetFacts({ meet, children }: { meet: MeetHeader; children?: ReactNode }): ReactElement {
   return (
-    <View style={styles.row}>
-      <View style={styles.facts}>
+    <Box style={styles.row}>
+      <Box style={styles.facts}>
         <Fact icon="location-outline" text={meet.venue} />
         <Fact icon="calendar-outline" text={formatDays(meet.startDate, meet.endDate)} />
-      </View>
+      </Box>
       <MeetStatusBadge status={meet.status} />
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -3,17 +3,16 @@ import { Suspense, useState, type ComponentType, type ReactElement } from 'react
 import { useTranslation } from 'react-i18next';
 import { Chip, IconButton, LoadingState, Screen, Sheet, SubTabs, type IconName } from '../../components';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { useMeet } from '../../hooks/useMeet';
 import { useSession } from '../../hooks/useSession';
 import { lazyComponent } from '../../navigation/lazyComponent';
-import { useAppNavigation, type MeetTab, type ScreenPropsOf } from '../../navigation/types';
+import { useAppNavigation, type MeetTab, type RouteParams } from '../../navigation/types';
 import { ReportsTab } from '../reports/ReportsTab';
 import { ScheduleTab } from '../schedule/ScheduleTab';
 import { TeamScoresTab } from '../scores/TeamScoresTab';
 import { FollowedShortcuts } from './FollowedShortcuts';
 import { MeetFacts } from './MeetFacts';
-import { MeetPending } from './MeetPending';
 import { ResultsTab } from './ResultsTab';
+import { withMeet } from './withMeet';
 
 const MeetLink = lazyComponent('MeetLink');
 
@@ -24,15 +23,9 @@ const TABS: { value: MeetTab; icon: IconName; Body: ComponentType<{ view: MeetVi
   { value: 'reports', icon: 'document-text-outline', Body: ReportsTab },
 ];
 
-export function MeetHomeScreen({ route }: ScreenPropsOf<'MeetHome'>): ReactElement {
-  const { t } = useTranslation();
-  const { meetId, tab } = route.params;
-  const { snapshot, error, refetch } = useMeet(meetId);
-  if (!snapshot) return <MeetPending title={t('meet.title')} error={error} onRetry={refetch} />;
-  return <MeetHome key={meetId} view={snapshot} chosenTab={tab} />;
-}
+export const MeetHomeScreen = withMeet<RouteParams['MeetHome']>(MeetHome);
 
-function MeetHome({ view, chosenTab }: { view: MeetView; chosenTab?: MeetTab }): ReactElement {
+function MeetHome({ view, tab: chosenTab }: { view: MeetView; tab?: MeetTab }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { meet } = view;

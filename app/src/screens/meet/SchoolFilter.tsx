@@ -1,9 +1,9 @@
 import { findById, type School } from '@tfr/rules';
 import { findSchools } from '@tfr/rules/search';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, EmptyState, Icon, List, ListRow, SchoolMark, Sheet, TextField } from '../../components';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 
 const SEARCHABLE_FROM = 10;
@@ -17,7 +17,6 @@ interface SchoolFilterProps {
 
 /** A chip that narrows a list to one school. */
 export function SchoolFilter({ schools, value, onChange }: SchoolFilterProps): ReactElement {
-  const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const name = findById(schools, value)?.name ?? t('schoolFilter.all');
   const choose = (schoolId: string | undefined): void => {
@@ -43,7 +42,6 @@ export function SchoolFilter({ schools, value, onChange }: SchoolFilterProps): R
 }
 
 function SchoolChoices({ schools, value, onChange }: SchoolFilterProps): ReactElement {
-  const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matches = findSchools(query, schools);
   const row = (school?: School): ReactElement => (

@@ -14,6 +14,6 @@ export function withMeet<Params extends { meetId: string }>(
     const { t } = useTranslation();
     const { snapshot, error, refetch } = useMeet(params.meetId);
     if (!snapshot) return <MeetPending title={t('meet.title')} error={error} onRetry={refetch} />;
-    return <Body {...params} view={snapshot} />;
+    return <Body key={params.meetId} {...params} view={snapshot} />;
   };
 }

@@ -42,7 +42,7 @@ export function MeetList({ source, items, header, empty }: MeetListProps): React
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
       // The controls above the list must stay under the finger as meets come and go.
-      maintainVisibleContentPosition={{ disabled: true }}
+      holdsPlace={false}
       header={header}
       empty={source.data ? empty : pending}
       renderItem={({ item }) =>

@@ -1,6 +1,5 @@
 import {
   awardsMedals,
-  findById,
   markLabel,
   NO_RESULTS,
   partsOf,
@@ -9,25 +8,24 @@ import {
   type MeetView,
   type ResultRow,
 } from '@tfr/rules';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, EmptyState, List, SectionHeading, StatCells, type Stat } from '../../components';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { pointsText, spokenStats } from '../../utils/wording';
 import { useOpenEvent } from '../meet/useOpenEvent';
 import { ResultLine } from '../results/ResultLine';
 import { ResultSheet } from '../results/ResultSheet';
 import { StandingRecords } from '../results/StandingRecords';
+import { useOpenRow } from '../results/useOpenRow';
 import { partName } from './partName';
 
 /** The overall table as it stands after the latest part, with each athlete's mark and points in every part. */
 export function MultiStandings({ view, event }: { view: MeetView; event: MeetEvent }): ReactElement {
-  const { t } = useTranslation();
   const openEvent = useOpenEvent();
-  const [openId, setOpenId] = useState<string>();
   const { rows } = view.results[event.id] ?? NO_RESULTS;
-  const openRow = findById(rows, openId);
+  const sheet = useOpenRow(rows);
   const parts = partsOf(event, view.events);
   const done = parts.filter((part) => part.status === 'official').length;
   const underWay = parts.find((part) => part.status === 'in_progress' || part.status === 'unofficial');
@@ -51,7 +49,7 @@ export function MultiStandings({ view, event }: { view: MeetView; event: MeetEve
         breaks={recordsBrokenBy(view, item.id)}
         medal={awardsMedals(event)}
         spoken={spokenStats(stats)}
-        onPress={({ id }) => setOpenId(id)}
+        onPress={sheet.open}
       >
         <StatCells stats={stats} cellWidth={84} />
       </ResultLine>
@@ -97,9 +95,7 @@ export function MultiStandings({ view, event }: { view: MeetView; event: MeetEve
           />
         }
       />
-      {openRow && (
-        <ResultSheet view={view} event={event} row={openRow} onClose={() => setOpenId(undefined)} />
-      )}
+      {sheet.row && <ResultSheet view={view} event={event} row={sheet.row} onClose={sheet.close} />}
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { MeetEvent } from '@tfr/rules';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touchable } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Box, Icon, Text, Touchable } from '../../components';
+import { t } from '../../i18n';
 import { column, spacing } from '../../theme';
 import { eventTitle } from '../../utils/wording';
 
@@ -14,12 +14,11 @@ interface EventPagerProps {
 }
 
 export function EventPager({ events, current, onTurn }: EventPagerProps): ReactElement | null {
-  const { t } = useTranslation();
   if (events.length < 2) return null;
   const index = events.indexOf(current);
 
   function turn(way: 'previous' | 'next', event: MeetEvent | undefined): ReactElement {
-    if (!event) return <View style={styles.turn} />;
+    if (!event) return <Box style={styles.turn} />;
     const name = eventTitle(event, t);
     return (
       <Touchable
@@ -43,10 +42,10 @@ export function EventPager({ events, current, onTurn }: EventPagerProps): ReactE
   }
 
   return (
-    <View style={styles.pager}>
+    <Box style={styles.pager}>
       {turn('previous', events[index - 1])}
       {turn('next', events[index + 1])}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,9 @@
 import { findById, partsOf } from '@tfr/rules';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton, Screen } from '../../components';
 import { useEventMeetId } from '../../hooks/useEventMeetId';
 import { useMeet } from '../../hooks/useMeet';
+import { t } from '../../i18n';
 import type { ScreenPropsOf } from '../../navigation/types';
 import { eventTitle } from '../../utils/wording';
 import { RaceResults } from '../cross-country/RaceResults';
@@ -15,7 +15,6 @@ import { TrackFieldResults } from './TrackFieldResults';
 
 /** The frame that every kind of event shares. The body beneath it depends on the kind. */
 export function EventResultsScreen({ route, navigation }: ScreenPropsOf<'EventResults'>): ReactElement {
-  const { t } = useTranslation();
   const { eventId } = route.params;
   const link = useEventMeetId(eventId, route.params.meetId);
   const { snapshot: view, error, refetch } = useMeet(link.meetId);

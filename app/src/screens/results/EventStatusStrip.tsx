@@ -1,10 +1,9 @@
 import type { EventStatus, MeetEvent } from '@tfr/rules';
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Box, Icon, Text, type IconName } from '../../components';
-import { column, spacing, useTheme, type TintName } from '../../theme';
+import { t } from '../../i18n';
+import { column, spacing, useTheme, useTintStyles, type TintName } from '../../theme';
 import { formatVenueDayAndTime } from '../../utils/dates';
 
 // A race in progress is as unofficial as one that has ended, so both carry the warning's colour.
@@ -15,7 +14,7 @@ const LOOKS: Record<EventStatus, { tint: TintName; icon: IconName }> = {
   official: { tint: 'success', icon: 'checkmark-circle' },
 };
 
-function explanation(event: MeetEvent, timeZone: string, t: TFunction): string {
+function explanation(event: MeetEvent, timeZone: string): string {
   if (event.status === 'in_progress') return t('results.status.running');
   if (event.status === 'unofficial') return t('results.status.unofficial');
   const time = formatVenueDayAndTime(event.correctedAt ?? event.publishedAt ?? event.scheduledAt, timeZone);
@@ -25,26 +24,21 @@ function explanation(event: MeetEvent, timeZone: string, t: TFunction): string {
 
 /** Stays in view however far the list is scrolled, and keeps its height when the status changes. */
 export function EventStatusStrip({ event, timeZone }: { event: MeetEvent; timeZone: string }): ReactElement {
-  const { t } = useTranslation();
   const { tint, icon } = LOOKS[event.status];
-  const { text: color, fill } = useTheme().colors.tints[tint];
+  const { text: color } = useTheme().colors.tints[tint];
+  const { ink, fill } = useTintStyles()[tint];
   return (
-    <View role="status" aria-live="polite" style={{ backgroundColor: fill }}>
+    <Box role="status" aria-live="polite" style={fill}>
       <Box style={styles.strip}>
         <Icon name={icon} size={16} color={color} />
-        <Text variant="label" weight={700} maxFontSizeMultiplier={1.5} style={{ color }}>
+        <Text variant="label" weight={700} maxFontSizeMultiplier={1.5} style={ink}>
           {t(`common.eventStatus.${event.status}`)}
         </Text>
-        <Text
-          variant="caption"
-          weight={500}
-          maxFontSizeMultiplier={1.5}
-          style={[styles.explanation, { color }]}
-        >
-          {explanation(event, timeZone, t)}
+        <Text variant="caption" weight={500} maxFontSizeMultiplier={1.5} style={[styles.explanation, ink]}>
+          {explanation(event, timeZone)}
         </Text>
       </Box>
-    </View>
+    </Box>
   );
 }
 

@@ -3,7 +3,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Box, RankingRow, Text } from '../../components';
 import { useIsFollowed } from '../../hooks/useFollows';
-import { i18n } from '../../i18n';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { dotted, pointsText, sentence } from '../../utils/wording';
 import { AttemptSeries } from './AttemptSeries';
@@ -31,8 +31,6 @@ export interface ResultLineProps {
 
 export const ResultLine = memo(function ResultLine(props: ResultLineProps): ReactElement {
   const { row, roster, breaks, medal, isPart, position, figureDetail, children, spoken, onPress } = props;
-  // Not useTranslation, which copies the whole of i18next for each component that calls it.
-  const { t } = i18n;
   const { name, school, grade, colour, runners } = competitorWording(row, roster);
   const followed = useIsFollowed(findById(roster.schools, row.schoolId));
   const wind = row.wind !== undefined && formatWind(row.wind);

@@ -1,20 +1,19 @@
 import { recordsFor, type MeetEvent, type MeetView } from '@tfr/rules';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Badge, RowSurface, Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Badge, Box, RowSurface, Text } from '../../components';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { dotted } from '../../utils/wording';
 
 /** The records that an event is run against, as they stand now. */
 export function StandingRecords({ view, event }: { view: MeetView; event: MeetEvent }): ReactElement | null {
-  const { t } = useTranslation();
   const records = recordsFor(view, event);
   if (!records.length) return null;
   return (
     <RowSurface>
       {records.map((record) => (
-        <View key={record.id} accessible style={styles.record}>
+        <Box key={record.id} accessible style={styles.record}>
           <Text variant="caption" tone="secondary" style={styles.holder}>
             <Text variant="caption" weight={600}>
               {t(`common.recordScope.${record.scope}`)}
@@ -25,7 +24,7 @@ export function StandingRecords({ view, event }: { view: MeetView; event: MeetEv
           <Text variant="label" tabular>
             {record.markText}
           </Text>
-        </View>
+        </Box>
       ))}
     </RowSurface>
   );

@@ -2,74 +2,67 @@ import {
   awardsMedals,
   findById,
   formatWind,
-  measureOf,
   recordsBrokenBy,
   type Entry,
   type MeetEvent,
   type MeetView,
   type ResultRow,
 } from '@tfr/rules';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, useState, type ReactElement } from 'react';
 import { EmptyState, List, ListRow, SectionHeading, Segmented } from '../../components';
-import { dotted, eventTitle } from '../../utils/wording';
+import { t } from '../../i18n';
+import { eventTitle } from '../../utils/wording';
 import { useOpenEvent } from '../meet/useOpenEvent';
 import { useRoster } from '../meet/useRoster';
 import { Arrival, useSettledIds } from './Arrival';
+import { groupingOf, positionWording } from './competitorWording';
 import { EntryLine } from './EntryLine';
 import { hasHeats, resultItems, type ResultItem } from './resultItems';
 import { ResultLine } from './ResultLine';
 import { ResultSheet } from './ResultSheet';
 import { StandingRecords } from './StandingRecords';
+import { useOpenRow } from './useOpenRow';
+import { WaitingHeading } from './WaitingHeading';
 
 const NO_ROWS: ResultRow[] = [];
 const NO_ENTRIES: Entry[] = [];
 
 /** A race, jump or throw: its start list, then its results as they arrive. */
 export function TrackFieldResults({ view, event }: { view: MeetView; event: MeetEvent }): ReactElement {
-  const { t } = useTranslation();
   const roster = useRoster(view);
   const isOfficial = event.status === 'official';
   const rows = view.results[event.id]?.rows ?? NO_ROWS;
   // Once the event is official, an entrant with no result is not coming.
   const entries = (!isOfficial && view.entries[event.id]) || NO_ENTRIES;
   const settled = useSettledIds(rows);
-  const [openId, setOpenId] = useState<string>();
-  const open = useCallback((row: ResultRow) => setOpenId(row.id), []);
-  const openRow = findById(rows, openId);
+  const sheet = useOpenRow(rows);
   const multi = findById(view.events, event.parentMultiId);
   const openEvent = useOpenEvent();
 
-  const words = measureOf(event) === 'distance' ? 'flight' : 'heat';
+  const words = groupingOf(event);
   const inHeats = useMemo(() => hasHeats([...rows, ...entries]), [rows, entries]);
   const [chosenByHeat, setByHeat] = useState<boolean>();
   const byHeat = inHeats && (chosenByHeat ?? rows.length === 0);
   const items = useMemo(() => resultItems(rows, entries, byHeat), [rows, entries, byHeat]);
 
-  const heatText = (n?: number): string | undefined => (n ? t(`results.${words}.number`, { n }) : undefined);
-  const laneText = (n?: number): string | undefined => (n ? t(`results.${words}.lane`, { n }) : undefined);
+  const position = (heat?: number, lane?: number): string => positionWording({ heat, lane }, event, t);
   const namesHeat = inHeats && !byHeat;
 
   function renderItem({ item }: { item: ResultItem }): ReactElement {
     switch (item.type) {
       case 'heat': {
         const wind = item.wind === undefined ? undefined : t('results.wind', { wind: formatWind(item.wind) });
-        return <SectionHeading title={heatText(item.heat) ?? t(`results.${words}.none`)} detail={wind} />;
+        return <SectionHeading title={position(item.heat) || t(`results.${words}.none`)} detail={wind} />;
       }
       case 'waiting':
-        return (
-          <SectionHeading
-            title={t(rows.length ? 'results.toCome' : 'results.startList')}
-            detail={t('results.entrants', { count: item.count })}
-          />
-        );
+        return <WaitingHeading count={item.count} hasBegun={rows.length > 0} />;
       case 'entry': {
         const { heat, lane } = item.entry;
         return (
           <EntryLine
             entry={item.entry}
             roster={roster}
-            position={dotted(namesHeat && heatText(heat), laneText(lane))}
+            position={position(namesHeat ? heat : undefined, lane)}
           />
         );
       }
@@ -82,8 +75,8 @@ export function TrackFieldResults({ view, event }: { view: MeetView; event: Meet
               breaks={recordsBrokenBy(view, item.row.id)}
               medal={awardsMedals(event)}
               isPart={!!multi}
-              position={namesHeat ? heatText(item.row.heat) : laneText(item.row.lane)}
-              onPress={open}
+              position={namesHeat ? position(item.row.heat) : position(undefined, item.row.lane)}
+              onPress={sheet.open}
             />
           </Arrival>
         );
@@ -125,9 +118,7 @@ export function TrackFieldResults({ view, event }: { view: MeetView; event: Meet
           />
         }
       />
-      {openRow && (
-        <ResultSheet view={view} event={event} row={openRow} onClose={() => setOpenId(undefined)} />
-      )}
+      {sheet.row && <ResultSheet view={view} event={event} row={sheet.row} onClose={sheet.close} />}
     </>
   );
 }

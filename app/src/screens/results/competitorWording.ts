@@ -14,7 +14,8 @@ import type { TFunction } from 'i18next';
 import { dotted, ordinal } from '../../utils/wording';
 
 /** Runners go in heats and lanes; jumpers and throwers in flights and an order. */
-export type Grouping = 'heat' | 'flight';
+export const groupingOf = (event: MeetEvent): 'heat' | 'flight' =>
+  measureOf(event) === 'distance' ? 'flight' : 'heat';
 
 export interface CompetitorWording {
   name: string;
@@ -50,8 +51,12 @@ export function placeWording(
 }
 
 /** "Heat 2 · Lane 4", or a field event's flight and order. */
-export function positionWording({ heat, lane }: Entry, event: MeetEvent, t: TFunction): string {
-  const words: Grouping = measureOf(event) === 'distance' ? 'flight' : 'heat';
+export function positionWording(
+  { heat, lane }: Pick<Entry, 'heat' | 'lane'>,
+  event: MeetEvent,
+  t: TFunction,
+): string {
+  const words = groupingOf(event);
   return dotted(
     !!heat && t(`results.${words}.number`, { n: heat }),
     !!lane && t(`results.${words}.lane`, { n: lane }),

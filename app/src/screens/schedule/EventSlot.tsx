@@ -1,9 +1,9 @@
 import { awardsMedals, type Day, type Instant, type MeetEvent, type MeetView } from '@tfr/rules';
 import { finalOf, schoolEntrants, startListOf } from '@tfr/rules/schedule';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Box, EventStatusBadge, Icon, RankingLine, Text, Touchable } from '../../components';
+import { t } from '../../i18n';
 import { radius, spacing, useTheme } from '../../theme';
 import { dotted, eventTitle, sentence } from '../../utils/wording';
 import { eventLeader } from '../meet/eventLeader';
@@ -31,7 +31,6 @@ interface EventSlotProps {
 /** A row of the schedule. */
 export const EventSlot = memo(function EventSlot(props: EventSlotProps): ReactElement {
   const { view, event, type, day, expectedAt, schoolId, onOpen, onCalendar } = props;
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const stacked = width / fontScale < SIDE_BY_SIDE_FROM;

@@ -3,7 +3,7 @@ import type { ScheduleFilter } from '@tfr/rules/schedule';
 import { Suspense, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { EmptyState, LoadingState, Sheet } from '../../components';
+import { Box, EmptyState, List, LoadingState, Sheet } from '../../components';
 import { lazyComponent } from '../../navigation/lazyComponent';
 import { column, spacing, useTheme } from '../../theme';
 import { useMeetChoice } from '../meet/useMeetChoice';
@@ -12,7 +12,6 @@ import { DayHeading } from './DayHeading';
 import { EventSlot } from './EventSlot';
 import { NowAndNext } from './NowAndNext';
 import { indexOfDay, indexOfEvent, type ScheduleItem } from './scheduleItems';
-import { ScheduleList } from './ScheduleList';
 import { ScheduleToolbar } from './ScheduleToolbar';
 import { SessionHeading } from './SessionHeading';
 import { useSchedule } from './useSchedule';
@@ -82,7 +81,7 @@ function Schedule({ view }: { view: MeetView }): ReactElement {
     </>
   );
 
-  function renderItem({ item }: { item: ScheduleItem }): ReactElement {
+  function rowOf(item: ScheduleItem): ReactElement {
     if (item.type === 'day') return <DayHeading day={item.day} late={late} />;
     if (item.type === 'session') return <SessionHeading name={item.name} count={item.count} />;
     return (
@@ -105,15 +104,18 @@ function Schedule({ view }: { view: MeetView }): ReactElement {
         {isPinned && <View style={styles.top}>{top}</View>}
         {day && <DayHeading day={day} late={late} />}
       </View>
-      <ScheduleList
+      <List
         key={jump.count}
-        items={items}
+        data={items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
         opensAt={opensAt}
-        onDaysInView={(first, last) => {
-          setTopDay(first);
-          setBottomDay(last);
+        onRowsInView={(first = isPinned ? 0 : -1, last) => {
+          setTopDay(items[first]?.day);
+          setBottomDay(items[last]?.day);
         }}
-        renderItem={renderItem}
+        renderItem={({ item }) => <Box style={styles.row}>{rowOf(item)}</Box>}
+        gap={spacing.xs}
         header={!isPinned && top}
         empty={
           <EmptyState
@@ -141,5 +143,6 @@ function Schedule({ view }: { view: MeetView }): ReactElement {
 
 const styles = StyleSheet.create({
   pinned: { ...column, paddingHorizontal: spacing.md, borderBottomWidth: 1 },
+  row: { paddingTop: spacing.xs },
   top: { gap: 2, paddingTop: spacing.sm, marginBottom: -spacing.xs },
 });

@@ -1,27 +1,29 @@
-import { findById, GENDERS } from '@tfr/rules';
+import { findById, GENDERS, type MeetView } from '@tfr/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Screen } from '../../components';
-import { useMeet } from '../../hooks/useMeet';
-import type { ScreenPropsOf } from '../../navigation/types';
+import { useAppNavigation, type RouteParams } from '../../navigation/types';
 import { dotted, eventTitle } from '../../utils/wording';
 import { RaceTeamDetail } from '../cross-country/RaceTeamDetail';
 import { MeetPending } from '../meet/MeetPending';
+import { withMeet } from '../meet/withMeet';
 import { PointsDetail } from './PointsDetail';
 
+type Params = RouteParams['TeamScoreDetail'];
+
+export const TeamScoreDetailScreen = withMeet<Params>(TeamScoreDetail);
+
 /** The frame of one team's score. The body beneath it depends on the kind of meet. */
-export function TeamScoreDetailScreen({ route, navigation }: ScreenPropsOf<'TeamScoreDetail'>): ReactElement {
+function TeamScoreDetail({ view, ...params }: Params & { view: MeetView }): ReactElement {
   const { t } = useTranslation();
-  const { meetId, schoolId, gender, division = null, eventId } = route.params;
-  const { snapshot: view, error, refetch } = useMeet(meetId);
-  const school = view && findById(view.schools, schoolId);
-  if (!view || !school || !GENDERS.includes(gender)) {
-    return <MeetPending title={t('scores.title')} missing={!!view} error={error} onRetry={refetch} />;
-  }
+  const navigation = useAppNavigation();
+  const { meetId, schoolId, gender, division = null, eventId } = params;
+  const school = findById(view.schools, schoolId);
+  if (!school || !GENDERS.includes(gender)) return <MeetPending title={t('scores.title')} missing />;
 
   const race = findById(view.events, eventId);
   const scope = race ? eventTitle(race, t) : dotted(t(`common.gender.${gender}`), division);
-  const share = (): void => navigation.navigate('Share', { ...route.params, card: 'team' });
+  const share = (): void => navigation.navigate('Share', { ...params, card: 'team' });
   return (
     <Screen
       title={school.name}

@@ -1,13 +1,9 @@
 import type { SearchGroup } from '@tfr/rules/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { Button, List, NoMatches, Notice, SectionHeading } from '../../components';
 import { HitRow } from './HitRow';
 import { searchItems, type Hits, type SearchItem } from './hits';
-
-// A browser reports every scroll as a drag, and the box would lose the focus as the list changes.
-const DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 /** Give it the query as its `key`, so that each search starts folded and at the top. */
 export function HitList({ hits }: { hits: Hits }): ReactElement {
@@ -33,7 +29,7 @@ export function HitList({ hits }: { hits: Hits }): ReactElement {
       data={searchItems(hits, unfolded)}
       keyExtractor={(item) => `${item.type}/${'hit' in item ? item.hit.id : item.group}`}
       getItemType={({ type }) => type}
-      keyboardDismissMode={DISMISS_MODE}
+      dragHidesKeyboard
       renderItem={({ item }) => row(item)}
       empty={<NoMatches />}
     />

@@ -4,19 +4,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components';
 import { useDebounced } from '../../hooks/useDebounced';
-import { useMeet } from '../../hooks/useMeet';
-import type { ScreenPropsOf } from '../../navigation/types';
-import { MeetPending } from '../meet/MeetPending';
+import { withMeet } from '../meet/withMeet';
 import { HitList } from './HitList';
 import type { Hits } from './hits';
 import { QueryBox } from './QueryBox';
 
-export function MeetSearchScreen({ route }: ScreenPropsOf<'MeetSearch'>): ReactElement {
-  const { t } = useTranslation();
-  const { snapshot, error, refetch } = useMeet(route.params.meetId);
-  if (!snapshot) return <MeetPending title={t('finding.search.title')} error={error} onRetry={refetch} />;
-  return <MeetSearch view={snapshot} />;
-}
+export const MeetSearchScreen = withMeet(MeetSearch);
 
 /** It searches the copy on the device, so it works offline. */
 function MeetSearch({ view }: { view: MeetView }): ReactElement {

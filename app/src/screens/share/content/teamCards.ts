@@ -3,6 +3,7 @@ import {
   formatPoints,
   formatTime,
   groupBy,
+  NO_RESULTS,
   sumPoints,
   teamScoreLines,
   topSeven,
@@ -90,7 +91,7 @@ function scoringFive(
   schoolId: string,
 ): Pick<CardContent, 'rowsLabel' | 'rows' | 'facts'> {
   const { view, t } = source;
-  const results = view.results[race.id] ?? { rows: [] };
+  const results = view.results[race.id] ?? NO_RESULTS;
   const team = results.teams?.find((other) => other.schoolId === schoolId);
   const times = [
     ['teamTime', team?.teamTimeSec],

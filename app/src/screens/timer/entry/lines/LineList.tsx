@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import {
   createContext,
   useContext,
@@ -9,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, List } from '../../../../components';
+import { EmptyState, List, type ListHandle } from '../../../../components';
 import { useDesk } from '../desk/context';
 import { storedWind, windIsPerHeat } from '../desk/wind';
 import type { EntrySheet } from '../desk/entrySheet';
@@ -24,7 +23,6 @@ const ListedSheet = createContext<EntrySheet | null>(null);
 
 // Far enough that the next line is always drawn, and takes the focus before the next key arrives.
 const DRAW_DISTANCE = 500;
-const ROOM_ABOVE = 0.25;
 
 function itemsOf(sheet: EntrySheet): Item[] {
   const { event, lines } = sheet;
@@ -65,26 +63,16 @@ function Cell({ item }: { item: Item }): ReactElement | null {
   );
 }
 
-function scrollNearTop(list: FlashListRef<Item>, index: number): void {
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  const layout = index >= startIndex && index <= endIndex && list.getLayout(index);
-  // scrollToIndex renders its way there in several steps, which is too slow for every Enter.
-  if (!layout) return void list.scrollToIndex({ index, viewPosition: ROOM_ABOVE });
-  const offset =
-    list.getFirstItemOffset() + layout.y - (list.getWindowSize().height - layout.height) * ROOM_ABOVE;
-  list.scrollToOffset({ offset: Math.max(0, offset), animated: false });
-}
-
 export function LineList({ sheet, header }: { sheet: EntrySheet; header: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { desk, cursor } = useDesk();
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<ListHandle>(null);
   const items = useMemo(() => itemsOf(sheet), [sheet]);
 
   useEffect(() => {
     const reveal = (key: string): void => {
       const index = itemsOf(desk.sheet).findIndex((item) => keyOf(item) === key);
-      if (index >= 0 && list.current) scrollNearTop(list.current, index);
+      if (index >= 0) list.current?.reveal(index);
     };
     // A frame later, a line that was just added is in the list.
     return cursor.onMove((key) => requestAnimationFrame(() => reveal(key)));

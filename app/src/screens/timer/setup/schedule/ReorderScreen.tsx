@@ -54,7 +54,7 @@ function Reorder({ snapshot, sessionId }: MeetScreenProps<'Reorder'>): ReactElem
       <List
         data={shown}
         keyExtractor={(event) => event.id}
-        maintainVisibleContentPosition={{ disabled: true }}
+        holdsPlace={false}
         header={
           <>
             {areas.length > 1 && (
