@@ -6,10 +6,11 @@ import type { MeetState } from '../meets/meet-state';
 
 const MAX_BYTES = 48 * 1024 * 1024;
 const BYTES_PER_ENTRY = 500;
-/** Each chunk of output is a trip to the thread pool, and the default of 16 KB makes hundreds. */
-const CHUNK_BYTES = 256 * 1024;
 const JSON_TYPE = 'application/json; charset=utf-8';
-const compress = promisify(gzip);
+
+/** Each chunk is a trip to the thread pool, and a lone chunk is kept whole, so their size follows the answer's. */
+const compress = (plain: Buffer): Promise<Buffer> =>
+  promisify(gzip)(plain, { chunkSize: 1024 + (plain.length >> 3) });
 
 interface Built {
   version: number;
@@ -58,7 +59,7 @@ export class ReadCache {
     const known = this.answers.get(cacheKey);
     if (known?.version === version) return known;
     const plain = Buffer.from(JSON.stringify(build()));
-    const built = { version, plain, gzipped: compress(plain, { chunkSize: CHUNK_BYTES }) };
+    const built = { version, plain, gzipped: compress(plain) };
     this.answers.set(cacheKey, built);
     return built;
   }
