@@ -1,10 +1,10 @@
 import { findById, meetProgress } from '@tfr/rules';
 import { dequal } from 'dequal';
+import { sql } from 'kysely';
 import type { StoredEdit } from '../meets/edits';
 import type { MeetState } from '../meets/meet-state';
 import { invalid } from '../refusal';
-import { locateItem } from './read-meet';
-import type { ChangesTable, Db, ItemsTable, MeetsTable } from './schema';
+import type { ChangesTable, Db, MeetsTable } from './schema';
 import { writeSearchTerms } from './write-search-terms';
 
 // Well inside both engines' limits on parameters.
@@ -52,10 +52,12 @@ export async function writeVersion(
 ): Promise<void> {
   for (let start = 0; start < edits.length; start += LINES_PER_STATEMENT) {
     const batch = edits.slice(start, start + LINES_PER_STATEMENT);
-    const lines = batch.map((edit) => toLine(before, after, edit));
-    await upsertItems(trx, lines.map(toItem));
-    await trx.insertInto('changes').values(lines).execute();
+    await trx
+      .insertInto('changes')
+      .values(batch.map((edit) => toLine(before, after, edit)))
+      .execute();
   }
+  await copyToItems(trx, after, edits.length);
   await writeSearchTerms(trx, before.entered, after.entered, edits);
   const summary = summaryOf(after);
   if (!dequal(summary, summaryOf(before))) {
@@ -64,10 +66,16 @@ export async function writeVersion(
 }
 
 /** Clients choose ids, so one that is already another meet's or event's must never be overwritten. */
-async function upsertItems(trx: Db, items: ItemsTable[]): Promise<void> {
+async function copyToItems(trx: Db, { id, version }: MeetState, lineCount: number): Promise<void> {
+  const lines = trx
+    .selectFrom('changes')
+    .where('changes.meet_id', '=', id)
+    .where('changes.version', '=', version);
+  const holder = sql`case when kind <> 'events' then event_id end`.as('event_id');
   const { numInsertedOrUpdatedRows } = await trx
     .insertInto('items')
-    .values(items)
+    .columns(['kind', 'id', 'meet_id', 'version', 'data', 'event_id'])
+    .expression(lines.select(['kind', 'id', 'meet_id', 'version', 'data', holder]))
     .onConflict((clash) =>
       clash
         .columns(['kind', 'id'])
@@ -76,11 +84,16 @@ async function upsertItems(trx: Db, items: ItemsTable[]): Promise<void> {
         .whereRef('items.event_id', 'is not distinct from', 'excluded.event_id'),
     )
     .executeTakeFirstOrThrow();
-  if (Number(numInsertedOrUpdatedRows) === items.length) return;
-  for (const { kind, id, meet_id, event_id } of items) {
-    if (dequal(await locateItem(trx, kind, id), { meetId: meet_id, eventId: event_id })) continue;
-    throw invalid('id', `The id ${id} belongs to another ${event_id ? 'event' : 'meet'}`);
-  }
+  if (Number(numInsertedOrUpdatedRows) === lineCount) return;
+
+  const taken = await lines
+    .innerJoin('items', (join) =>
+      join.onRef('items.kind', '=', 'changes.kind').onRef('items.id', '=', 'changes.id'),
+    )
+    .where((item) => item('items.meet_id', '<>', id).or('items.version', '<>', version))
+    .select(['items.id', 'items.event_id'])
+    .executeTakeFirstOrThrow();
+  throw invalid('id', `The id ${taken.id} belongs to another ${taken.event_id ? 'event' : 'meet'}`);
 }
 
 const toJson = (value: object | null | undefined): string | null => (value ? JSON.stringify(value) : null);
@@ -102,15 +115,6 @@ function toLine({ entered }: MeetState, after: MeetState, edit: StoredEdit): Cha
     new_status: hasMoved ? status : null,
   };
 }
-
-const toItem = ({ kind, id, meet_id, event_id, version, data }: ChangesTable): ItemsTable => ({
-  kind,
-  id,
-  meet_id,
-  event_id: kind === 'events' ? null : event_id,
-  version,
-  data,
-});
 
 const summaryOf = ({ view }: MeetState): Omit<MeetsTable, 'id' | 'owner_id' | 'version'> => ({
   published: view.meet.published ? 1 : 0,

@@ -28,13 +28,13 @@ export function formatTime(seconds: number, precision = decimalsNeeded(seconds))
   const scale = 10 ** precision;
   const ticks = Math.round(seconds * scale);
   const whole = Math.floor(ticks / scale);
-  const units = [Math.floor(whole / 3600), Math.floor(whole / 60) % 60, whole % 60];
-  const clock = units
-    .slice(whole >= 3600 ? 0 : whole >= 60 ? 1 : 2)
-    .map((unit, index) => String(unit).padStart(index ? 2 : 1, '0'))
-    .join(':');
+  const minutes = Math.floor(whole / 60);
+  const lead = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
+  const clock = minutes ? `${lead}:${twoDigits(whole % 60)}` : String(whole);
   return precision ? `${clock}.${String(ticks % scale).padStart(precision, '0')}` : clock;
 }
+
+const twoDigits = (count: number): string => String(count).padStart(2, '0');
 
 function decimalsNeeded(seconds: number): number {
   const hundredths = Math.round(seconds * 100);
