@@ -51,7 +51,10 @@ describe('reads', () => {
     expect(first.headers.get('content-encoding')).toBe('gzip');
     const plain = await get(path, { 'accept-encoding': 'identity' });
     expect(plain.headers.get('content-encoding')).toBeNull();
-    expect(await plain.json()).toEqual(await first.json());
+    const brotli = await get(path, { 'accept-encoding': 'gzip, deflate, br' });
+    expect(brotli.headers.get('content-encoding')).toBe('br');
+    const text = JSON.stringify((await server.services.meets.get(meet.id)).view);
+    for (const answer of [plain, first, brotli]) expect(await answer.text()).toBe(text);
 
     const ifChanged = () => get(path, { 'if-none-match': first.headers.get('etag') });
     expect((await ifChanged()).status).toBe(304);

@@ -1,21 +1,17 @@
+import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import type { MeetState } from '../meets/meet-state';
+import { compress, ENCODINGS, jsonBytes, type Encoding } from './encode-json';
 
 const MAX_BYTES = 48 * 1024 * 1024;
 const BYTES_PER_ENTRY = 500;
 const JSON_TYPE = 'application/json; charset=utf-8';
 
-/** Each chunk is a trip to the thread pool, and a lone chunk is kept whole, so their size follows the answer's. */
-const compress = (plain: Buffer): Promise<Buffer> =>
-  promisify(gzip)(plain, { chunkSize: 1024 + (plain.length >> 3) });
-
 interface Built {
   version: number;
   plain: Buffer;
-  gzipped: Promise<Buffer>;
+  compressed: Partial<Record<Encoding, Promise<Buffer>>>;
 }
 
 interface MeetRead {
@@ -31,7 +27,7 @@ interface MeetRead {
 export class ReadCache {
   private readonly answers = new LRUCache<string, Built>({
     maxSize: MAX_BYTES,
-    sizeCalculation: ({ plain }) => Math.ceil(plain.length * 1.2) + BYTES_PER_ENTRY,
+    sizeCalculation: ({ plain }) => Math.ceil(plain.length * 1.5) + BYTES_PER_ENTRY,
   });
 
   async send(
@@ -47,8 +43,10 @@ export class ReadCache {
 
     const built = this.built(`${key} ${id} ${JSON.stringify(query)}`, meet.version, build);
     reply.headers(headers).type(JSON_TYPE);
-    if (!request.headers['accept-encoding']?.includes('gzip')) return reply.send(built.plain);
-    return reply.header('content-encoding', 'gzip').send(await built.gzipped);
+    const encoding = negotiate(request.headers['accept-encoding'] ?? '', [...ENCODINGS]);
+    if (!encoding) return reply.send(built.plain);
+    const body = await (built.compressed[encoding] ??= compress(built.plain, encoding));
+    return reply.header('content-encoding', encoding).send(body);
   }
 
   clear(): void {
@@ -58,8 +56,7 @@ export class ReadCache {
   private built(cacheKey: string, version: number, build: () => unknown): Built {
     const known = this.answers.get(cacheKey);
     if (known?.version === version) return known;
-    const plain = Buffer.from(JSON.stringify(build()));
-    const built = { version, plain, gzipped: compress(plain) };
+    const built = { version, plain: jsonBytes(build()), compressed: {} };
     this.answers.set(cacheKey, built);
     return built;
   }
