@@ -37,6 +37,19 @@ test('a long list fills the screen wherever it is scrolled, and holds still as r
   await page.goto(`/events/${race.event.id}`);
   await page.getByRole('button', { name: /^1st, / }).hover();
 
+  // Scroll events that come faster than the list redraws.
+  const scrolled = await page
+    .locator('[role=main] > div')
+    .last()
+    .evaluate((list) => {
+      for (let step = 0; step < 5; step++) {
+        list.scrollTop += 300;
+        list.dispatchEvent(new Event('scroll'));
+      }
+      return list.scrollTop;
+    });
+  expect(scrolled).toBe(1_500);
+
   await page.mouse.wheel(0, 20_000);
   await expectScreenFilled(page, 100);
   const watched = (await drawnRows(page)).find(({ top }) => top > 400)!;

@@ -14,7 +14,7 @@ const scaleText = (scale: number) => `
       if (most < ${scale}) node.style.webkitTextSizeAdjust = most * 100 + '%';
     }
   }
-  new MutationObserver(() => document.querySelectorAll('[dir]').forEach(cap))
+  new MutationObserver(() => document.querySelectorAll('span, [dir]').forEach(cap))
     .observe(document, { subtree: true, childList: true });
 `;
 
@@ -34,7 +34,7 @@ export async function enlargeText(page: Page, scale: number) {
 /** Fails on text under the header that runs out of its own box or off the side of the screen. */
 export async function expectNothingClipped(page: Page) {
   const clipped = await page
-    .locator('[role=main] [dir]:visible')
+    .locator('[role=main] :is(span, [dir]):visible')
     .evaluateAll((texts) =>
       texts
         .filter(

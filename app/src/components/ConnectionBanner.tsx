@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useConnection } from '../hooks/useConnection';
+import { useHasLasted } from '../hooks/useHasLasted';
 import { t } from '../i18n';
 import { spacing, useTheme } from '../theme';
 import { Icon } from './Icon';
@@ -19,25 +20,12 @@ function offlineText(updatedAt: number | null): string {
   return t('connection.offlineSinceDay', { time, day });
 }
 
-function useHasLasted(condition: boolean): boolean {
-  const [lasted, setLasted] = useState(false);
-  useEffect(() => {
-    if (!condition) return undefined;
-    const timer = setTimeout(() => setLasted(true), GRACE_MS);
-    return () => {
-      clearTimeout(timer);
-      setLasted(false);
-    };
-  }, [condition]);
-  return condition && lasted;
-}
-
 /** Says when what is on screen may be out of date. The live region stays, so that changes are announced. */
 export function ConnectionBanner(): ReactElement {
   const { tints } = useTheme().colors;
   const { state, updatedAt } = useConnection();
   const offline = state === 'offline';
-  const shown = useHasLasted(state !== 'live') || offline;
+  const shown = useHasLasted(state !== 'live', GRACE_MS) || offline;
   const { text: color, fill } = offline ? tints.warning : tints.info;
   return (
     <Box role="status" aria-live="polite">

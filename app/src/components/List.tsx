@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsPainted } from '../hooks/useHasLasted';
 import { column, spacing } from '../theme';
 import { remembered } from '../utils/remembered';
 import { Box } from './primitives';
@@ -21,17 +22,6 @@ export interface ListProps<Item> extends Omit<VirtualListProps<Item>, Filled> {
 }
 
 const DRAW_DISTANCE = 250;
-const DRAW_AHEAD_AFTER_MS = 200;
-
-/** How far past the screen's edge rows are drawn: not at all, until those on screen have been shown. */
-function useDrawDistance(): number {
-  const [distance, setDistance] = useState(0);
-  useEffect(() => {
-    const timer = setTimeout(() => setDistance(DRAW_DISTANCE), DRAW_AHEAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return distance;
-}
 
 /** A virtualised list in the page's column and gutter, which ends clear of the tab bar. */
 export function List<Item>({
@@ -42,8 +32,9 @@ export function List<Item>({
   gap = spacing.sm,
   ...rest
 }: ListProps<Item>): ReactElement {
-  const clearance = useBottomClearance() + spacing.lg;
-  const drawDistance = useDrawDistance();
+  const covered = useBottomClearance();
+  // Until the rows in view have been painted, no others are drawn, not even those behind the tab bar.
+  const drawDistance = useIsPainted() ? DRAW_DISTANCE : -covered;
   const renderCell = useCallback<VirtualListProps<Item>['renderItem']>(
     (row) => <Box style={[styles.cell, padded(gap)]}>{renderItem(row)}</Box>,
     [renderItem, gap],
@@ -60,7 +51,7 @@ export function List<Item>({
       keyExtractor={keyOf}
       renderItem={renderCell}
       header={<Box style={[styles.cell, styles.header, !!header && padded(gap)]}>{header}</Box>}
-      footer={<Box style={[styles.cell, padded(clearance, gap)]}>{footer}</Box>}
+      footer={<Box style={[styles.cell, padded(covered + spacing.lg, gap)]}>{footer}</Box>}
       {...rest}
     />
   );

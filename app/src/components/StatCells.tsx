@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../theme';
+import { remembered } from '../utils/remembered';
 import { Box } from './primitives';
 import { Text } from './Text';
 
@@ -21,26 +22,30 @@ interface StatCellsProps {
 
 /** Small labelled figures side by side, which run onto further lines when there is no room. */
 export function StatCells({ stats, cellWidth = 56, spread = false }: StatCellsProps): ReactElement {
-  const cell = { minWidth: cellWidth, flexGrow: spread ? 1 : 0 };
   return (
     <Box style={styles.cells}>
       {stats.map(({ label, value, detail, notable }, index) => (
-        <Box key={index} style={cell}>
-          <Text variant="caption" tone="muted">
-            {label}
-          </Text>
+        // One text of three lines is quicker to lay out than three texts.
+        <Text key={index} variant="caption" tone="muted" style={cellOf(cellWidth, spread)}>
+          {`${label}\n`}
           <Text variant={spread ? 'label' : 'caption'} weight={600} tabular>
             {value}
           </Text>
           {!!detail && (
             <Text variant="caption" tone={notable ? 'accentText' : 'secondary'} tabular>
-              {detail}
+              {`\n${detail}`}
             </Text>
           )}
-        </Box>
+        </Text>
       ))}
     </Box>
   );
 }
+
+const cellOf = remembered((minWidth: number, spread: boolean) => ({
+  minWidth,
+  flexGrow: spread ? 1 : 0,
+  flexShrink: 0,
+}));
 
 const styles = StyleSheet.create({ cells: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm } });

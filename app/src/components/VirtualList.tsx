@@ -33,6 +33,7 @@ export function VirtualList<Item>({
   header,
   footer,
   empty,
+  drawDistance,
   opensAt,
   holdsPlace = true,
   dragHidesKeyboard,
@@ -70,6 +71,7 @@ export function VirtualList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={dragHidesKeyboard ? 'on-drag' : 'none'}
       maintainVisibleContentPosition={holdsPlace ? undefined : HOLDS_NO_PLACE}
+      drawDistance={Math.max(0, drawDistance)}
       overrideProps={FIRST_DRAW}
       renderItem={renderRow}
       CellRendererComponent={ListCell}

@@ -1,5 +1,6 @@
 // FlashList draws a browser's first screen in four passes, each with its own layout. Here the rows stand in the
 // page's flow, so they are in place as soon as they are drawn, and in reading order.
+import { dequal } from 'dequal/lite';
 import {
   memo,
   useEffectEvent,
@@ -16,10 +17,14 @@ import { ROOM_ABOVE, type VirtualListProps } from './virtualListProps';
 /** Drawn before any height is known. The rest of the screenful follows in the same frame. */
 const FIRST_ROWS = 4;
 
-/** The first row in view, and how many are drawn before it and from it on. */
-interface Drawn {
+/** The first row in view. */
+interface Held {
   key: string | undefined;
   index: number;
+}
+
+/** How many rows are drawn before that one, and from it on. */
+interface Drawn extends Held {
   before: number;
   from: number;
 }
@@ -57,13 +62,17 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
     before: 0,
     from: FIRST_ROWS,
   });
-  const moved = holdsPlace ? rows.findIndex(({ key }) => key === drawn.key) : -1;
-  const held = moved >= 0 ? moved : Math.min(drawn.index, rows.length);
-  const start = Math.max(0, held - drawn.before);
+  function indexNow({ key, index }: Held): number {
+    const moved = holdsPlace ? rows.findIndex((row) => row.key === key) : -1;
+    return moved >= 0 ? moved : Math.min(index, rows.length);
+  }
+  const first = indexNow(drawn);
+  const start = Math.max(0, first - drawn.before);
 
   const [layout] = useState(() => new RowLayout());
   const scroller = useRef<HTMLDivElement>(null);
-  const heldTop = useRef<number>(undefined);
+  // Apart from `drawn`, which may still be on its way to the page when the next scroll event comes.
+  const held = useRef<Held & { top: number }>(undefined);
   const goal = useRef<Goal>(opensAt === undefined ? undefined : { index: opensAt, roomAbove: 0 });
 
   /** Measures what is drawn, keeps the reader's place, and draws whatever that leaves missing. */
@@ -82,7 +91,7 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
       const { index, roomAbove } = goal.current;
       const free = clientHeight - (layout.topOf(index + 1) - layout.topOf(index));
       offset = Math.ceil(above + layout.topOf(index) - free * roomAbove);
-    } else if (heldTop.current !== undefined) offset += above + layout.topOf(held) - heldTop.current;
+    } else if (held.current) offset += above + layout.topOf(indexNow(held.current)) - held.current.top;
     if (Math.abs(offset - scrollTop) >= 0.5) {
       port.scrollTop = offset;
       offset = port.scrollTop;
@@ -93,12 +102,12 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
     const next = {
       key: rows[index]?.key,
       index,
-      before: index - layout.indexAt(top + 1 - drawDistance),
+      before: index - layout.indexAt(top + 1 - Math.max(0, drawDistance)),
       from: layout.indexAt(top + clientHeight + drawDistance) + 1 - index,
     };
     const showsHeader = top < -1;
-    heldTop.current = showsHeader ? undefined : above + layout.topOf(index);
-    if (JSON.stringify(next) === JSON.stringify(drawn)) goal.current = undefined;
+    held.current = showsHeader ? undefined : { key: next.key, index, top: above + layout.topOf(index) };
+    if (dequal(next, drawn)) goal.current = undefined;
     else setDrawn(next);
     onRowsInView?.(showsHeader ? undefined : index, layout.indexAt(top + clientHeight));
   }
@@ -124,7 +133,7 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
       {props.header}
       <div>
         <div>
-          {data.slice(start, held + drawn.from).map((item, nth) => (
+          {data.slice(start, first + drawn.from).map((item, nth) => (
             <Cell
               key={rows[start + nth]?.key}
               draw={props.renderItem as never}

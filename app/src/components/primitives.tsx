@@ -2,7 +2,7 @@
 import type { AriaAttributes, ComponentType, ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View, type TextProps, type ViewProps } from 'react-native';
 
-type Spoken = 'role' | 'accessible' | 'aria-label' | 'aria-live';
+type Spoken = 'role' | 'accessible' | 'aria-hidden' | 'aria-label' | 'aria-live';
 
 export type BoxProps = Pick<ViewProps, Spoken | 'style' | 'testID' | 'children'>;
 

@@ -17,7 +17,7 @@ export function BareText(props: TextProps & { 'aria-level'?: number }): ReactEle
   if (Object.keys(more).length > 0) return <Text {...props} />;
   const [className, inline] = domStyle([resets.text$raw, numberOfLines && clampedTo(numberOfLines), style]);
   return (
-    <span dir="auto" role={role} aria-level={level} aria-hidden={hidden} className={className} style={inline}>
+    <span role={role} aria-level={level} aria-hidden={hidden} className={className} style={inline}>
       {children}
     </span>
   );
@@ -74,5 +74,11 @@ const resets = StyleSheet.create({
     touchAction: 'manipulation',
   } as object,
   inert: { cursor: 'auto' },
-  text$raw: { ...BORDERLESS, textAlign: 'start', whiteSpace: 'pre-wrap', wordWrap: 'break-word' } as object,
+  text$raw: {
+    ...BORDERLESS,
+    unicodeBidi: 'plaintext',
+    textAlign: 'start',
+    whiteSpace: 'pre-wrap',
+    wordWrap: 'break-word',
+  } as object,
 });

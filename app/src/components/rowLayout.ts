@@ -11,22 +11,26 @@ export class RowLayout {
   private readonly heights = new Map<string, number>();
   /** The first height seen, not an average: a guess that kept changing would keep moving the scroll offset. */
   private readonly guesses = new Map<string, number>();
+  private placed: readonly RowName[] = [];
   private tops = [0];
 
-  /** Takes the heights of the rows drawn from `start` on, and places every row again. */
+  /** Takes the heights of the rows drawn from `start` on, and places every row again if anything has changed. */
   place(rows: readonly RowName[], start: number, drawn: readonly number[]): void {
-    rows.slice(start, start + drawn.length).forEach(({ key, type }, index) => {
+    const measured = rows.slice(start, start + drawn.length);
+    if (rows === this.placed && measured.every(({ key }, index) => this.heights.get(key) === drawn[index]))
+      return;
+    this.placed = rows;
+    measured.forEach(({ key, type }, index) => {
       const height = drawn[index] as number;
       this.heights.set(key, height);
       if (height > 0 && !this.guesses.has(type)) this.guesses.set(type, height);
     });
     let top = 0;
-    this.tops = [
-      top,
-      ...rows.map(
-        ({ key, type }) => (top += this.heights.get(key) ?? this.guesses.get(type) ?? USUAL_HEIGHT),
-      ),
-    ];
+    this.tops = [top];
+    for (const { key, type } of rows) {
+      top += this.heights.get(key) ?? this.guesses.get(type) ?? USUAL_HEIGHT;
+      this.tops.push(top);
+    }
   }
 
   get height(): number {

@@ -18,7 +18,7 @@ export interface VirtualListProps<Item> {
   header: ReactElement;
   footer: ReactElement;
   empty?: ReactElement;
-  /** How far past the screen's edge rows are drawn. */
+  /** How far past the screen's edge rows are drawn. Below 0, a browser's stop short of the bottom edge. */
   drawDistance: number;
   /** The row at the top when it opens. Later values move nothing: give it a new key to go elsewhere. */
   opensAt?: number;

@@ -1,5 +1,13 @@
-import { isScoring, NO_RESULTS, schoolIdOf, type MeetEvent, type MeetView } from '@tfr/rules';
-import { useMemo, useState, type ReactElement } from 'react';
+import {
+  isScoring,
+  NO_RESULTS,
+  schoolIdOf,
+  type Competitor,
+  type MeetEvent,
+  type MeetView,
+  type School,
+} from '@tfr/rules';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box, Segmented } from '../../components';
 import { t } from '../../i18n';
@@ -15,13 +23,14 @@ export function RaceResults({ view, event }: { view: MeetView; event: MeetEvent 
   const [panel, setPanel] = useState<(typeof PANELS)[number]>('runners');
   const [schoolId, setSchoolId] = useState<string>();
   const results = view.results[event.id] ?? NO_RESULTS;
-  const entries = view.entries[event.id];
-  const { schools, athletes } = view;
-  const racing = useMemo(() => {
-    const ids = new Set(results.rows.map((row) => row.schoolId));
-    for (const entry of entries ?? []) ids.add(schoolIdOf(entry, { athletes }));
-    return schools.filter(({ id }) => ids.has(id));
-  }, [results, entries, schools, athletes]);
+  const entries = view.entries[event.id] ?? [];
+  const first = results.rows[0] ?? entries[0];
+  const isRival = (runner: Competitor): boolean =>
+    schoolIdOf(runner, view) !== schoolIdOf(first ?? runner, view);
+  function racing(): School[] {
+    const ids = new Set([...results.rows, ...entries].map((runner) => schoolIdOf(runner, view)));
+    return view.schools.filter(({ id }) => ids.has(id));
+  }
 
   const header = (
     <>
@@ -34,9 +43,9 @@ export function RaceResults({ view, event }: { view: MeetView; event: MeetEvent 
           onChange={setPanel}
         />
       )}
-      {racing.length > 1 && (
+      {(results.rows.some(isRival) || entries.some(isRival)) && (
         <Box style={styles.filter}>
-          <SchoolFilter schools={racing} value={schoolId} onChange={setSchoolId} />
+          <SchoolFilter schools={view.schools} choices={racing} value={schoolId} onChange={setSchoolId} />
         </Box>
       )}
     </>

@@ -1,9 +1,10 @@
 import { awardsMedals, isCrossCountryMeet, firstMileOf, recordsBrokenBy, splitMiles } from '@tfr/rules';
 import { useMemo, type ReactElement } from 'react';
 import { EmptyState, List, SectionHeading } from '../../components';
+import { useIsPainted } from '../../hooks/useHasLasted';
 import { t } from '../../i18n';
 import { useRoster } from '../meet/useRoster';
-import { Arrival, useSettledIds } from '../results/Arrival';
+import { Arrival, SCREENFUL, useSettledIds } from '../results/Arrival';
 import { EntryLine } from '../results/EntryLine';
 import { ResultSheet } from '../results/ResultSheet';
 import { useOpenRow } from '../results/useOpenRow';
@@ -17,7 +18,9 @@ import { RunnerStory } from './RunnerStory';
 /** Finishers, then runners still on the course by their last split, then the rest of the start list. */
 export function RunnersPanel({ view, race, results, schoolId, header }: PanelProps): ReactElement {
   const roster = useRoster(view);
-  const entries = race.status === 'official' ? undefined : view.entries[race.id];
+  // Those still to come are listed last, and finding them among thousands would hold up the leaders.
+  const listsEntrants = useIsPainted() || results.rows.length < SCREENFUL;
+  const entries = listsEntrants && race.status !== 'official' ? view.entries[race.id] : undefined;
   const items = useMemo(
     () => raceItems(results.rows, entries ?? [], schoolId, roster),
     [results, entries, schoolId, roster],

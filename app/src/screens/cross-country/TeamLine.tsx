@@ -1,9 +1,9 @@
 import type { School, XcTeam } from '@tfr/rules';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RankingLine, RowSurface, StatCells, Text } from '../../components';
 import { useIsFollowed } from '../../hooks/useFollows';
+import { t } from '../../i18n';
 import { spacing, useTheme } from '../../theme';
 import { dotted, sentence, spokenStats } from '../../utils/wording';
 import { teamSentence, teamStats } from './raceWording';
@@ -22,7 +22,6 @@ export const TeamLine = memo(function TeamLine({
   medal,
   onPress,
 }: TeamLineProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const followed = useIsFollowed(school);
   const stats = team.score === null ? [] : teamStats(team, t);
@@ -49,7 +48,6 @@ export const TeamLine = memo(function TeamLine({
 });
 
 export function TeamHeadline({ team, school, medal }: TeamLineProps): ReactElement {
-  const { t } = useTranslation();
   const followed = useIsFollowed(school);
   const isScored = team.score !== null;
   return (

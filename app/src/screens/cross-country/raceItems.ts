@@ -1,8 +1,7 @@
 import { schoolIdOf, type Entry, type ResultRow, type Roster } from '@tfr/rules';
-import { resultItems, type ResultItem } from '../results/resultItems';
+import { overallItems, type OverallItem } from '../results/resultItems';
 
-export type RaceItem =
-  Exclude<ResultItem, { type: 'heat' }> | { key: string; type: 'finishers' | 'onCourse'; count: number };
+export type RaceItem = OverallItem | { key: string; type: 'finishers' | 'onCourse'; count: number };
 
 /** A race's list, for one school or for all, with a heading over its finishers and over those still running. */
 export function raceItems(
@@ -15,7 +14,7 @@ export function raceItems(
   const entries = schoolId
     ? allEntries.filter((entry) => schoolIdOf(entry, roster) === schoolId)
     : allEntries;
-  const items: RaceItem[] = resultItems(rows, entries, false).filter((item) => item.type !== 'heat');
+  const items: RaceItem[] = overallItems(rows, entries);
 
   // The later heading goes in first, so that the earlier one's position still holds.
   for (const [type, status] of [

@@ -7,6 +7,7 @@ import { useSession } from '../../hooks/useSession';
 import { lazyComponent } from '../../navigation/lazyComponent';
 import { useAppNavigation, type MeetTab, type RouteParams } from '../../navigation/types';
 import { ReportsTab } from '../reports/ReportsTab';
+import { Rehearsal } from '../results/Rehearsal';
 import { ScheduleTab } from '../schedule/ScheduleTab';
 import { TeamScoresTab } from '../scores/TeamScoresTab';
 import { FollowedShortcuts } from './FollowedShortcuts';
@@ -78,6 +79,7 @@ function MeetHome({ view, tab: chosenTab }: { view: MeetView; tab?: MeetTab }): 
       }
     >
       {TABS.map(({ value, Body }) => value === tab && <Body key={value} view={view} />)}
+      <Rehearsal view={view} />
       <Sheet visible={sharing} title={t('meet.link.title')} onClose={() => setSharing(false)}>
         <Suspense fallback={<LoadingState />}>
           <MeetLink meet={meet} />

@@ -10,17 +10,19 @@ const SEARCHABLE_FROM = 10;
 
 interface SchoolFilterProps {
   schools: School[];
+  /** Those of them that are offered, if not all. It is asked only once the chip is tapped. */
+  choices?: () => School[];
   /** Undefined for every school. */
   value: string | undefined;
   onChange: (schoolId: string | undefined) => void;
 }
 
 /** A chip that narrows a list to one school. */
-export function SchoolFilter({ schools, value, onChange }: SchoolFilterProps): ReactElement {
-  const [isOpen, setOpen] = useState(false);
+export function SchoolFilter({ schools, choices, value, onChange }: SchoolFilterProps): ReactElement {
+  const [offered, setOffered] = useState<School[]>();
   const name = findById(schools, value)?.name ?? t('schoolFilter.all');
   const choose = (schoolId: string | undefined): void => {
-    setOpen(false);
+    setOffered(undefined);
     onChange(schoolId);
   };
   return (
@@ -32,11 +34,13 @@ export function SchoolFilter({ schools, value, onChange }: SchoolFilterProps): R
         icon="school-outline"
         label={name}
         selected={value !== undefined}
-        onPress={() => setOpen(true)}
+        onPress={() => setOffered(choices?.() ?? schools)}
       />
-      <Sheet visible={isOpen} scroll={false} title={t('schoolFilter.title')} onClose={() => setOpen(false)}>
-        <SchoolChoices schools={schools} value={value} onChange={choose} />
-      </Sheet>
+      {offered && (
+        <Sheet visible scroll={false} title={t('schoolFilter.title')} onClose={() => setOffered(undefined)}>
+          <SchoolChoices schools={offered} value={value} onChange={choose} />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { MeetSummary } from '@tfr/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, MeetStatusBadge, Text, textRoom } from '../../components';
+import { t } from '../../i18n';
 import { radius, spacing, useTheme } from '../../theme';
 import { formatDay, formatDays } from '../../utils/dates';
 import { dotted, sentence } from '../../utils/wording';
@@ -17,7 +17,6 @@ interface MeetCardProps {
 }
 
 export function MeetCard({ meet, onPress }: MeetCardProps): ReactElement {
-  const { t } = useTranslation();
   const { text: color, fill } = useTheme().colors.tints[meet.status === 'final' ? 'neutral' : 'success'];
   const days = formatDays(meet.startDate, meet.endDate);
   const level = t(`common.level.${meet.level}`);

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderBand, IconButton, Notice, Screen, Segmented } from '../../components';
 import { usePosition } from '../../hooks/usePosition';
@@ -20,6 +20,11 @@ export function MeetsScreen({ navigation }: ScreenPropsOf<'Meets'>): ReactElemen
   const location = usePosition(useIsFocused() && address !== null && wanted === 'near');
   const { answer } = location;
   const isDenied = wanted === 'near' && answer?.status === 'denied';
+  // Leaving for a meet redraws this screen, and the month's grid need not hold that up.
+  const calendar = useMemo(() => {
+    const [title, message] = [t('finding.near.deniedTitle'), t('finding.near.deniedHint')];
+    return <Calendar notice={isDenied && <Notice icon="location" title={title} message={message} />} />;
+  }, [isDenied, t]);
 
   function choose(segment: Segment): void {
     setWanted(segment);
@@ -28,10 +33,7 @@ export function MeetsScreen({ navigation }: ScreenPropsOf<'Meets'>): ReactElemen
 
   function body(): ReactElement {
     if (!address) return <NoServer />;
-    if (wanted === 'calendar' || isDenied) {
-      const [title, message] = [t('finding.near.deniedTitle'), t('finding.near.deniedHint')];
-      return <Calendar notice={isDenied && <Notice icon="location" title={title} message={message} />} />;
-    }
+    if (wanted === 'calendar' || isDenied) return calendar;
     if (answer?.status !== 'found') return <Unlocated {...location} />;
     return <NearMe position={answer.position} onOpenCalendar={() => choose('calendar')} />;
   }

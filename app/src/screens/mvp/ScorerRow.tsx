@@ -1,14 +1,13 @@
 import { formatPoints } from '@tfr/rules';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RankingRow } from '../../components';
 import { useIsFollowed } from '../../hooks/useFollows';
+import { t } from '../../i18n';
 import { sentence } from '../../utils/wording';
 import type { ScorerProps } from './scorer';
 import { SplitBar } from './SplitBar';
 
 export function ScorerRow({ scorer, sort, most, onPress }: ScorerProps): ReactElement {
-  const { t } = useTranslation();
   const followed = useIsFollowed(scorer.school);
   return (
     <RankingRow

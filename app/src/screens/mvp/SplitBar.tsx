@@ -1,8 +1,8 @@
 import { formatPoints, type MvpRow } from '@tfr/rules';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Box, Text } from '../../components';
+import { t } from '../../i18n';
 import { radius, spacing, useTheme } from '../../theme';
 
 const PARTS = ['trackPoints', 'fieldPoints'] as const;
@@ -18,7 +18,6 @@ interface SplitBarProps {
 
 /** Track and field points as one bar, with both written beneath. */
 export function SplitBar({ points, most, height = 6, withTotal = false }: SplitBarProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const fills = { trackPoints: colors.accent, fieldPoints: colors.tints.info.text };
   const figure = (part: keyof typeof points): ReactElement => (
@@ -32,26 +31,26 @@ export function SplitBar({ points, most, height = 6, withTotal = false }: SplitB
     </Text>
   );
   return (
-    <View style={styles.block}>
-      <View style={[styles.bar, { height, backgroundColor: colors.sunken }]}>
+    <Box style={styles.block}>
+      <Box style={[styles.bar, { height, backgroundColor: colors.sunken }]}>
         {PARTS.filter((part) => points[part] > 0).map((part) => (
-          <View
+          <Box
             key={part}
             testID={part}
             style={[styles.part, { width: `${(points[part] / most) * 100}%`, backgroundColor: fills[part] }]}
           />
         ))}
-      </View>
-      <View style={styles.figures}>
+      </Box>
+      <Box style={styles.figures}>
         {PARTS.map((part) => (
-          <View key={part} style={styles.figure}>
-            <View style={[styles.dot, { backgroundColor: points[part] ? fills[part] : colors.sunken }]} />
+          <Box key={part} style={styles.figure}>
+            <Box style={[styles.dot, { backgroundColor: points[part] ? fills[part] : colors.sunken }]} />
             {figure(part)}
-          </View>
+          </Box>
         ))}
         {withTotal && figure('total')}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import { findById, medalReport, type MedalRow, type MeetView } from '@tfr/rules';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Box,
   EmptyState,
@@ -27,16 +27,16 @@ export const MedalReportScreen = withMeet(function MedalReport({ view }) {
   const [filter, controls] = useReportFilter(view);
   const rows = useMemo(() => medalReport(view, filter), [view, filter]);
   const columns = (
-    <View aria-hidden style={[styles.counts, styles.headings]}>
+    <Box aria-hidden style={[styles.counts, styles.headings]}>
       {METALS.map((metal, index) => (
-        <View key={metal} style={styles.count}>
+        <Box key={metal} style={styles.count}>
           <PlaceDisc place={index + 1} medal />
           <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1}>
             {t(`reports.medals.${metal}`)}
           </Text>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
   return (
     <Screen title={t('reports.MedalReport.title')} subtitle={view.meet.name}>

@@ -1,8 +1,8 @@
 import { findById, type RecordBreak } from '@tfr/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Badge, EmptyState, List, ListRow, Screen, Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Badge, Box, EmptyState, List, ListRow, Screen, Text } from '../../components';
 import { spacing } from '../../theme';
 import { dotted, eventTitle, sentence } from '../../utils/wording';
 import { useOpenEvent } from '../meet/useOpenEvent';
@@ -28,21 +28,21 @@ export const RecordReportScreen = withMeet(function RecordReport({ view }) {
         title={title}
         detail={dotted(name, school)}
         trailing={
-          <View style={styles.marks}>
+          <Box style={styles.marks}>
             <Text variant="figure">{item.markText}</Text>
             <Text variant="caption" tone="secondary" tabular>
               {previous}
             </Text>
-          </View>
+          </Box>
         }
         onPress={() => openEvent(event)}
       >
-        <View style={styles.foot}>
+        <Box style={styles.foot}>
           <Badge tint="record" icon="flash" label={scope} />
           <Text variant="caption" tone="muted" style={styles.holder}>
             {heldBy}
           </Text>
-        </View>
+        </Box>
       </ListRow>
     );
   }

@@ -3,13 +3,14 @@ import { Animated, Easing, Platform } from 'react-native';
 import { useReducedMotion } from '../../theme';
 
 const SLIDE_MS = 350;
+/** More rows than any screen shows at once. */
+export const SCREENFUL = 50;
 
 /** The ids of the rows that are not news: those there at first, and those that have had time to slide in. */
 export function useSettledIds(rows: readonly { id: string }[]): Set<string> {
-  const [settled] = useState(() => new Set(rows.map(({ id }) => id)));
+  const [settled] = useState(() => new Set(rows.slice(0, SCREENFUL).map(({ id }) => id)));
   useEffect(() => {
-    const timer = setTimeout(() => rows.forEach(({ id }) => settled.add(id)), SLIDE_MS);
-    return () => clearTimeout(timer);
+    setTimeout(() => rows.forEach(({ id }) => settled.add(id)), SLIDE_MS);
   }, [rows, settled]);
   return settled;
 }

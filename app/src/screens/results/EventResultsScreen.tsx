@@ -1,4 +1,4 @@
-import { findById, partsOf } from '@tfr/rules';
+import { findById } from '@tfr/rules';
 import type { ReactElement } from 'react';
 import { IconButton, Screen } from '../../components';
 import { useEventMeetId } from '../../hooks/useEventMeetId';
@@ -6,12 +6,10 @@ import { useMeet } from '../../hooks/useMeet';
 import { t } from '../../i18n';
 import type { ScreenPropsOf } from '../../navigation/types';
 import { eventTitle } from '../../utils/wording';
-import { RaceResults } from '../cross-country/RaceResults';
 import { MeetPending } from '../meet/MeetPending';
-import { MultiStandings } from '../multi/MultiStandings';
+import { EventBody } from './EventBody';
 import { EventPager } from './EventPager';
 import { EventStatusStrip } from './EventStatusStrip';
-import { TrackFieldResults } from './TrackFieldResults';
 
 /** The frame that every kind of event shares. The body beneath it depends on the kind. */
 export function EventResultsScreen({ route, navigation }: ScreenPropsOf<'EventResults'>): ReactElement {
@@ -32,8 +30,6 @@ export function EventResultsScreen({ route, navigation }: ScreenPropsOf<'EventRe
   }
 
   const { meetId } = event;
-  const hasParts = partsOf(event, view.events).length > 0;
-  const Body = event.kind === 'xc' ? RaceResults : hasParts ? MultiStandings : TrackFieldResults;
   const hasPlaces = view.results[eventId]?.rows.some((row) => row.place !== null);
   // A link to an event does not name its meet, so Meet Home could not be put beneath it.
   const goBack = (): void => {
@@ -67,7 +63,7 @@ export function EventResultsScreen({ route, navigation }: ScreenPropsOf<'EventRe
         </>
       }
     >
-      <Body key={eventId} view={view} event={event} />
+      <EventBody view={view} event={event} />
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ import { useRoster } from '../meet/useRoster';
 import { Arrival, useSettledIds } from './Arrival';
 import { groupingOf, positionWording } from './competitorWording';
 import { EntryLine } from './EntryLine';
-import { hasHeats, resultItems, type ResultItem } from './resultItems';
+import { hasHeats, heatItems, overallItems, type ResultItem } from './resultItems';
 import { ResultLine } from './ResultLine';
 import { ResultSheet } from './ResultSheet';
 import { StandingRecords } from './StandingRecords';
@@ -43,7 +43,7 @@ export function TrackFieldResults({ view, event }: { view: MeetView; event: Meet
   const inHeats = useMemo(() => hasHeats([...rows, ...entries]), [rows, entries]);
   const [chosenByHeat, setByHeat] = useState<boolean>();
   const byHeat = inHeats && (chosenByHeat ?? rows.length === 0);
-  const items = useMemo(() => resultItems(rows, entries, byHeat), [rows, entries, byHeat]);
+  const items = useMemo(() => (byHeat ? heatItems : overallItems)(rows, entries), [rows, entries, byHeat]);
 
   const position = (heat?: number, lane?: number): string => positionWording({ heat, lane }, event, t);
   const namesHeat = inHeats && !byHeat;

@@ -7,8 +7,10 @@ export type ResultItem = { key: string } & (
   | { type: 'waiting'; count: number }
 );
 
-const resultItem = (row: ResultRow): ResultItem => ({ type: 'result', key: row.id, row });
-const entryItem = (entry: Entry): ResultItem => ({ type: 'entry', key: `entry ${entry.id}`, entry });
+export type OverallItem = Exclude<ResultItem, { type: 'heat' }>;
+
+const resultItem = (row: ResultRow): OverallItem => ({ type: 'result', key: row.id, row });
+const entryItem = (entry: Entry): OverallItem => ({ type: 'entry', key: `entry ${entry.id}`, entry });
 
 export const hasHeats = (lines: { heat?: number }[]): boolean =>
   new Set(lines.flatMap(({ heat }) => heat ?? [])).size > 1;
@@ -19,19 +21,24 @@ function sharedWind(rows: ResultRow[]): number | undefined {
   return others.length ? undefined : wind;
 }
 
-/** An event's list: its results, and its entrants who have none yet. `byHeat` sets both under their heats. */
-export function resultItems(rows: ResultRow[], entries: Entry[], byHeat: boolean): ResultItem[] {
+function stillToCome(rows: ResultRow[], entries: Entry[]): Entry[] {
+  if (entries.length === 0) return entries;
   const done = new Set(rows.map(competitorKey));
-  const waiting = entries.filter((entry) => !done.has(competitorKey(entry)));
-  if (!byHeat) {
-    const heading: ResultItem[] = waiting.length
-      ? [{ type: 'waiting', key: 'waiting', count: waiting.length }]
-      : [];
-    return [...rows.map(resultItem), ...heading, ...waiting.map(entryItem)];
-  }
+  return entries.filter((entry) => !done.has(competitorKey(entry)));
+}
 
+/** An event's list: its results, then its entrants who have none yet. */
+export function overallItems(rows: ResultRow[], entries: Entry[]): OverallItem[] {
+  const waiting = stillToCome(rows, entries);
+  const items = rows.map(resultItem);
+  if (waiting.length === 0) return items;
+  return [...items, { type: 'waiting', key: 'waiting', count: waiting.length }, ...waiting.map(entryItem)];
+}
+
+/** The same, with both under their heats. */
+export function heatItems(rows: ResultRow[], entries: Entry[]): ResultItem[] {
   const rowsOf = groupBy(rows, (row) => row.heat);
-  const waitingIn = groupBy(waiting, (entry) => entry.heat);
+  const waitingIn = groupBy(stillToCome(rows, entries), (entry) => entry.heat);
   return [...new Set([...rowsOf.keys(), ...waitingIn.keys()])]
     .sort(nullsLast)
     .flatMap((heat): ResultItem[] => {

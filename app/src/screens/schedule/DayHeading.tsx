@@ -1,8 +1,8 @@
 import type { Day } from '@tfr/rules';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Badge, Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Badge, Box, Text } from '../../components';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { spanWording } from './scheduleWording';
@@ -10,16 +10,15 @@ import type { Schedule } from './useSchedule';
 
 /** A day, and how late it runs. */
 export function DayHeading({ day, late }: { day: Day; late: Schedule['late'] }): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View style={styles.heading}>
+    <Box style={styles.heading}>
       <Text role="heading" aria-level={2} variant="heading" weight={700} maxFontSizeMultiplier={1.5}>
         {formatDay(day, { weekday: 'long', month: 'short', day: 'numeric' })}
       </Text>
       {late?.day === day && (
         <Badge tint="warning" label={t('schedule.late', { span: spanWording(late.minutes, t) })} />
       )}
-    </View>
+    </Box>
   );
 }
 

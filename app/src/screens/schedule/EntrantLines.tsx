@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Text } from '../../components';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Box, Text } from '../../components';
 import { spacing } from '../../theme';
 
 /** More than a school enters on the track. A big cross country squad is on the event's own screen. */
@@ -15,21 +15,21 @@ interface EntrantLinesProps {
 export function EntrantLines({ entrants, style }: EntrantLinesProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={[styles.lines, style]}>
+    <Box style={[styles.lines, style]}>
       {entrants.slice(0, MOST_NAMED).map(({ name, detail }, index) => (
-        <View key={index} style={styles.line}>
+        <Box key={index} style={styles.line}>
           <Text weight={500} style={styles.text}>
             {name}
           </Text>
           <Text weight={600} tone="secondary" tabular style={styles.text}>
             {detail}
           </Text>
-        </View>
+        </Box>
       ))}
       {entrants.length > MOST_NAMED && (
         <Text tone="muted">{t('schedule.andMore', { count: entrants.length - MOST_NAMED })}</Text>
       )}
-    </View>
+    </Box>
   );
 }
 

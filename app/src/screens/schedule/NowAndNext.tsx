@@ -1,9 +1,9 @@
 import { venueDay, type MeetEvent } from '@tfr/rules';
 import { minutesBetween, type UpNext } from '@tfr/rules/schedule';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touchable, type IconName } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Box, Icon, Text, Touchable, type IconName } from '../../components';
+import { t } from '../../i18n';
 import { radius, spacing, useTheme, type TintName } from '../../theme';
 import { dotted, eventTitle, sentence } from '../../utils/wording';
 import { useOpenEvent } from '../meet/useOpenEvent';
@@ -18,7 +18,6 @@ interface NowAndNextProps {
 }
 
 export function NowAndNext({ schedule, timeZone, compact }: NowAndNextProps): ReactElement | null {
-  const { t } = useTranslation();
   const { now, running, next } = schedule;
   const [current, ...others] = running;
   if (!current && !next) return null;
@@ -31,7 +30,7 @@ export function NowAndNext({ schedule, timeZone, compact }: NowAndNextProps): Re
     minutesToGo ? t('schedule.toGo', { span: spanWording(minutesToGo, t) }) : t('schedule.due');
 
   return (
-    <View style={[styles.tiles, compact && styles.sideBySide]}>
+    <Box style={[styles.tiles, compact && styles.sideBySide]}>
       {current && (
         <Tile
           event={current}
@@ -52,7 +51,7 @@ export function NowAndNext({ schedule, timeZone, compact }: NowAndNextProps): Re
           detail={dotted(toGo(next), !(current && compact) && timeUnder(today, next.expectedAt, timeZone))}
         />
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -66,7 +65,6 @@ interface TileProps {
 }
 
 function Tile({ event, compact, tint, icon, label, detail }: TileProps): ReactElement {
-  const { t } = useTranslation();
   const openEvent = useOpenEvent();
   const { text: color, fill: backgroundColor } = useTheme().colors.tints[tint];
   const title = eventTitle(event, t);
@@ -76,12 +74,12 @@ function Tile({ event, compact, tint, icon, label, detail }: TileProps): ReactEl
       onPress={() => openEvent(event)}
       style={[styles.tile, compact && styles.compactTile, { backgroundColor, borderColor: color }]}
     >
-      <View style={styles.label}>
+      <Box style={styles.label}>
         <Icon name={icon} size={12} color={color} />
         <Text variant="caption" weight={700} style={{ color }}>
           {label}
         </Text>
-      </View>
+      </Box>
       <Text variant="label" weight={700} numberOfLines={compact ? 2 : undefined} style={styles.title}>
         {title}
       </Text>

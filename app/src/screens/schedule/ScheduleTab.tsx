@@ -2,7 +2,7 @@ import type { Day, MeetEvent, MeetView } from '@tfr/rules';
 import type { ScheduleFilter } from '@tfr/rules/schedule';
 import { Suspense, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Box, EmptyState, List, LoadingState, Sheet } from '../../components';
 import { lazyComponent } from '../../navigation/lazyComponent';
 import { column, spacing, useTheme } from '../../theme';
@@ -100,10 +100,10 @@ function Schedule({ view }: { view: MeetView }): ReactElement {
 
   return (
     <>
-      <View style={[styles.pinned, { borderColor: colors.border }]}>
-        {isPinned && <View style={styles.top}>{top}</View>}
+      <Box style={[styles.pinned, { borderColor: colors.border }]}>
+        {isPinned && <Box style={styles.top}>{top}</Box>}
         {day && <DayHeading day={day} late={late} />}
-      </View>
+      </Box>
       <List
         key={jump.count}
         data={items}

@@ -1,9 +1,9 @@
 import { GENDERS, type Day, type MeetView } from '@tfr/rules';
 import { ARENAS, type ScheduleFilter } from '@tfr/rules/schedule';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Chip, IconButton } from '../../components';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Box, Chip, IconButton } from '../../components';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { SchoolFilter } from '../meet/SchoolFilter';
@@ -26,7 +26,6 @@ interface ScheduleToolbarProps {
 
 export function ScheduleToolbar(props: ScheduleToolbarProps): ReactElement {
   const { view, days, day, filter, compact, onDay, onNow, onFilter, onCalendar } = props;
-  const { t } = useTranslation();
   const count = Object.values(filter).filter(Boolean).length;
   const [showsFilters, setShowsFilters] = useState(count > 0);
   const filterLabel = count ? t('schedule.filtersOn', { count }) : t('schedule.filters');
@@ -81,8 +80,8 @@ export function ScheduleToolbar(props: ScheduleToolbarProps): ReactElement {
   );
 
   return (
-    <View>
-      <View style={[styles.row, !compact && styles.wrap]}>
+    <Box>
+      <Box style={[styles.row, !compact && styles.wrap]}>
         {inLine(jumps)}
         <Chip
           role="button"
@@ -100,9 +99,9 @@ export function ScheduleToolbar(props: ScheduleToolbarProps): ReactElement {
           label={t('schedule.calendar.add', { name: view.meet.name })}
           onPress={onCalendar}
         />
-      </View>
-      {showsFilters && <View style={[styles.row, !compact && styles.wrap]}>{inLine(filters)}</View>}
-    </View>
+      </Box>
+      {showsFilters && <Box style={[styles.row, !compact && styles.wrap]}>{inLine(filters)}</Box>}
+    </Box>
   );
 }
 

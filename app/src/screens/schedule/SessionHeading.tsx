@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Box, Text } from '../../components';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 
 export function SessionHeading({ name, count }: { name: string; count: number }): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View style={styles.heading}>
+    <Box style={styles.heading}>
       <Text role="heading" aria-level={3} variant="label" tone="secondary" style={styles.name}>
         {name}
       </Text>
       <Text variant="caption" tone="secondary">
         {t('schedule.eventCount', { count })}
       </Text>
-    </View>
+    </Box>
   );
 }
 

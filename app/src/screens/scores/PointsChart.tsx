@@ -1,8 +1,8 @@
 import { formatPoints, groupBy, sumPoints, type ResultLine } from '@tfr/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, Card, Meter, Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Box, Button, Card, Meter, Text } from '../../components';
 import { spacing } from '../../theme';
 import { pointsText, sentence } from '../../utils/wording';
 
@@ -25,23 +25,23 @@ export function PointsChart({ lines, colour }: { lines: ResultLine[]; colour: st
         {t('scores.chart')}
       </Text>
       {bars.slice(0, showAll ? undefined : BARS_AT_FIRST).map(({ event, points }) => (
-        <View
+        <Box
           key={event.id}
           accessible
           role="img"
           aria-label={sentence(event.name, pointsText(points, t))}
           style={styles.bar}
         >
-          <View style={styles.caption}>
+          <Box style={styles.caption}>
             <Text variant="caption" tone="secondary" style={styles.name}>
               {event.name}
             </Text>
             <Text variant="caption" weight={700} tabular>
               {formatPoints(points)}
             </Text>
-          </View>
+          </Box>
           <Meter share={points / best.points} colour={colour} height={8} />
-        </View>
+        </Box>
       ))}
       {folds && (
         <Button

@@ -1,8 +1,8 @@
 import type { ScoringProgress } from '@tfr/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Meter, Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Box, Meter, Text } from '../../components';
 import { spacing } from '../../theme';
 import { pointsText } from '../../utils/wording';
 
@@ -20,20 +20,20 @@ export function ScoringProgressBar({
   const { t } = useTranslation();
   const { scoredEvents, scoringEvents, pointsRemaining } = progress;
   return (
-    <View style={styles.block}>
-      <View style={styles.line}>
-        <View style={styles.texts}>
+    <Box style={styles.block}>
+      <Box style={styles.line}>
+        <Box style={styles.texts}>
           <Text variant="label">{t('scores.progress', { scored: scoredEvents, count: scoringEvents })}</Text>
           <Text variant="caption" tone="secondary">
             {isComplete(progress)
               ? t('scores.complete')
               : t('scores.remaining', { points: pointsText(pointsRemaining, t) })}
           </Text>
-        </View>
+        </Box>
         {action}
-      </View>
+      </Box>
       {!isComplete(progress) && <Meter share={scoredEvents / scoringEvents} />}
-    </View>
+    </Box>
   );
 }
 

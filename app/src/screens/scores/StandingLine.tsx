@@ -1,8 +1,8 @@
 import { formatPoints, type Gender, type School, type Standing } from '@tfr/rules';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Meter, RankingRow } from '../../components';
 import { useIsFollowed } from '../../hooks/useFollows';
+import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/types';
 import { pointsText, sentence } from '../../utils/wording';
 import { placeWording } from '../results/competitorWording';
@@ -20,7 +20,6 @@ interface StandingLineProps extends Standing {
 
 export const StandingLine = memo(function StandingLine(props: StandingLineProps): ReactElement {
   const { meetId, gender, division, schoolId, school, place, tied, medal, points, gap, mostPoints } = props;
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const followed = useIsFollowed(school);
   return (

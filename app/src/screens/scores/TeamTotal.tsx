@@ -1,8 +1,8 @@
 import { formatPoints, type School, type ScoringProgress, type Standing } from '@tfr/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, SchoolMark, Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Box, Card, SchoolMark, Text } from '../../components';
 import { spacing, useTheme } from '../../theme';
 import { pointsText, sentence } from '../../utils/wording';
 import { placeWording } from '../results/competitorWording';
@@ -25,31 +25,31 @@ export function TeamTotal({ school, table, progress }: TeamTotalProps): ReactEle
   const gap = place && gapWording(standing, table, t);
   return (
     <Card>
-      <View
+      <Box
         accessible
         role="group"
         aria-label={sentence(t('scores.total'), pointsText(points, t), rank, gap)}
         style={styles.total}
       >
         <SchoolMark colour={school.colour} shape="bar" />
-        <View style={styles.points}>
+        <Box style={styles.points}>
           <Text variant="display" tabular>
             {formatPoints(points)}
           </Text>
           <Text variant="caption" tone="secondary">
             {t('scores.total')}
           </Text>
-        </View>
-        <View style={styles.rank}>
+        </Box>
+        <Box style={styles.rank}>
           <Text variant="title">{rank}</Text>
           <Text variant="caption" tone="secondary">
             {gap}
           </Text>
-        </View>
-      </View>
-      <View style={[styles.progress, { borderColor: colors.border }]}>
+        </Box>
+      </Box>
+      <Box style={[styles.progress, { borderColor: colors.border }]}>
         <ScoringProgressBar progress={progress} />
-      </View>
+      </Box>
     </Card>
   );
 }
