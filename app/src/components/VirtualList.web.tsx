@@ -15,7 +15,7 @@ import { RowLayout } from './rowLayout';
 import { ROOM_ABOVE, type VirtualListProps } from './virtualListProps';
 
 /** Drawn before any height is known. The rest of the screenful follows in the same frame. */
-const FIRST_ROWS = 4;
+const FIRST_ROWS = 3;
 
 /** The first row in view. */
 interface Held {
