@@ -18,9 +18,9 @@ import { RunnerStory } from './RunnerStory';
 /** Finishers, then runners still on the course by their last split, then the rest of the start list. */
 export function RunnersPanel({ view, race, results, schoolId, header }: PanelProps): ReactElement {
   const roster = useRoster(view);
-  // Those still to come are listed last, and finding them among thousands would hold up the leaders.
-  const listsEntrants = useIsPainted() || results.rows.length < SCREENFUL;
-  const entries = listsEntrants && race.status !== 'official' ? view.entries[race.id] : undefined;
+  // Listing thousands, and finding those still to come among them, would hold up the leaders.
+  const listsAll = useIsPainted() || results.rows.length < SCREENFUL;
+  const entries = listsAll && race.status !== 'official' ? view.entries[race.id] : undefined;
   const items = useMemo(
     () => raceItems(results.rows, entries ?? [], schoolId, roster),
     [results, entries, schoolId, roster],
@@ -68,7 +68,7 @@ export function RunnersPanel({ view, race, results, schoolId, header }: PanelPro
   return (
     <>
       <List
-        data={items}
+        data={listsAll ? items : items.slice(0, SCREENFUL)}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         renderItem={renderItem}
