@@ -55,7 +55,8 @@ export function SplitBar({ points, most, height = 6, withTotal = false }: SplitB
 }
 
 const styles = StyleSheet.create({
-  block: { gap: 6 },
+  // In a browser, a Box is otherwise painted beneath the leader's glow.
+  block: { gap: 6, position: 'relative' },
   bar: { flexDirection: 'row', gap: 2, borderRadius: radius.pill },
   part: { flexShrink: 1, minWidth: 4, borderRadius: radius.pill },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
