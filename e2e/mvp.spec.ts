@@ -57,8 +57,13 @@ test('ranks athletes with their track and field points, and traces each total', 
   await expect(row(page, '1st')).toContainText('Leading');
   const width = async (part: string) => (await row(page, '1st').getByTestId(part).boundingBox())!.width;
   expect((await width('trackPoints')) / (await width('fieldPoints'))).toBeCloseTo(10 / 7, 1);
-  // A trial hover fails if the card's glow is painted over the bar.
-  await row(page, '1st').getByTestId('trackPoints').hover({ trial: true });
+  const isUncovered = await row(page, '1st')
+    .getByTestId('trackPoints')
+    .evaluate((bar) => {
+      const { x, y, width, height } = bar.getBoundingClientRect();
+      return document.elementFromPoint(x + width / 2, y + height / 2) === bar;
+    });
+  expect(isUncovered).toBe(true);
   await expectAccessible(page);
 
   await page.getByRole('checkbox', { name: 'Count relay legs' }).click();
