@@ -1,25 +1,23 @@
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
-/** Best first: Brotli makes a meet a third smaller than gzip does. */
+/** Best first: Brotli makes a meet over a quarter smaller than gzip does. */
 export const ENCODINGS = ['br', 'gzip'] as const;
 export type Encoding = (typeof ENCODINGS)[number];
 
-/** Every save outdates an answer, so one larger than this is compressed lightly, to keep up. */
+/** Every save outdates an answer, so one larger than this is gzipped lightly, to keep up. */
 const LARGE_BYTES = 4 * 1024 * 1024;
+/** Quality 4 saves another tenth, and takes three times the memory. */
+const BROTLI = { [constants.BROTLI_PARAM_QUALITY]: 2 };
 /** Far enough to take a snapshot apart by event. */
 const DEPTH = 2;
 
 export function compress(plain: Buffer, encoding: Encoding): Promise<Buffer> {
-  const isLarge = plain.length > LARGE_BYTES;
   // Each chunk is a trip to the thread pool, and a lone chunk is kept whole, so their size follows the answer's.
   const chunkSize = 1024 + (plain.length >> 3);
   return encoding === 'br'
-    ? promisify(brotliCompress)(plain, {
-        chunkSize,
-        params: { [constants.BROTLI_PARAM_QUALITY]: isLarge ? 2 : 4 },
-      })
-    : promisify(gzip)(plain, { chunkSize, level: isLarge ? 2 : 6 });
+    ? promisify(brotliCompress)(plain, { chunkSize, params: BROTLI })
+    : promisify(gzip)(plain, { chunkSize, level: plain.length > LARGE_BYTES ? 2 : 6 });
 }
 
 /** Written in pieces: one string of many megabytes sets off a full garbage collection. */
