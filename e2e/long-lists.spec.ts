@@ -37,17 +37,18 @@ test('a long list fills the screen wherever it is scrolled, and holds still as r
   await page.goto(`/events/${race.event.id}`);
   await page.getByRole('button', { name: /^1st, / }).hover();
 
+  // A race lists its leaders a moment before the rest, and a scroll would stop at their end.
+  const scroller = page.locator('[role=main] > div').last();
+  await expect.poll(() => scroller.evaluate((list) => list.scrollHeight)).toBeGreaterThan(30_000);
+
   // Scroll events that come faster than the list redraws.
-  const scrolled = await page
-    .locator('[role=main] > div')
-    .last()
-    .evaluate((list) => {
-      for (let step = 0; step < 5; step++) {
-        list.scrollTop += 300;
-        list.dispatchEvent(new Event('scroll'));
-      }
-      return list.scrollTop;
-    });
+  const scrolled = await scroller.evaluate((list) => {
+    for (let step = 0; step < 5; step++) {
+      list.scrollTop += 300;
+      list.dispatchEvent(new Event('scroll'));
+    }
+    return list.scrollTop;
+  });
   expect(scrolled).toBe(1_500);
 
   await page.mouse.wheel(0, 20_000);
