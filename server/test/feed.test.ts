@@ -221,6 +221,20 @@ describe('a channel', () => {
     expect([stalled.destroyed, keen.destroyed]).toEqual([true, false]);
   });
 
+  it('keeps a reader whose write was merely under way at two heartbeats', () => {
+    vi.useFakeTimers();
+    const channel = new Channel(0);
+    const socket = new Writable({ write: (_bytes, _, done) => void setTimeout(done, 10) });
+    channel.join(socket);
+    for (const version of [1, 2]) {
+      channel.send(frame(version));
+      vi.advanceTimersByTime(1);
+      channel.heartbeat();
+      vi.advanceTimersByTime(1_000);
+    }
+    expect(socket.destroyed).toBe(false);
+  });
+
   it('lets other work in between slices of a crowd, and tells everyone of each version once', async () => {
     const channel = new Channel(0);
     const crowd = Array.from({ length: 1_200 }, reader);

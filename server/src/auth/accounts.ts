@@ -1,5 +1,6 @@
-import { hash, verify } from '@node-rs/argon2';
+import * as argon2 from '@node-rs/argon2';
 import { email as emailRule, newPassword, type SignedIn } from '@tfr/contract';
+import { Semaphore } from 'async-mutex';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 import { invalid } from '../refusal';
@@ -18,7 +19,14 @@ function checked(rule: z.ZodType<string>, field: string, text: string): string {
   return data;
 }
 
+/** Half of Node's thread pool, which the feed writes through: a rush of sign-ins must not hold marks up. */
+const threads = new Semaphore(2);
+
 /** Argon2id, at the library's defaults. */
+const hash = (password: string): Promise<string> => threads.runExclusive(() => argon2.hash(password));
+const verify = (hashed: string, password: string): Promise<boolean> =>
+  threads.runExclusive(() => argon2.verify(hashed, password));
+
 const passwordHash = (password: string): Promise<string> => hash(checked(newPassword, 'password', password));
 
 /** Timers, their passwords and their tokens. */

@@ -10,7 +10,7 @@ const HEARTBEAT = Buffer.from(':\n\n');
 interface Listener {
   /** The last version written to it. */
   version: number;
-  /** Whether it had bytes unread at the last heartbeat. */
+  /** Whether it has had bytes unread ever since the last heartbeat. */
   lagged: boolean;
 }
 
@@ -83,6 +83,7 @@ export class Channel {
       if (held >= version) continue;
       let bytes = bytesAfter.get(held);
       if (!bytes) bytesAfter.set(held, (bytes = joined(frames.filter((frame) => frame.version > held))));
+      listener.lagged &&= socket.writableLength > 0;
       if (socket.writableLength > MAX_UNREAD_BYTES) socket.destroy();
       else socket.write(bytes);
       listener.version = version;

@@ -1,6 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import type { OutgoingHttpHeaders } from 'node:http';
 import type { Socket } from 'node:net';
+import { poolWrites } from './pooled-writes';
 
 const ignore = (): void => undefined;
 
@@ -17,6 +18,7 @@ export function takeSocket(
   const { socket } = response;
   if (!socket || socket.destroyed) return;
 
+  poolWrites(socket);
   // Ending the response frees it and its request, most of a listener's memory. Node would hang up too.
   socket.destroySoon = ignore;
   // Nothing that follows on this socket is a request.
