@@ -70,3 +70,23 @@ test('a public row gives back exactly what was typed', () => {
   const typed = deriveMeet(entered, TODAY).view.results.e0.rows.map(asTyped);
   expect(typed.sort((a, b) => a.seq - b.seq)).toStrictEqual(entered.rows.e0);
 });
+
+test('a school joins its division’s table with an unofficial row, and leaves with it', () => {
+  const running = (division, rows) => ({ status: 'in_progress', division, rows });
+  const whole = enter([
+    running('JV', [
+      ['A/a', '11.00'],
+      ['B/b', '11.10'],
+    ]),
+    running('Varsity', [['B/c', '10.90']]),
+  ]);
+  const without = { ...whole, rows: { ...whole.rows, e0: whole.rows.e0.slice(0, 1) } };
+  let derived;
+  const listed = [without, whole, without].map((state) => {
+    derived = deriveMeet(state, TODAY, derived);
+    return derived.view.standings.men
+      .filter(({ division }) => division === 'JV')
+      .map(({ schoolId }) => schoolId);
+  });
+  expect(listed).toEqual([['A'], ['A', 'B'], ['A']]);
+});

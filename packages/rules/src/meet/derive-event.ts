@@ -7,7 +7,7 @@ import type { EventResults } from '../model/view';
 import { assignPlaces } from '../places/assign-places';
 import { awardPoints } from '../points/award-points';
 import { isScoring, pointsTableFor } from '../points/scoring-events';
-import { draftRow, settle, type DraftRow } from './draft-row';
+import { DraftRow, settle } from './draft-row';
 import { readRows } from './read-row';
 
 /** One event's public results. To preview what publishing would award, pass it with `status: 'official'`. */
@@ -18,7 +18,7 @@ export function deriveEvent(
   roster: Roster,
 ): EventResults {
   const drafts = readRows(event, entered)
-    .map((reading) => draftRow(reading, roster))
+    .map((reading) => new DraftRow(reading, roster))
     .sort((a, b) => a.row.seq - b.row.seq);
 
   const placings = assignPlaces(event, drafts);

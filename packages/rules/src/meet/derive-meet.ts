@@ -4,7 +4,7 @@ import { byId, recordOrder, scheduleOrder, schoolOrder, sessionOrder, startListO
 import { NO_RESULTS, type EventResults, type MeetView } from '../model/view';
 import { partsOf } from '../multi/parts';
 import { multiTotals } from '../multi/totals';
-import { schoolsWithRows, teamStandings } from '../points/standings';
+import { keepsTeams, teamStandings } from '../points/standings';
 import { applyRecords } from '../records/breaks';
 import { meetProgress, meetStatus } from '../status/meet-status';
 import { findById, oncePer } from '../util/collections';
@@ -135,11 +135,7 @@ function totalsUnchanged(
       return false;
     const { status, startedAt, version } = event;
     return (
-      dequal({ ...old, status, startedAt, version }, event) &&
-      sameMembers(schoolsWithRows(oldResults), schoolsWithRows(newResults))
+      dequal({ ...old, status, startedAt, version }, event) && keepsTeams(view, event, oldResults, newResults)
     );
   });
 }
-
-const sameMembers = (a: Set<string>, b: Set<string>): boolean =>
-  a.size === b.size && [...a].every((member) => b.has(member));

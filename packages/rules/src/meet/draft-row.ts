@@ -11,29 +11,36 @@ type Outcome = Pick<
   'schoolId' | 'place' | 'teamPlace' | 'points' | 'tied' | 'undecided' | 'award' | 'ineligible' | 'splits'
 >;
 
-/** A row while its event is being derived. All have one shape, which keeps passes over thousands quick. */
-export interface DraftRow extends Contender, Outcome, Pick<ResultRow, 'markValue' | 'nonScoring'> {
-  reading: Reading;
-}
+/**
+ * A row while its event is being derived. All have one shape, which keeps passes over thousands quick. It is a
+ * class because Node 20 took ten times as long to build the same object from a literal.
+ */
+export class DraftRow implements Contender, Outcome {
+  readonly row: Contender['row'];
+  readonly mark: Contender['mark'];
+  readonly markValue: ResultRow['markValue'];
+  readonly nonScoring: ResultRow['nonScoring'];
+  readonly schoolId: string;
+  place: Outcome['place'] = null;
+  teamPlace: Outcome['teamPlace'] = null;
+  points = 0;
+  tied: Outcome['tied'] = undefined;
+  undecided: Outcome['undecided'] = undefined;
+  award: Outcome['award'] = undefined;
+  ineligible: Outcome['ineligible'] = undefined;
+  splits: Outcome['splits'];
 
-export function draftRow(reading: Reading, roster: Roster): DraftRow {
-  const { row, mark, latest } = reading;
-  return {
-    reading,
-    row,
-    mark,
-    markValue: latest.markValue,
-    nonScoring: row.nonScoring,
-    schoolId: schoolIdOf(row, roster),
-    place: null,
-    teamPlace: null,
-    points: 0,
-    tied: undefined,
-    undecided: undefined,
-    award: undefined,
-    ineligible: undefined,
-    splits: latest.splits,
-  };
+  constructor(
+    readonly reading: Reading,
+    roster: Roster,
+  ) {
+    this.row = reading.row;
+    this.mark = reading.mark;
+    this.markValue = reading.latest.markValue;
+    this.nonScoring = reading.row.nonScoring;
+    this.schoolId = schoolIdOf(reading.row, roster);
+    this.splits = reading.latest.splits;
+  }
 }
 
 /** The row as last derived if nothing in it has changed, so that the feed finds what did by identity alone. */

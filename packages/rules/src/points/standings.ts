@@ -12,7 +12,7 @@ type Source = Pick<MeetView, 'events' | 'results' | 'entries' | 'schools' | 'ath
 /** The rows that won points, the unattached included. */
 export const scoringRows = oncePer(({ rows }: EventResults): ResultRow[] => rows.filter((row) => row.award));
 
-export const schoolsWithRows = oncePer(({ rows }: EventResults) => new Set(rows.map((row) => row.schoolId)));
+const schoolsWithRows = oncePer(({ rows }: EventResults) => new Set(rows.map((row) => row.schoolId)));
 
 const schoolsEntered = oncePer((athletes: Athlete[]) =>
   oncePer((entries: Entry[]) => new Set(entries.map((entry) => schoolIdOf(entry, { athletes })))),
@@ -34,6 +34,20 @@ export function teamStandings(source: Source): Standings {
       .sort(standingOrder);
   };
   return { men: tablesOf('men'), women: tablesOf('women') };
+}
+
+/** Whether the tables list the same teams once an event's results change: none leaves it, and none is new to them. */
+export function keepsTeams(
+  view: MeetView,
+  event: MeetEvent,
+  before: EventResults,
+  after: EventResults,
+): boolean {
+  if (event.gender === 'mixed') return true;
+  const [old, now] = [schoolsWithRows(before), schoolsWithRows(after)];
+  const table = view.standings[event.gender].filter(({ division = null }) => division === event.division);
+  const isListed = (id: string): boolean => table.some(({ schoolId }) => schoolId === id);
+  return [...old].every((id) => now.has(id)) && [...now].every((id) => old.has(id) || isListed(id));
 }
 
 function table(source: Source, gender: Gender, division: string | null, events: MeetEvent[]): Standing[] {
