@@ -122,6 +122,13 @@ it('prints official marks, rounded up in whole numbers', () => {
   });
 });
 
+it.each([LIF, FIXTURES.LFF, FIXTURES.EVT, FIXTURES.PPL, FIXTURES.SCH])(
+  'reads a Lynx file whose whole numbers a spreadsheet saved as 1.0',
+  async (text) => {
+    expect(await read(text.replace(/(?<=^|,)\d+(?=,|\r)/gm, '$&.0'))).toEqual(await read(text));
+  },
+);
+
 it("keeps no birth date, address or phone number from Hy-Tek's entries", async () => {
   const file = await read(ENTRIES);
   expect(file.events.map(({ name }) => name)).toEqual(['110m Hurdles', '4x400m Relay']);

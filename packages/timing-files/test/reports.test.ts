@@ -98,6 +98,111 @@ describe.each(Object.entries(LAYOUTS))('a report %s', (_, layOut) => {
     expect(single.rows.map(({ place }) => place)).toEqual([2, 1, 3, 3]);
   });
 
+  it.each([
+    [['12.41'], ['12.41', '12.41', '12.90'], [1, 1, 3, 4]],
+    [
+      ['12.41', '12.41'],
+      ['12.41', '12.90'],
+      [1, 3, 1, 4],
+    ],
+    [
+      ['12.41', '12.90'],
+      ['12.41', '12.80'],
+      [1, 4, 1, 3],
+    ],
+  ])('ties %j with %j across heats, and never two that the judges parted', (first, second, places) => {
+    const heat = (number: number, marks: string[]) => [
+      `Section  ${number}`,
+      ...marks.map(
+        (mark, at) =>
+          `  ${at + 1} Al Moss${'abc'[at]}${'xy'[number - 1]}                 11 Alder                    ${mark}`,
+      ),
+    ];
+    const winner = '  1 Bo Reed                   11 Birch                    11.00   10';
+    const [{ rows }] = read(
+      event('Boys 100 Meter Dash', `${NAME}      Finals  Points`, ...heat(1, first), ...heat(2, second)),
+      ['Section  3', winner],
+    );
+    expect(rows.map(({ place }) => place)).toEqual([...places.map((place) => place + 1), 1]);
+  });
+
+  it('ranks flights together where their winners have one mark', () => {
+    const [{ rows }] = read(
+      event(
+        'Boys Shot Put',
+        `${NAME}      Finals  Points`,
+        '  1 Al Moss                   11 Alder                 44-00.00   10',
+        '  2 Cy Lane                   11 Birch                 35-00.00    4',
+        'Flight  2',
+        '  1 Bo Reed                   11 Birch                J44-00.00    8',
+        '  2 Ed Fox                    11 Alder                 40-02.00    6',
+      ),
+    );
+    expect(rows.map(({ place }) => place)).toEqual([1, 4, 2, 3]);
+  });
+
+  it('joins a row that a line end in its name broke', () => {
+    const [{ rows }] = read(
+      event(
+        'Girls 100 Meter Dash',
+        `${NAME}      Finals  Points`,
+        '  1 Moss',
+        ', Ada                11 Alder                    12.41   10',
+        '  2 Reed, Bea',
+        '                  Birch                    12.50    8',
+      ),
+    );
+    expect(rows).toMatchObject([
+      { first: 'Ada', last: 'Moss', school: 'Alder', points: 10 },
+      { first: 'Bea', last: 'Reed', school: 'Birch', points: 8 },
+    ]);
+  });
+
+  it('reads a printed page: columns that drift, a round that runs on, and "1 .50"', () => {
+    const heading = '       Name                     Yr School             Finals       Points';
+    const events = read(
+      ['Event 9 Girls Pole Vault', heading, 'Finals'],
+      ['    1    Moss, Ada                 9 Alder High        9-00.00      10'],
+      ['Results', 'Finals ... (Event 9 Girls Pole Vault)', heading],
+      ['    2    Reed, Bea                -- Birch             8-00.00       1 .50'],
+    );
+    expect(events).toMatchObject([
+      {
+        rows: [
+          { grade: '9', school: 'Alder High' },
+          { school: 'Birch', points: 1.5 },
+        ],
+      },
+    ]);
+  });
+
+  it('finds whom nicknames mean where the report hides its points', () => {
+    const [{ rows }] = read(
+      event(
+        'Girls 100 Meter Dash',
+        `${NAME}      Finals`,
+        '  1 Ada Moss                  11 Owls                     12.41',
+        '  2 Bea Reed                  11 Foxes                    12.50',
+        '  2 Cleo Lane                 11 Owls                     12.50',
+      ),
+      table('Women', '    1) Alder        9.50        2) Birch        3.50'),
+    );
+    expect(rows.map(({ school }) => school)).toEqual(['Alder', 'Birch', 'Alder']);
+  });
+
+  it('tells apart two schools on equal points in a table that names no gender', () => {
+    const [{ rows }] = read(
+      event(
+        'Girls 100 Meter Dash',
+        `${NAME}      Finals  Points`,
+        '  1 Ada Moss                  11 Owls                     12.41    9',
+        '  1 Bea Reed                  11 Birch                    12.41    9',
+      ),
+      table('', '    1) Alder        9        1) Birchwood Academy        9'),
+    );
+    expect(rows.map(({ school }) => school)).toEqual(['Alder', 'Birchwood Academy']);
+  });
+
   it('parts a heat from the points that touch it', () => {
     const [dash] = read(
       event(
@@ -219,6 +324,26 @@ it('reads a page whose <pre> is closed only by the tag around it', () => {
     '  1 Ada Moss                  11 Alder                    12.41',
   );
   expect(readTimingText(`<center><pre>Results</center>\n${lines.join('\n')}`).events).toHaveLength(1);
+});
+
+it('refuses a page in two columns, and names the line', () => {
+  const heading = '    Name              Yr School        Finals';
+  const report = ['Event 1 Girls 100 Meter Dash', heading + heading, '  1 Ada Moss 11 Alder 12.41'];
+  expect(() => readTimingText(report.join('\n'))).toThrow('Line 2 is printed in two columns');
+});
+
+it("reports each line of a multi's grid, and takes none for a title", () => {
+  const { events, problems } = readTimingText(
+    [
+      ...event('Men 100 Meter Dash', `${NAME}      Finals`, '  1 Al Moss 11 Alder 12.41'),
+      'Points    55     LJ     1000',
+      '  1 Bo Reed    7.05    6.33m    3:00.74',
+      'SR Team Points: 5   2003   (687)   (659)   (657)',
+      '-'.repeat(70),
+    ].join('\n'),
+  );
+  expect(events).toMatchObject([{ rows: [{ last: 'Moss' }] }]);
+  expect(problems.map(({ line }) => line)).toEqual([6, 7, 8]);
 });
 
 it('says so where a race was scored with four runners', () => {

@@ -35,7 +35,7 @@ describe.skipIf(!hasRealMeets)('real files', () => {
     const { problems, questions, lines } = await meet.save(bytes);
     expect({ problems, questions }).toEqual({ problems: [], questions: [] });
     // The scores must come from the rules, with no help from the points that the report prints.
-    expect(lines.filter(({ text }) => text.includes('The report gives'))).toEqual([]);
+    expect(lines.filter(({ text }) => /The report gives|team table/.test(text))).toEqual([]);
     await meet.publishAll();
 
     const { standings, schools, results } = await meet.view();

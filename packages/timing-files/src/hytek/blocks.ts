@@ -4,6 +4,7 @@ import { tidy } from '../text/cells';
 import { readTitle } from '../text/titles';
 import { readHeading } from './heading';
 import type { TextLine } from './html';
+import { printedLines } from './lines';
 import { isTableTitle } from './team-tables';
 
 export interface Block {
@@ -12,12 +13,10 @@ export interface Block {
   lines: TextLine[];
 }
 
-const LONGEST_LINE = 400;
 export const MOST_RECORD_LINES = 30;
 const RULE = /^\s*[=_]{3,}\s*$|^\s*-{8,}\s*$/;
 const NUMBERED_TITLE = /^[\s.]*Event\s+#?(\d+[A-Z]?)\s+(?=\S)/i;
 const CONTINUED = /^\s*\.{3}/;
-const PAGE_FURNITURE = /licensed to|contractor license|hy-tek|\bpage \d+\s*$/i;
 
 export function titleOf(text: string): { number?: string; name: string } {
   const [prefix = '', number] = NUMBERED_TITLE.exec(text) ?? [];
@@ -33,38 +32,15 @@ function isEventTitle(text: string, next = ''): boolean {
   const startsWithGender = /^[\s.]*(wo)?(men|boys|girls|mixed)\b/i.test(text);
   if (!isRuled && !readHeading(next) && !startsWithGender) return false;
   // Record lines hold marks and dates, and a multi's grid is headed by "Points" and its parts.
-  const hasFigures = /\d\/\d|: .*\d[.-]\d|^\s*(\d\)|points )|\d[.:]\d\d(?! ?mi)/i.test(text);
+  const hasFigures = /\d\/\d|: .*\d[.-]\d|^\s*(\d\)|points )|\(\d+\) +\(|\d[.:]\d\d(?! ?mi)/i.test(text);
   if ((hasFigures && !(isRuled && startsWithGender)) || readHeading(text)) return false;
   const { gender, name } = readTitle(tidy(text));
   const isKnown = readDiscipline(name).family !== 'unknown';
   return isRuled ? isKnown || gender !== undefined : isKnown && gender !== undefined;
 }
 
-/** An e-mailed report has its last column wrapped onto a line of its own. */
-function unwrapped(lines: TextLine[]): TextLine[] {
-  if (!lines.some(({ text }) => text.trim() === 'Points')) return lines;
-  const joined: TextLine[] = [];
-  for (const { line, text } of lines) {
-    const above = joined.at(-1);
-    if (above && /^\s*(Points|\d{0,2}\.?\d{1,2})\s*$/.test(text)) above.text += `  ${text}`;
-    else joined.push({ line, text });
-  }
-  return joined;
-}
-
 export function splitBlocks(source: TextLine[]): Block[] {
-  const lines = unwrapped(
-    source
-      .map(({ line, text }) => ({
-        line,
-        text: text
-          .slice(0, LONGEST_LINE)
-          .normalize()
-          .replace(/[^\S\t ]/g, ' ')
-          .trimEnd(),
-      }))
-      .filter(({ text }) => text && !PAGE_FURNITURE.test(text)),
-  );
+  const lines = printedLines(source);
   let block: Block = { kind: 'preamble', lines: [] };
   const blocks = [block];
   // Each page of a printed report repeats the meet's name, and the title and records of an event that runs on.

@@ -38,9 +38,11 @@ export function readHeading(text: string): Heading | undefined {
   if (!result) return undefined;
   return {
     isRelay: !name,
-    aligned: /\S {3,}\S/.test(text)
-      ? { school: start.length - school.length - 1, resultEnd: result.index + result[0].length }
-      : undefined,
+    // "Yr" heads a page set in proportional type, whose columns drift once it is saved as text.
+    aligned:
+      /\S {3,}\S/.test(text) && !/ Yr /.test(text)
+        ? { school: start.length - school.length - 1, resultEnd: result.index + result[0].length }
+        : undefined,
     hasEarlierMark: words.slice(0, at).some(([word]) => !/^relay$/i.test(word)),
     hasPace: /\b(avg|pace)\b/i.test(text),
     hasAge: /\bage\b/i.test(text),

@@ -1,37 +1,46 @@
 import { groupBy, sum, XC_SCORERS } from '@tfr/rules';
 import type { FileEvent, FileRow, TeamTable } from '../model';
 import { readTitle } from '../text/titles';
+import { impliedPoints } from './implied-points';
+import { isScoredIn } from './team-tables';
 
 /** Reports round thirds, and the errors add up. */
 const SLACK = 0.2;
 
-/** The line of a cross country race, or a gender and a division. */
-type Contest = number | string;
+/** One team table. */
+interface Contest {
+  /** Each school's points that no row under its name accounts for. */
+  lacks: Map<string, number>;
+  pointsOf: Map<FileRow, number>;
+}
 
-/** Each school's points in the team tables that no row under its name accounts for. They show whom a nickname means. */
+/** Sets the team tables against the rows' points. What a school lacks shows whom a nickname means. */
 export class PointsLedger {
-  private readonly contestOf = new Map<FileRow, Contest>();
-  private readonly missing = new Map<Contest, Map<string, number>>();
+  private readonly contests: Contest[];
+  private readonly genderOf = new Map<FileRow, string | undefined>();
 
   constructor(events: FileEvent[], tables: TeamTable[]) {
-    // A table may be printed twice.
-    for (const { gender, division, raceLine, teams } of new Map(
-      tables.map((table) => [JSON.stringify(table), table]),
-    ).values()) {
-      const contest = raceLine ?? `${gender}|${division}`;
-      const lacks = this.missing.get(contest) ?? new Map<string, number>();
+    // A table may be printed twice, or run over a page.
+    const pages = new Map(tables.map((table) => [JSON.stringify(table), table])).values();
+    const byContest = groupBy(pages, ({ gender, division, raceLine }) => raceLine ?? `${gender}|${division}`);
+    this.contests = [...byContest.values()].map((parts) => {
+      const teams = parts.flatMap((table) => table.teams);
+      const lacks = new Map<string, number>();
       for (const { school, points } of teams) lacks.set(school, (lacks.get(school) ?? 0) + points);
-      this.missing.set(contest, lacks);
+      const scored = events.filter((event) => parts.some((table) => isScoredIn(table, event)));
+      return { lacks, pointsOf: rowPoints(scored, sum([...lacks.values()])) };
+    });
+    for (const { name, rows } of events) {
+      const { gender } = readTitle(name);
+      for (const row of rows) this.genderOf.set(row, gender);
     }
-    for (const { name, line, division, crossCountry, rows } of events.filter(({ part }) => !part)) {
-      const contest = crossCountry ? line : `${readTitle(name).gender}|${division ?? undefined}`;
-      const lacks = this.missing.get(contest);
-      for (const [school, squad] of groupBy(rows, (row) => row.school)) {
-        const counted = crossCountry ? squad.slice(0, XC_SCORERS) : squad;
-        for (const row of counted) this.contestOf.set(row, contest);
-        if (lacks?.has(school)) lacks.set(school, (lacks.get(school) ?? 0) - pointsOf(counted));
-      }
-    }
+    for (const [school, rows] of groupBy(this.genderOf.keys(), (row) => row.school))
+      this.credit(school, rows);
+  }
+
+  credit(school: string, rows: FileRow[]): void {
+    for (const { lacks, points } of this.scores(rows))
+      if (lacks.has(school)) lacks.set(school, (lacks.get(school) ?? 0) - points);
   }
 
   /** The schools that lack just what these rows scored: in each table that they scored in, or else in one. */
@@ -50,16 +59,22 @@ export class PointsLedger {
   }
 
   byGender(rows: FileRow[]): FileRow[][] {
-    return [...groupBy(rows, (row) => String(this.contestOf.get(row)).split('|')[0]).values()];
+    return [...groupBy(rows, (row) => this.genderOf.get(row)).values()];
   }
 
   private scores(rows: FileRow[]): { lacks: Map<string, number>; points: number }[] {
-    const scorers = rows.filter((row) => row.points && this.contestOf.has(row));
-    return [...groupBy(scorers, (row) => this.contestOf.get(row) ?? '')].flatMap(([contest, inContest]) => {
-      const lacks = this.missing.get(contest);
-      return lacks ? [{ lacks, points: pointsOf(inContest) }] : [];
-    });
+    return this.contests
+      .map(({ lacks, pointsOf }) => ({ lacks, points: sum(rows.map((row) => pointsOf.get(row) ?? 0)) }))
+      .filter(({ points }) => points);
   }
 }
 
-const pointsOf = (rows: FileRow[]): number => sum(rows.map(({ points = 0 }) => points));
+function rowPoints(events: FileEvent[], total: number): Map<FileRow, number> {
+  const scorers = events.flatMap(({ rows, crossCountry }) =>
+    [...groupBy(rows, ({ school }) => school).values()]
+      .flatMap((squad) => (crossCountry ? squad.slice(0, XC_SCORERS) : squad))
+      .filter(({ points }) => points),
+  );
+  if (!scorers.length && !events[0]?.crossCountry) return impliedPoints(events, total);
+  return new Map(scorers.map((row) => [row, row.points ?? 0]));
+}

@@ -12,7 +12,7 @@ const BIB = /^\s*(?:#\s*)?(\d+)(?= )/;
 // Without the #, a number is the start of a club's name.
 const TEAM_BIB = /^#\s*(\d+)(?= )/;
 const GRADE = /^(?:\d{1,2}|FR|SO|JR|SR|Fr|So|Sr|Jr|GR|[MWF]\d{1,2})$/;
-const GRADE_OR_YEAR = /^(?:\d{4}|[A-Z]{2}-\d)$/;
+const GRADE_OR_YEAR = /^(?:\d{4}|[A-Z]{2}-\d|--)$/;
 
 type Who = Omit<FilePerson, 'line'>;
 

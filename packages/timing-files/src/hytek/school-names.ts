@@ -1,6 +1,7 @@
 // Rows cut a school's name short or use a nickname, while relays and team tables spell it out.
 import { isUnattachedName, groupBy, plainWords } from '@tfr/rules';
 import type { FileEvent, FilePerson, FileRow, TeamTable } from '../model';
+import { tidy } from '../text/cells';
 import { cutNameKey } from '../text/schools';
 import { squashed } from '../text/titles';
 import { PointsLedger } from './points-ledger';
@@ -10,6 +11,13 @@ const MOST_SPELLINGS = 3_000;
 /** Rows cut names at 12 characters, which may leave 11; team tables cut them at 25. */
 const ROW_WIDTH = 11;
 const TABLE_WIDTH = 24;
+
+/** Rows under a spelling that is in no team table, and the schools that it looks like. */
+interface Unsure {
+  spelling: string;
+  rows: FileRow[];
+  candidates: string[];
+}
 
 const only = <T>(items: T[]): T | undefined => (items.length === 1 ? items[0] : undefined);
 const personKey = ({ first, last }: FilePerson): string => `${first} ${last}`.toLowerCase();
@@ -54,28 +62,43 @@ export function spellSchoolsOut(events: FileEvent[], tables: TeamTable[]): void 
     .filter(([name, group]) => !tabled.has(name) && group.some(({ relay }) => relay))
     .map(([spelling, group]) => ({ spelling, rows: group, candidates: [] as string[] }));
 
-  const ledger = new PointsLedger(events, tables);
   // A report has one short name for each school, so a school that has its own takes no nickname.
   const hasRows = new Set(rows.filter(({ relay }) => !relay).map(({ school }) => school));
-  for (const { spelling, rows: group, candidates } of [...nicknamed, ...unsure]) {
-    const owed = ledger.schoolsOwed(group);
-    const alike = candidates.length
-      ? candidates
-      : schools.flatMap(({ name }) => (name !== spelling && isNickname(spelling, name) ? name : []));
-    const isRelays = group.some(({ relay }) => relay);
-    const possible = alike.filter(
-      (name) => !isRelays && !hasRows.has(name) && ledger.hasRoomFor(name, group),
-    );
-    const name = only(owed.filter((school) => alike.includes(school))) ?? only(owed) ?? only(possible);
-    if (name) {
-      rename(group, name);
-      hasRows.add(name);
-    } else if (owed.length > 1) {
-      // A school's boys and girls may be two teams with one nickname.
-      for (const part of ledger.byGender(group)) rename(part, only(ledger.schoolsOwed(part)) ?? spelling);
-    }
-  }
+  const names = schools.map(({ name }) => name);
+  nameByPoints([...nicknamed, ...unsure], names, hasRows, new PointsLedger(events, tables));
   for (const { relay, school } of relays) rename(relay?.runners ?? [], school);
+}
+
+function nameByPoints(unsure: Unsure[], schools: string[], hasRows: Set<string>, ledger: PointsLedger): void {
+  const settle = (rows: FileRow[], name?: string): boolean => {
+    if (!name) return false;
+    rename(rows, name);
+    ledger.credit(name, rows);
+    hasRows.add(name);
+    return true;
+  };
+  const byPoints = ({ rows, candidates }: Unsure): string | undefined => {
+    const owed = ledger.schoolsOwed(rows);
+    return only(owed.filter((school) => candidates.includes(school))) ?? only(owed);
+  };
+  const byLikeness = ({ rows, candidates }: Unsure): string | undefined =>
+    rows.some(({ relay }) => relay)
+      ? undefined
+      : only(candidates.filter((name) => !hasRows.has(name) && ledger.hasRoomFor(name, rows)));
+
+  // Each name that is settled leaves fewer schools for the rest, so the surest way goes first, and again last.
+  let open = unsure.map((each) => {
+    const { spelling, candidates } = each;
+    const nicknamed = (): string[] =>
+      schools.filter((name) => name !== spelling && isNickname(spelling, name));
+    return { ...each, candidates: candidates.length ? candidates : nicknamed() };
+  });
+  for (const schoolOf of [byPoints, byLikeness, byPoints])
+    open = open.filter((each) => !settle(each.rows, schoolOf(each)));
+  // A school's boys and girls may be two teams with one nickname.
+  for (const { rows } of open)
+    if (ledger.schoolsOwed(rows).length > 1)
+      for (const part of ledger.byGender(rows)) settle(part, only(ledger.schoolsOwed(part)));
 }
 
 /** Merges spellings that differ in case, in "High School", or in where a table cut them. */
@@ -88,8 +111,9 @@ function distinctSchools(
     const fuller = schools.find(
       (school) => school.key === key || (name.length >= TABLE_WIDTH && school.text.startsWith(text)),
     );
-    if (fuller) rename(items, fuller.name);
-    else schools.push({ name, text, key });
+    // A doubled space counts towards a table's width, so it stays until now.
+    rename(items, fuller?.name ?? tidy(name));
+    if (!fuller) schools.push({ name: tidy(name), text, key });
   }
   return schools;
 }

@@ -1,5 +1,4 @@
-import type { TeamTable } from '../model';
-import { tidy } from '../text/cells';
+import type { FileEvent, TeamTable } from '../model';
 import { readTitle } from '../text/titles';
 import type { TextLine } from './html';
 
@@ -12,6 +11,12 @@ const LISTED_TEAM =
 
 export const isTableTitle = (text: string): boolean => TABLE_TITLE.test(text);
 
+/** A table that names no gender or no division counts them all. */
+export function isScoredIn({ gender, division, raceLine }: TeamTable, event: FileEvent): boolean {
+  if (raceLine || event.crossCountry || event.part) return raceLine === event.line;
+  return (!division || division === event.division) && (!gender || gender === readTitle(event.name).gender);
+}
+
 /** `lines` start at the table's title. `raceLine` is where the event above it starts. */
 export function readTeamTable([title, ...lines]: TextLine[], raceLine?: number): TeamTable {
   const { gender, name } = readTitle(`${title?.text.split(TABLE_TITLE)[0]} ~`);
@@ -21,10 +26,11 @@ export function readTeamTable([title, ...lines]: TextLine[], raceLine?: number):
     gender,
     division: /^(combined.*)?$/i.test(division) ? undefined : division,
     raceLine: isRace ? raceLine : undefined,
-    teams: lines.flatMap(({ text }) => {
+    teams: lines.flatMap((line) => {
+      const text = line.text.replace(/(?<=\d) (?=\.\d)/g, '');
       const listed = LISTED_TEAM.exec(text);
       return (listed ? [listed] : [...text.matchAll(RANKED_TEAMS)]).map(([, school = '', points = '']) => ({
-        school: tidy(school),
+        school,
         points: Number(points.replace(',', '.')),
       }));
     }),

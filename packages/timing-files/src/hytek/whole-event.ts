@@ -1,5 +1,14 @@
 // What a row does not say by itself, and the event's other rows show.
-import { groupBy, isUnattachedName, markOf, XC_SCORERS, XC_TEAM_SIZE, type Measure } from '@tfr/rules';
+import {
+  groupBy,
+  isUnattachedName,
+  markOf,
+  nullsLast,
+  ranked,
+  XC_SCORERS,
+  XC_TEAM_SIZE,
+  type Measure,
+} from '@tfr/rules';
 import type { FileEvent, FileRow } from '../model';
 import { measureOfTitle } from '../text/marks';
 import { placesRestartInHeats } from '../text/places';
@@ -61,26 +70,29 @@ function breakTiesByPoints(rows: FileRow[]): void {
   }
 }
 
-/** Only their points show how equal marks in different heats or flights were placed. */
+/** Beyond the judges' order within a heat, only their points show how equal marks were placed. */
 function rankAcrossHeats(rows: FileRow[], measure: Measure): void {
   const sign = measure === 'time' ? 1 : -1;
-  const placed = rows
-    .filter(({ place }) => place)
-    .map((row) => {
+  const equalInHeat = groupBy(
+    rows.filter(({ place }) => place),
+    ({ heat, mark }) => `${heat}|${markOf(mark, measure).official}`,
+  );
+  const placed = [...equalInHeat.values()]
+    .flatMap((equals) => ranked(equals, (a, b) => nullsLast(a.place, b.place)))
+    .flatMap(([row, judged]) => {
       const { official, exact } = markOf(row.mark, measure);
-      const inHeat = row.place ?? 0;
-      row.place = undefined;
-      return { row, inHeat, official: sign * (official ?? 0), exact: sign * (exact ?? 0) };
-    })
-    .filter(({ official }) => official);
-  type Placed = (typeof placed)[number];
-  const order = (a: Placed, b: Placed): number =>
-    a.official - b.official ||
-    (a.row.heat === b.row.heat ? a.inHeat - b.inHeat : 0) ||
-    (b.row.points ?? 0) - (a.row.points ?? 0) ||
-    a.exact - b.exact;
-  placed.sort(order).forEach((each, index) => {
-    const above = placed[index - 1];
-    each.row.place = above && !order(above, each) ? above.row.place : index + 1;
-  });
+      return official ? [{ row, judged, official: sign * official, exact: sign * (exact ?? 0) }] : [];
+    });
+  const ranking = ranked(
+    placed,
+    (a, b) =>
+      a.official - b.official ||
+      (a.row.heat === b.row.heat ? a.judged - b.judged : 0) ||
+      (b.row.points ?? 0) - (a.row.points ?? 0) ||
+      a.exact - b.exact ||
+      // Two that the judges parted cannot both tie with one from another heat.
+      a.judged - b.judged,
+  );
+  for (const row of rows) row.place = undefined;
+  for (const [{ row }, place] of ranking) row.place = place;
 }

@@ -111,7 +111,7 @@ function withoutDivision({ name, qualifier }: Title, division: string | null): s
   return (at < 0 ? name : tidy(name.slice(0, at) + name.slice(at + words.length))) || name;
 }
 
-const GENDER_LABELS: Record<EventGender, string> = { men: 'Men', women: 'Women', mixed: 'Mixed' };
+export const GENDER_LABELS: Record<EventGender, string> = { men: 'Men', women: 'Women', mixed: 'Mixed' };
 
 export const eventLabel = ({ gender, name, division, round }: MeetEvent): string =>
   [readTitle(name).gender ? '' : GENDER_LABELS[gender], name, division, round === 'final' ? '' : `(${round})`]

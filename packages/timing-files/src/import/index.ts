@@ -5,6 +5,7 @@ import { athleteName, findById, groupBy, sum, type Athlete, type MeetEvent, type
 import { FileRefused } from '../model';
 import { readEach } from '../text/problems';
 import { Athletes } from './athletes';
+import { checkTeamTables } from './check-team-tables';
 import { Competitors } from './competitors';
 import { Events } from './events';
 import { matchEvents } from './match-events';
@@ -60,6 +61,7 @@ export function planImport(input: ImportInput): ImportPlan {
     athletes: athletes.all(),
   });
   const results = targets.flatMap((target) => planner.plan(target));
+  checkTeamTables(planning, schools, planner.scored);
   for (const athlete of athletes.changed.values()) {
     const kind = findById(meet.athletes, athlete.id) ? 'changed' : 'added';
     const details = [

@@ -1,4 +1,12 @@
-import { competitorKey, findById, partsOf, type Entry, type MeetEvent, type Roster } from '@tfr/rules';
+import {
+  competitorKey,
+  findById,
+  partsOf,
+  type Entry,
+  type MeetEvent,
+  type ResultRow,
+  type Roster,
+} from '@tfr/rules';
 import type { FileEvent } from '../model';
 import type { Named } from './competitors';
 import { eventLabel } from './event-traits';
@@ -30,6 +38,8 @@ const NEAR_LINES = 4;
 const NO_ROWS: MergedRows = { rows: [], deleteIds: [], lines: [], memory: [] };
 
 export class EventPlanner {
+  /** What each of a report's events will score. */
+  readonly scored = new Map<FileEvent, ResultRow[]>();
   /** A multi with parts has no rows of its own, so what a report says of its athletes goes on their parts. */
   private readonly multiRows = new Map<string, Imported>();
 
@@ -84,7 +94,9 @@ export class EventPlanner {
     const incoming = sources.flatMap(({ source, named }) =>
       incomingRows(this.planning, event, source, named),
     );
-    const rows = followPrintedPoints(this.planning, event, incoming, this.roster).map(({ row }) => row);
+    const reading = followPrintedPoints(this.planning, event, incoming, this.roster);
+    const rows = reading.incoming.map(({ row }) => row);
+    if (sources[0]) this.scored.set(sources[0].source, reading.derived);
     if (partsOf(event, this.events).length) {
       for (const row of rows) this.multiRows.set(`${event.id}|${competitorKey(row)}`, row);
       this.planning.tell('note', 'event', 'Its totals are worked out from its parts', eventLabel(event));

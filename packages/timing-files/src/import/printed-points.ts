@@ -1,5 +1,6 @@
 // A report prints each row's team points. They are never stored, but they check ours.
-import { competitorName, isScoring, isTeam, type MeetEvent, type ResultRow, type Roster } from '@tfr/rules';
+import { competitorName, definedFields, groupBy, isScoring, isTeam, ranked } from '@tfr/rules';
+import type { MeetEvent, ResultRow, Roster } from '@tfr/rules';
 import { deriveEvent } from '@tfr/rules/scoring';
 import { eventLabel } from './event-traits';
 import type { Incoming } from './incoming-rows';
@@ -10,41 +11,49 @@ const ROUNDING = 0.07;
 /** More rows than this below the last scorer are not passed over: the report scores fewer places. */
 const MOST_TRAILING = 2;
 
+type PrintedPoints = (row: ResultRow) => number;
+
+export interface Reading {
+  incoming: Incoming[];
+  /** With the points that publishing will give. Empty where the file has nothing to check them against. */
+  derived: ResultRow[];
+}
+
 /** Where our points differ from the report's, it says so, and takes a reading of the rows that makes them agree. */
 export function followPrintedPoints(
   planning: Planning,
   event: MeetEvent,
   incoming: Incoming[],
   roster: Roster,
-): Incoming[] {
-  if (!isScoring(event) || event.kind === 'xc' || !incoming.some(({ points }) => points)) return incoming;
+): Reading {
+  const { file, meet } = planning.input;
+  const hasPoints = incoming.some(({ points }) => points);
+  if (!isScoring(event) || event.kind === 'xc' || !(hasPoints || file.teamTables?.length))
+    return { incoming, derived: [] };
   const printed = ({ seq }: ResultRow): number => incoming[seq]?.points ?? 0;
-  const derive = (rows: Incoming[]): ResultRow[] => {
+  const read = (rows: Incoming[]): Reading => {
     const entered = rows.map(({ row }, seq) => ({ id: String(seq), seq, ...row }));
-    return deriveEvent({ ...event, status: 'official' }, entered, planning.input.meet.meet, roster).rows;
+    const { rows: derived } = deriveEvent({ ...event, status: 'official' }, entered, meet.meet, roster);
+    return { incoming: rows, derived };
   };
-  const differing = (rows: ResultRow[]): ResultRow[] =>
-    rows.filter((row) => isTeam(row.schoolId, roster) && Math.abs(row.points - printed(row)) > ROUNDING);
+  const firstDiffering = ({ derived }: Reading): ResultRow | undefined =>
+    derived.find((row) => isTeam(row.schoolId, roster) && Math.abs(row.points - printed(row)) > ROUNDING);
 
-  const derived = derive(incoming);
-  const [first] = differing(derived);
-  if (!first) return incoming;
+  const plain = read(incoming);
+  const first = hasPoints && firstDiffering(plain);
+  if (!first) return plain;
 
-  const readings = [incoming, withNonScorers(incoming, derived, printed), withoutGaps(incoming)];
-  const misses = readings.map((rows) => differing(derive(rows)).length);
-  const fewest = Math.min(...misses);
+  const agreeing = [withNonScorers, withoutGaps, withTiesByPoints]
+    .map((reread) => read(reread(plain, printed)))
+    .find((reading) => !firstDiffering(reading));
   const scores = `The report gives ${competitorName(first, roster)} ${printed(first)} points, and this meet's scoring gives ${Math.round(first.points * 100) / 100}`;
-  const outcome = fewest ? 'Check the scoring in Meet Setup' : 'The report is followed';
+  const outcome = agreeing ? 'The report is followed' : 'Check the scoring in Meet Setup';
   planning.tell('note', 'event', `${scores}. ${outcome}`, eventLabel(event));
-  return fewest ? incoming : (readings[misses.indexOf(0)] ?? incoming);
+  return agreeing ?? plain;
 }
 
 /** Some reports pass over a placed athlete with no x to show it. */
-function withNonScorers(
-  incoming: Incoming[],
-  derived: ResultRow[],
-  printed: (row: ResultRow) => number,
-): Incoming[] {
+function withNonScorers({ incoming, derived }: Reading, printed: PrintedPoints): Incoming[] {
   const lastScoringPlace = derived.findLast(printed)?.place ?? 0;
   const pointless = derived.filter((row) => row.place && !printed(row) && !row.ineligible);
   const ahead = pointless.filter(({ place }) => (place ?? 0) <= lastScoringPlace);
@@ -57,12 +66,34 @@ function withNonScorers(
 }
 
 /** A row that was struck from a report leaves a gap in its places, and none in its points. */
-function withoutGaps(incoming: Incoming[]): Incoming[] {
-  const places = incoming
-    .flatMap(({ row }) => (row.exhibition ? [] : (row.place ?? [])))
-    .sort((a, b) => a - b);
-  const closed = new Map(places.map((place, index) => [place, index + 1] as const).reverse());
-  return incoming.map((each) =>
-    each.row.place ? { ...each, row: { ...each.row, place: closed.get(each.row.place) } } : each,
+function withoutGaps({ incoming, derived }: Reading): Incoming[] {
+  const placed = derived.filter(({ place }) => place);
+  return withPlaces(
+    incoming,
+    ranked(placed, (a, b) => (a.place ?? 0) - (b.place ?? 0)),
   );
+}
+
+/** The judges may tie or part equal marks in the points alone. */
+function withTiesByPoints({ incoming, derived }: Reading, printed: PrintedPoints): Incoming[] {
+  const equalMarks = groupBy(derived.filter(printed), ({ markText }) => markText);
+  const places = [...equalMarks.values()].flatMap((equals) =>
+    ranked(equals, (a, b) => printed(b) - printed(a)).map(([row, rank]): [ResultRow, number] => [
+      row,
+      (equals[0]?.place ?? 1) + rank - 1,
+    ]),
+  );
+  return withPlaces(incoming, places);
+}
+
+function withPlaces(incoming: Incoming[], places: [ResultRow, number][]): Incoming[] {
+  const placed = [...incoming];
+  for (const [place, sharers] of groupBy(places, ([, each]) => each)) {
+    for (const [{ seq }] of sharers) {
+      const each = incoming[seq];
+      const tied = sharers.length > 1 || undefined;
+      if (each) placed[seq] = { ...each, row: definedFields({ ...each.row, place, tied }) };
+    }
+  }
+  return placed;
 }

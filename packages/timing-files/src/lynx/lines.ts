@@ -22,6 +22,10 @@ export const isPerson = ({ cells }: CellLine): boolean =>
 
 export const filledCells = ({ cells }: CellLine): number => cells.filter(Boolean).length;
 
+/** A spreadsheet may save the whole numbers that start a line as "1.0". */
+const withWholeKeys = (cell: string, at: number): string =>
+  at < 3 ? cell.replace(/^(\d+)[.,]0+$/, '$1') : cell;
+
 /** The lines from the first that starts a Lynx file, or undefined if none does. */
 export function lynxLines(text: string): LynxLines | undefined {
   const rawLines = text.split('\n');
@@ -34,7 +38,7 @@ export function lynxLines(text: string): LynxLines | undefined {
       const broken: LineProblem[] = [];
       const found = splitCells(raw, separator, broken);
       problems.push(...broken.map((problem) => ({ ...problem, line: index + 1 })));
-      return found.map(({ cells }) => ({ line: index + 1, cells }));
+      return found.map(({ cells }) => ({ line: index + 1, cells: cells.map(withWholeKeys) }));
     });
 
   const [start] = SEPARATORS.flatMap((separator) => {

@@ -1,9 +1,12 @@
 import type { FileRow } from '../model';
 
+const differ = (rows: FileRow[], field: 'heat' | 'mark'): boolean =>
+  rows.some((row) => row[field] !== rows[0]?.[field]);
+
 /** True where each heat has its own winner, so that places do not rank the whole event. */
 export function placesRestartInHeats(rows: FileRow[]): boolean {
-  const winners = rows.filter(({ place }) => place === 1);
-  return (
-    new Set(winners.map(({ heat }) => heat)).size > 1 && new Set(winners.map(({ mark }) => mark)).size > 1
-  );
+  const inPlace = (wanted: number): FileRow[] => rows.filter(({ place }) => place === wanted);
+  const winners = inPlace(1);
+  // Winners with one mark may be a tie, but a tie leaves nobody second.
+  return differ(winners, 'heat') && (differ(winners, 'mark') || differ(inPlace(2), 'heat'));
 }
