@@ -190,6 +190,18 @@ describe.each(Object.entries(LAYOUTS))('a report %s', (_, layOut) => {
     expect(rows.map(({ school }) => school)).toEqual(['Alder', 'Birch', 'Alder']);
   });
 
+  it('reads a team table that has codes, and its division after its title', () => {
+    const events = read(
+      event(
+        '100 Meter Dash Bantam Girls',
+        `${NAME}      Finals  Points`,
+        '  1 Ada Moss                  11 Owls                     12.41   10',
+      ),
+      ['Female Team Scores -  2 Bantam Division', 'Place  Team  Points', '  1  3D Track Club   3DTC   10'],
+    );
+    expect(events).toMatchObject([{ division: 'Bantam', rows: [{ school: '3D Track Club' }] }]);
+  });
+
   it('tells apart two schools on equal points in a table that names no gender', () => {
     const [{ rows }] = read(
       event(

@@ -6,8 +6,9 @@ const LONGEST_LINE = 400;
 const PAGE_FURNITURE = /licensed to|contractor license|hy-tek|\bpage \d+\s*$|^\s*results$/i;
 // "Finals ... (Event 2 Girls 100 Meter Dash)", which other reports print as "....Event 2 Girls 100 Meter Dash".
 const CONTINUED_ROUND = /^[\w -]{0,40}\.{3} \((.+)\)$/;
-// A column heading to the right of other text, unless that is a record that lost its line end.
-const SECOND_COLUMN = /^(?!.*: ) *\S.{30,} Name +(\w+ +)?(School|Team) /;
+const NAME_HEADING = /\bName +(\w+ +)?(School|Team) /;
+/** The left column is at least this wide. */
+const COLUMN_WIDTH = 45;
 
 /** An e-mailed report has its last column wrapped onto a line of its own. */
 const isWrappedColumn = (text: string): boolean => /^\s*(Points|\d{0,2}\.?\d{1,2})\s*$/.test(text);
@@ -27,13 +28,22 @@ export function printedLines(source: TextLine[]): TextLine[] {
       .replace(/[^\S\t ]/g, ' ')
       .trimEnd();
     if (!text || PAGE_FURNITURE.test(text)) continue;
-    if (SECOND_COLUMN.test(text))
-      throw new FileRefused(`Line ${line} is printed in two columns. Save the report in one column`);
     const above = lines.at(-1);
     const hasRoom = above && above.text.length < LONGEST_LINE;
     if (hasRoom && ((isWrapped && isWrappedColumn(text)) || isRestOfRow(text, above.text)))
       above.text += `  ${text}`;
     else lines.push({ line, text: text.replace(CONTINUED_ROUND, '....$1') });
   }
+  refuseTwoColumns(lines);
   return lines;
+}
+
+/** A few headings may follow other text because a line end was lost. In two columns, about half do. */
+function refuseTwoColumns(lines: TextLine[]): void {
+  const headings = lines.filter(({ text }) => NAME_HEADING.test(text));
+  const onRight = headings.filter(({ text }) => text.lastIndexOf('Name ') > COLUMN_WIDTH);
+  if (onRight.length > headings.length / 4)
+    throw new FileRefused(
+      `Line ${onRight[0]?.line} is printed in two columns. Save the report in one column`,
+    );
 }

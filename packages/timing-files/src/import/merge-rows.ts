@@ -129,7 +129,7 @@ export function mergeRows(
 }
 
 /** Where places cannot all hold, a file's give way from the first clash down. Typed ones stand. */
-function settlePlaces(event: MeetEvent, rows: HeldRow[]): { rows: HeldRow[]; firstClash?: number } {
+export function settlePlaces(event: MeetEvent, rows: HeldRow[]): { rows: HeldRow[]; firstClash?: number } {
   const clashes = checkPlaces(event, rows);
   if (!clashes.length) return { rows };
   const clashPlace = Math.min(...clashes.map(({ rowId }) => findById(rows, rowId)?.place ?? Infinity));

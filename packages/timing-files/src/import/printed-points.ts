@@ -4,6 +4,7 @@ import type { MeetEvent, ResultRow, Roster } from '@tfr/rules';
 import { deriveEvent } from '@tfr/rules/scoring';
 import { eventLabel } from './event-traits';
 import type { Incoming } from './incoming-rows';
+import { settlePlaces } from './merge-rows';
 import type { Planning } from './planning';
 
 /** Reports cut thirds to one or two decimals. */
@@ -32,8 +33,9 @@ export function followPrintedPoints(
     return { incoming, derived: [] };
   const printed = ({ seq }: ResultRow): number => incoming[seq]?.points ?? 0;
   const read = (rows: Incoming[]): Reading => {
-    const entered = rows.map(({ row }, seq) => ({ id: String(seq), seq, ...row }));
-    const { rows: derived } = deriveEvent({ ...event, status: 'official' }, entered, meet.meet, roster);
+    const entered = rows.map(({ row }, seq) => ({ id: String(seq), seq, ...row, imported: row }));
+    const { rows: settled } = settlePlaces(event, entered);
+    const { rows: derived } = deriveEvent({ ...event, status: 'official' }, settled, meet.meet, roster);
     return { incoming: rows, derived };
   };
   const firstDiffering = ({ derived }: Reading): ResultRow | undefined =>
