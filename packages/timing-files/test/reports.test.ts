@@ -45,7 +45,7 @@ describe.each(Object.entries(LAYOUTS))('a report %s', (_, layOut) => {
       event(
         'Girls 400 Meter Dash',
         `${NAME}        Seed     Finals  Wind Points`,
-        '  1 Ada Moss                  11 Alder                     1.12    1:11.28   NWI  10',
+        '  1 Ada Moss                  11 Alder                     1.12    1:11.28   NWI  10   .2731',
         '  2 Bea Reed                  11 Birch - NH                        1:12.03   NWI  1:12.0268',
         ' -- Cleo Lane                 11 Birch                                  DQ   1.5  lane',
       ),

@@ -128,8 +128,8 @@ export function readFigures(words: Word[], measure: Measure, heading: Heading, r
     figures[column] = column === 'wind' ? readWind(text) : Number(text.replace(',', '.'));
     rest.shift();
   }
-  // A printed page sets a tie's fraction apart: "1 .50".
-  if (figures.points && /^\.\d+$/.test(rest[0] ?? '')) figures.points += Number(rest.shift());
+  // A printed page sets a tie's fraction apart: "1 .50". More digits are a tie-break time.
+  if (figures.points && /^\.\d\d$/.test(rest[0] ?? '')) figures.points += Number(rest.shift());
 
   // What stands there is the second-best mark that broke a tie.
   if (figures.nonScoring && figures.points) figures.points = undefined;
