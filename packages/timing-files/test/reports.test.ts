@@ -344,6 +344,11 @@ it('refuses a page in two columns, and names the line', () => {
   expect(() => readTimingText(report.join('\n'))).toThrow('Line 2 is printed in two columns');
 });
 
+it('refuses more team tables than a meet has', () => {
+  const tables = `${table('Men', '1) Alder 10').join('\n')}\n`.repeat(501);
+  expect(() => readTimingText(tables)).toThrow('at most 500 team tables');
+});
+
 it("reports each line of a multi's grid, and takes none for a title", () => {
   const { events, problems } = readTimingText(
     [

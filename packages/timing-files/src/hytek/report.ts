@@ -13,6 +13,8 @@ import { readTeamTable } from './team-tables';
 import { completeRows } from './whole-event';
 
 const SHORTEST_CUT_NAME = 10;
+/** Each is set against every row, and no real meet has as many. */
+const MOST_TABLES = 500;
 
 /** Undefined if the text holds no event with a result. */
 export function readHytekReport(text: string): TimingFile | undefined {
@@ -21,6 +23,8 @@ export function readHytekReport(text: string): TimingFile | undefined {
     : text.split('\n').map((line, index) => ({ line: index + 1, text: line }));
   const blocks = splitBlocks(lines);
   const teamTables = readTables(blocks);
+  if (teamTables.length > MOST_TABLES)
+    throw new FileRefused(`A report holds at most ${MOST_TABLES} team tables`);
 
   const { printed, problems } = readEvents(blocks, teamTables, !/\S {3,}\S/.test(text));
   if (!printed.length && teamTables.length)

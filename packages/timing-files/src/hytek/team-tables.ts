@@ -1,3 +1,4 @@
+import { oncePer } from '@tfr/rules';
 import type { FileEvent, TeamTable } from '../model';
 import { readTitle } from '../text/titles';
 import type { TextLine } from './html';
@@ -16,10 +17,12 @@ const NUMBERED_DIVISION = /scores - +\d+ (.+) division$/i;
 
 export const isTableTitle = (text: string): boolean => TABLE_TITLE.test(text);
 
+const titleOf = oncePer(({ name }: FileEvent) => readTitle(name));
+
 /** A table that names no gender or no division counts them all. */
 export function isScoredIn({ gender, division, raceLine }: TeamTable, event: FileEvent): boolean {
   if (raceLine || event.crossCountry || event.part) return raceLine === event.line;
-  return (!division || division === event.division) && (!gender || gender === readTitle(event.name).gender);
+  return (!division || division === event.division) && (!gender || gender === titleOf(event).gender);
 }
 
 /** `lines` start at the table's title. `raceLine` is where the event above it starts. */
