@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { radius, spacing, useTheme } from '../theme';
+import { StyleSheet } from 'react-native';
+import { perTheme, radius, spacing } from '../theme';
 import type { ChoiceProps } from './choice';
 import { Icon, type IconName } from './Icon';
 import { Box } from './primitives';
+import { SideScroll } from './SideScroll';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -15,9 +16,8 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
 }
 
 export function Chip({ label, icon, selected, style, ...rest }: ChipProps): ReactElement {
-  const { colors } = useTheme();
+  const fills = useFills();
   const tone = selected ? 'onAccent' : 'secondary';
-  const fill = { backgroundColor: selected ? colors.accentText : colors.surface, borderColor: colors.border };
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'checkbox'}
@@ -25,7 +25,7 @@ export function Chip({ label, icon, selected, style, ...rest }: ChipProps): Reac
       style={[styles.target, style]}
       {...rest}
     >
-      <Box style={[styles.pill, fill]}>
+      <Box style={[styles.pill, selected ? fills.selected : fills.plain]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <Text variant="caption" weight={600} tone={tone} style={styles.label}>
           {label}
@@ -57,18 +57,15 @@ export function ChipRow<Value>({
       ))}
     </Box>
   );
-  if (wrap) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-    >
-      {chips}
-    </ScrollView>
-  );
+  return wrap ? chips : <SideScroll>{chips}</SideScroll>;
 }
+
+const useFills = perTheme((colors) =>
+  StyleSheet.create({
+    plain: { backgroundColor: colors.surface, borderColor: colors.border },
+    selected: { backgroundColor: colors.accentText, borderColor: colors.border },
+  }),
+);
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 2 },
@@ -85,5 +82,4 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', columnGap: spacing.sm },
   wrap: { flexWrap: 'wrap' },
-  scroller: { flexGrow: 0, flexShrink: 0 },
 });

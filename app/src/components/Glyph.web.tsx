@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type TextProps } from 'react-native';
 import codePoints from '../../generated/ionicons.codepoints';
-import { remembered } from '../utils/remembered';
+import { styleFor } from '../theme';
 import { BareText } from './primitives';
 
 interface GlyphProps extends TextProps {
@@ -20,7 +20,7 @@ export function Glyph({ name, size, color, style, ...rest }: GlyphProps): ReactE
   );
 }
 
-const boxOf = remembered((size: number, color: string) => ({
+const boxOf = styleFor((size: number, color: string) => ({
   color,
   fontSize: size,
   lineHeight: size,

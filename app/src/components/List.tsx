@@ -1,8 +1,7 @@
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsPainted } from '../hooks/useHasLasted';
-import { column, spacing } from '../theme';
-import { remembered } from '../utils/remembered';
+import { column, spacing, styleFor } from '../theme';
 import { Box } from './primitives';
 import { useBottomClearance } from './useBottomClearance';
 import { VirtualList } from './VirtualList';
@@ -57,7 +56,7 @@ export function List<Item>({
   );
 }
 
-const padded = remembered((paddingBottom: number, gap?: number) => ({ paddingBottom, gap }));
+const padded = styleFor((paddingBottom: number, gap?: number) => ({ paddingBottom, gap }));
 
 const styles = StyleSheet.create({
   cell: { ...column, marginHorizontal: 'auto', paddingHorizontal: spacing.md },

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../theme';
-import { remembered } from '../utils/remembered';
+import { spacing, styleFor } from '../theme';
 import { Box } from './primitives';
 import { Text } from './Text';
 
@@ -42,7 +41,7 @@ export function StatCells({ stats, cellWidth = 56, spread = false }: StatCellsPr
   );
 }
 
-const cellOf = remembered((minWidth: number, spread: boolean) => ({
+const cellOf = styleFor((minWidth: number, spread: boolean) => ({
   minWidth,
   flexGrow: spread ? 1 : 0,
   flexShrink: 0,

@@ -21,6 +21,7 @@ export { NoMatches, SearchBox } from './SearchBox';
 export { SectionHeading } from './SectionHeading';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';
+export { SideScroll } from './SideScroll';
 export { EmptyState, ErrorState, LoadingState } from './States';
 export { StatCells, type Stat } from './StatCells';
 export { SubTabs } from './SubTabs';

@@ -2,7 +2,7 @@
 // screenful of results has hundreds that need none of them, and these twins draw those as plain elements.
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { remembered } from '../utils/remembered';
+import { styleFor } from '../theme';
 import { domStyle } from './domStyle';
 import type { BareButtonProps, BoxProps } from './primitives';
 
@@ -39,14 +39,12 @@ export function BareButton(props: BareButtonProps): ReactElement {
   );
 }
 
-const clampedTo = remembered((lines: number) => {
+const clampedTo = styleFor((lines: number) => {
   const cut =
     lines > 1
       ? { display: '-webkit-box', WebkitBoxOrient: 'vertical', WebkitLineClamp: lines }
       : { whiteSpace: 'nowrap', wordWrap: 'normal' };
-  return StyleSheet.create({
-    cut: { ...cut, maxWidth: '100%', overflow: 'hidden', textOverflow: 'ellipsis' } as object,
-  }).cut;
+  return { ...cut, maxWidth: '100%', overflow: 'hidden', textOverflow: 'ellipsis' } as object;
 });
 
 const BORDERLESS = { boxSizing: 'border-box', border: '0 solid black' } as const;

@@ -10,14 +10,13 @@ export interface EventMeetId {
 }
 
 /** The meet of an event that was opened by its link. A stored meet answers without the server. */
-export function useEventMeetId(eventId: string, knownMeetId?: string): EventMeetId {
+export function useEventMeetId(eventId: string): EventMeetId {
   const { data, error, refetch } = useServerQuery({
     key: ['meet of event', eventId],
     fetch: async (signal) =>
       (await keptMeetOfEvent(currentAddress() ?? '', eventId)) ??
       (await callApi('GET /events/:id', { id: eventId, signal })).meetId,
-    enabled: !knownMeetId,
     staleTime: Infinity,
   });
-  return { meetId: knownMeetId ?? data, error: knownMeetId ? null : error, refetch };
+  return { meetId: data, error, refetch };
 }

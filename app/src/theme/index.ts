@@ -6,3 +6,4 @@ export * from './typography';
 export * from './useTheme';
 export * from './useReducedMotion';
 export * from './useSchoolFill';
+export { styleFor } from './styleFor';

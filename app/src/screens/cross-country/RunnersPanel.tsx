@@ -22,8 +22,8 @@ export function RunnersPanel({ view, race, results, schoolId, header }: PanelPro
   const listsAll = useIsPainted() || results.rows.length < SCREENFUL;
   const entries = listsAll && race.status !== 'official' ? view.entries[race.id] : undefined;
   const items = useMemo(
-    () => raceItems(results.rows, entries ?? [], schoolId, roster),
-    [results, entries, schoolId, roster],
+    () => raceItems(results.rows, entries ?? [], schoolId, roster, listsAll ? Infinity : SCREENFUL),
+    [results, entries, schoolId, roster, listsAll],
   );
   // The same list from one mark to the next, so that rows that did not change need not redraw.
   const milesKey = JSON.stringify(splitMiles(results));
@@ -68,7 +68,7 @@ export function RunnersPanel({ view, race, results, schoolId, header }: PanelPro
   return (
     <>
       <List
-        data={listsAll ? items : items.slice(0, SCREENFUL)}
+        data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         renderItem={renderItem}

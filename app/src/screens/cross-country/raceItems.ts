@@ -9,25 +9,21 @@ export function raceItems(
   allEntries: Entry[],
   schoolId: string | undefined,
   roster: Roster,
+  mostRows: number,
 ): RaceItem[] {
   const rows = schoolId ? allRows.filter((row) => row.schoolId === schoolId) : allRows;
   const entries = schoolId
     ? allEntries.filter((entry) => schoolIdOf(entry, roster) === schoolId)
     : allEntries;
-  const items: RaceItem[] = overallItems(rows, entries);
+  const items: RaceItem[] = overallItems(rows.slice(0, mostRows), entries);
 
-  // The later heading goes in first, so that the earlier one's position still holds.
   for (const [type, status] of [
-    ['onCourse', 'pending'],
     ['finishers', 'ok'],
+    ['onCourse', 'pending'],
   ] as const) {
-    const count = rows.filter((row) => row.status === status).length;
-    if (count)
-      items.splice(
-        rows.findIndex((row) => row.status === status),
-        0,
-        { key: type, type, count },
-      );
+    const first = items.findIndex((item) => item.type === 'result' && item.row.status === status);
+    if (first >= 0)
+      items.splice(first, 0, { key: type, type, count: rows.filter((row) => row.status === status).length });
   }
   return items;
 }

@@ -1,8 +1,8 @@
 import type { MeetView } from '@tfr/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Box, Chip, SideScroll } from '../../components';
 import { useFollows } from '../../hooks/useFollows';
 import { useAppNavigation } from '../../navigation/types';
 import { column, spacing } from '../../theme';
@@ -15,22 +15,19 @@ export function FollowedShortcuts({ view }: { view: MeetView }): ReactElement | 
   const followed = view.schools.filter(({ name }) => isFollowing(name));
   if (followed.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={column}
-      contentContainerStyle={styles.row}
-    >
-      {followed.map(({ id, name }) => (
-        <Chip
-          key={id}
-          icon="star"
-          label={name}
-          aria-label={t('schools.shortcut', { name })}
-          onPress={() => navigation.navigate('School', { meetId: view.meet.id, schoolId: id })}
-        />
-      ))}
-    </ScrollView>
+    <Box style={column}>
+      <SideScroll style={styles.row}>
+        {followed.map(({ id, name }) => (
+          <Chip
+            key={id}
+            icon="star"
+            label={name}
+            aria-label={t('schools.shortcut', { name })}
+            onPress={() => navigation.navigate('School', { meetId: view.meet.id, schoolId: id })}
+          />
+        ))}
+      </SideScroll>
+    </Box>
   );
 }
 

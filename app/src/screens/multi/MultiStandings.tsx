@@ -9,8 +9,8 @@ import {
   type ResultRow,
 } from '@tfr/rules';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip, EmptyState, List, SectionHeading, StatCells, type Stat } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Chip, EmptyState, List, SectionHeading, SideScroll, StatCells, type Stat } from '../../components';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { pointsText, spokenStats } from '../../utils/wording';
@@ -65,13 +65,7 @@ export function MultiStandings({ view, event }: { view: MeetView; event: MeetEve
         header={
           <>
             <StandingRecords view={view} event={event} />
-            <ScrollView
-              horizontal
-              role="group"
-              aria-label={t('multi.parts')}
-              showsHorizontalScrollIndicator={false}
-              contentContainerStyle={styles.parts}
-            >
+            <SideScroll role="group" aria-label={t('multi.parts')} style={styles.parts}>
               {parts.map((part) => (
                 <Chip
                   key={part.id}
@@ -80,7 +74,7 @@ export function MultiStandings({ view, event }: { view: MeetView; event: MeetEve
                   onPress={() => openEvent(part)}
                 />
               ))}
-            </ScrollView>
+            </SideScroll>
             <SectionHeading
               title={t('multi.after', { done, count: parts.length })}
               detail={underWay && t('multi.underWay', { name: partName(underWay) })}

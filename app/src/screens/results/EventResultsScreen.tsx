@@ -11,27 +11,30 @@ import { EventBody } from './EventBody';
 import { EventPager } from './EventPager';
 import { EventStatusStrip } from './EventStatusStrip';
 
-/** The frame that every kind of event shares. The body beneath it depends on the kind. */
-export function EventResultsScreen({ route, navigation }: ScreenPropsOf<'EventResults'>): ReactElement {
-  const { eventId } = route.params;
-  const link = useEventMeetId(eventId, route.params.meetId);
-  const { snapshot: view, error, refetch } = useMeet(link.meetId);
-  const event = view && findById(view.events, eventId);
-  if (!view || !event) {
-    const onRetry = link.meetId ? refetch : link.refetch;
-    return (
-      <MeetPending
-        title={t('results.title')}
-        missing={!!view}
-        error={link.error ?? error}
-        onRetry={onRetry}
-      />
-    );
-  }
+type Props = ScreenPropsOf<'EventResults'>;
 
-  const { meetId } = event;
+export function EventResultsScreen(props: Props): ReactElement {
+  const { meetId } = props.route.params;
+  return meetId ? <EventOfMeet {...props} meetId={meetId} /> : <LinkedEvent {...props} />;
+}
+
+/** A link to an event does not name its meet. */
+function LinkedEvent(props: Props): ReactElement {
+  const { meetId, error, refetch } = useEventMeetId(props.route.params.eventId);
+  if (!meetId) return <MeetPending title={t('results.title')} error={error} onRetry={refetch} />;
+  return <EventOfMeet {...props} meetId={meetId} />;
+}
+
+/** The frame that every kind of event shares. The body beneath it depends on the kind. */
+function EventOfMeet({ route, navigation, meetId }: Props & { meetId: string }): ReactElement {
+  const { eventId } = route.params;
+  const { snapshot: view, error, refetch } = useMeet(meetId);
+  const event = view && findById(view.events, eventId);
+  if (!view || !event)
+    return <MeetPending title={t('results.title')} missing={!!view} error={error} onRetry={refetch} />;
+
   const hasPlaces = view.results[eventId]?.rows.some((row) => row.place !== null);
-  // A link to an event does not name its meet, so Meet Home could not be put beneath it.
+  // After a link, Meet Home is not beneath it.
   const goBack = (): void => {
     const beneath = navigation.getState().routes.at(-2);
     if (beneath?.name === 'Meets') navigation.replace('MeetHome', { meetId });

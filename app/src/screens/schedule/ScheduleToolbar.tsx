@@ -1,8 +1,8 @@
 import { GENDERS, type Day, type MeetView } from '@tfr/rules';
 import { ARENAS, type ScheduleFilter } from '@tfr/rules/schedule';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Box, Chip, IconButton } from '../../components';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Box, Chip, IconButton, SideScroll } from '../../components';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dates';
@@ -32,9 +32,9 @@ export function ScheduleToolbar(props: ScheduleToolbarProps): ReactElement {
   const isNarrow = useWindowDimensions().width < NAMES_FILTER_FROM;
   const inLine = (chips: ReactNode): ReactNode =>
     compact ? (
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
-        {chips}
-      </ScrollView>
+      <Box style={styles.fill}>
+        <SideScroll style={styles.row}>{chips}</SideScroll>
+      </Box>
     ) : (
       chips
     );
@@ -107,5 +107,6 @@ export function ScheduleToolbar(props: ScheduleToolbarProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs },
+  fill: { flex: 1 },
   wrap: { flexWrap: 'wrap' },
 });

@@ -6,9 +6,11 @@ export const XC_SCORERS = 5;
 export const XC_TEAM_SIZE = 7;
 
 /** Every distance at which some runner has a split, in course order. */
-export const splitMiles = oncePer(({ rows }: EventResults): number[] =>
-  [...new Set(rows.flatMap(({ splits = [] }) => splits.map(({ mile }) => mile)))].sort((a, b) => a - b),
-);
+export const splitMiles = oncePer(({ rows }: EventResults): number[] => {
+  const miles = new Set<number>();
+  for (const { splits } of rows) splits?.forEach(({ mile }) => miles.add(mile));
+  return [...miles].sort((a, b) => a - b);
+});
 
 /** The split that place changes are counted from: the one nearest to the first mile. */
 export const firstMileOf = (miles: number[]): number | undefined =>

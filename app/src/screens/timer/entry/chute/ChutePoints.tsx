@@ -1,8 +1,8 @@
 import { METRES_PER_MILE } from '@tfr/rules';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Button, Chip, ChipRow, Segmented, Sheet } from '../../../../components';
+import { StyleSheet } from 'react-native';
+import { Button, Chip, ChipRow, Segmented, Sheet, SideScroll } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { splitName } from '../../../cross-country/raceWording';
 import { splitPoints } from '../desk/chute';
@@ -35,12 +35,7 @@ export const ChutePoints = memo(function ChutePoints({
   ];
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
+      <SideScroll style={styles.chips}>
         <ChipRow
           wrap
           label={t('entry.chute.point')}
@@ -56,7 +51,7 @@ export const ChutePoints = memo(function ChutePoints({
           onPress={() => onChange({ bibsOnly: bibsOnly ? '' : 'yes' })}
         />
         <Chip icon="add" label={t('entry.chute.addPoint')} onPress={() => setAdding(true)} />
-      </ScrollView>
+      </SideScroll>
       {isAdding && (
         <NewPointSheet
           courseMiles={sheet.event.distanceMiles ?? Infinity}

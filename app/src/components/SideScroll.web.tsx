@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Box, type BoxProps } from './primitives';
+
+/** A browser scrolls any box, with none of ScrollView's handlers. */
+export function SideScroll({ style, ...rest }: BoxProps): ReactElement {
+  return <Box style={[styles.scroller, style]} {...rest} />;
+}
+
+const styles = StyleSheet.create({
+  scroller: {
+    flexDirection: 'row',
+    overflowX: 'auto',
+    overflowY: 'hidden',
+    scrollbarWidth: 'none',
+  } as object,
+});
