@@ -6,7 +6,7 @@ import { applyEdits, type Edit, type StoredMeet } from '../edits';
 import { replaceEntries } from './entries';
 import { markUnofficial, reopenEvent } from './event-status';
 import { recall, remember } from './import-notes';
-import { saveRows } from './save-rows';
+import { putRows } from './save-rows';
 import { putSetup } from './setup-items';
 
 export const fingerprint = (content: string | Uint8Array): string =>
@@ -36,10 +36,9 @@ function changesOf({ setup, results, remembered }: ImportPlan): Change[] {
     ...results.flatMap(({ eventId, reopen }) => (reopen ? reopenEvent(eventId) : [])),
     ...putSetup(setup),
     ...results.flatMap(({ eventId, rows, deleteIds, entries, isComplete }) => [
-      saveRows(eventId, {
+      putRows(eventId, {
         rows: rows.map((row) => ({ ...row, athleteId: row.athleteId ?? undefined })),
         deleteIds,
-        isImport: true,
       }),
       ...(entries
         ? [

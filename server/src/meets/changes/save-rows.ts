@@ -18,11 +18,18 @@ export type RowInput = SaveBody['rows'][number] & Partial<Pick<StoredRow, 'seq' 
 
 export interface RowsToSave extends Omit<SaveBody, 'rows'> {
   rows: RowInput[];
-  isImport?: boolean;
 }
 
+/** A timer's own save. What they delete is noted, so that importing its file again does not bring it back. */
 export const saveRows =
-  (eventId: string, { rows: inputs, deleteIds = [], baseVersion, isImport }: RowsToSave): Change =>
+  (eventId: string, save: RowsToSave): Change =>
+  (stored, context) => {
+    const deleted = (save.deleteIds ?? []).flatMap((id) => findById(stored.rows[eventId] ?? [], id) ?? []);
+    return [...putRows(eventId, save)(stored, context), ...remember(deletionNotes(eventId, deleted))(stored)];
+  };
+
+export const putRows =
+  (eventId: string, { rows: inputs, deleteIds = [], baseVersion }: RowsToSave): Change =>
   (stored, { now, itemVersions, newId }) => {
     const event = existing(stored, 'events', eventId);
     const held = stored.rows[eventId] ?? [];
@@ -53,13 +60,7 @@ export const saveRows =
     const next = editList(held, edits);
     refuseClashes(stored, event, { changed, deleted, next }, itemVersions.rows[eventId]);
     refuseFaults(placeFaults(stored, event, changed, next));
-    const notes = isImport
-      ? []
-      : deletionNotes(
-          eventId,
-          deleted.map(({ row }) => row),
-        );
-    return [...edits, ...remember(notes)(stored), ...(changed.length ? started(stored, event, now) : [])];
+    return [...edits, ...(changed.length ? started(stored, event, now) : [])];
   };
 
 export const editRow =
