@@ -79,6 +79,19 @@ describe('a dropped connection', () => {
     await expect.poll(meet.stored, { timeout: 20_000 }).toEqual(['1 Ada 12.10']);
   });
 
+  it('goes on sending after an exception while it noted a refusal', async () => {
+    server.faults.refuse(422, { ...SAVES, times: 1 });
+    const stop = phone.outbox.store.subscribe(() => {
+      if (phone.stopped().length === 0) return;
+      stop();
+      throw new Error('A screen broke');
+    });
+    mark(ada, '12.10');
+    await expect.poll(phone.stopped).toHaveLength(1);
+    mark(bea, '12.20');
+    await expect.poll(meet.stored, { timeout: 20_000 }).toEqual(['1 Bea 12.20']);
+  });
+
   it('sends an athlete and school added offline before their row', async () => {
     const outage = server.faults.fail();
     const school = { id: randomUUID(), name: 'Dunmore' };
