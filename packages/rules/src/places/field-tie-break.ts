@@ -1,8 +1,6 @@
-import { markOf } from '../marks/read-mark';
+import { isCleared, lengthOf } from '../marks/attempts';
 import type { Attempt } from '../model/entered';
 import { sum } from '../util/collections';
-
-const lengthOf = ({ mark }: Attempt): number => markOf(mark, 'distance').official ?? 0;
 
 /** Throws and horizontal jumps: the better second-best attempt, then the third-best, and so on. */
 export function byNextBestAttempt(a: Attempt[], b: Attempt[]): number {
@@ -24,6 +22,6 @@ const longestFirst = (attempts: Attempt[]): number[] => attempts.map(lengthOf).s
 
 function missesUpToBest(attempts: Attempt[]): number[] {
   const heights = [...attempts].sort((a, b) => lengthOf(a) - lengthOf(b)).map(({ tries = '' }) => tries);
-  const best = heights.map((tries) => /o/i.test(tries)).lastIndexOf(true);
+  const best = heights.map(isCleared).lastIndexOf(true);
   return heights.slice(0, best + 1).map((tries) => tries.match(/x/gi)?.length ?? 0);
 }

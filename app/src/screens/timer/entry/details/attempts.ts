@@ -61,17 +61,6 @@ function readAttempt(
 
   const reading = readKeyedMark(keys, event, unit);
   if (reading.kind !== 'read') return doubtAbout(reading, 'distance', t) ?? '';
-  if (lengthOf({ mark: reading.markText }) === 0) return t('entry.attempts.noAttempt', { word });
+  if (!markOf(reading.markText, 'distance').official) return t('entry.attempts.noAttempt', { word });
   return wind === undefined ? { mark: reading.markText } : { mark: reading.markText, wind };
-}
-
-const lengthOf = ({ mark }: Attempt): number => markOf(mark, 'distance').official ?? 0;
-
-/** The attempt that counts, or the label for none. Nothing while there are only passes. */
-export function bestOf(attempts: Attempt[]): Attempt | undefined {
-  const valid = attempts.filter((attempt) => lengthOf(attempt) > 0 && (attempt.tries?.includes('O') ?? true));
-  const [best] = valid.sort((a, b) => lengthOf(b) - lengthOf(a));
-  if (best) return best;
-  if (attempts.some(({ tries }) => tries?.includes('X'))) return { mark: 'NH' };
-  return attempts.find(({ mark }) => mark === 'FOUL');
 }

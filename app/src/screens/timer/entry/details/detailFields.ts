@@ -1,11 +1,11 @@
 // A row's details as the text of a form, and back.
 import { formatWind, markOf, type EnteredRow } from '@tfr/rules';
-import { readKeyedSplit, readKeyedWind } from '@tfr/rules/entry';
+import { bestAttempt, readKeyedSplit, readKeyedWind } from '@tfr/rules/entry';
 import type { TFunction } from 'i18next';
 import { NO_TIME, type Desk } from '../desk/desk';
 import { readWholeNumber } from '../wholeNumber';
 import { doubtAbout } from '../wording';
-import { attemptsText, bestOf, readAttempts } from './attempts';
+import { attemptsText, readAttempts } from './attempts';
 
 export type DetailTexts = Record<string, string>;
 
@@ -88,7 +88,7 @@ export function readSeries(
 ): Partial<EnteredRow> | string {
   const attempts = readAttempts(text, desk.sheet.event, desk.unit, t);
   if (typeof attempts === 'string') return attempts;
-  const [best, held] = [bestOf(attempts), markOf(row.markText, 'distance')];
+  const [best, held] = [bestAttempt(attempts), markOf(row.markText, 'distance')];
   // A DQ or a DNS stands, whatever the attempts were.
   if (!best || !['ok', 'pending', 'no_mark'].includes(held.status)) return { attempts };
   const isSameMark = markOf(best.mark, 'distance').text === held.text;
