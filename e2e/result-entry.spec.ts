@@ -250,6 +250,25 @@ test('typed attempts give the mark, and settle equal ones', async ({ api, timerP
   await expect(entry.line(ADA)).toContainText('5.10, FOUL, 5.30');
 });
 
+test('a long track race takes a mile split, which spectators see on opening the row', async ({
+  api,
+  timerPage,
+  page,
+}) => {
+  const meet = await meetForEntry(api, { name: '3200m' });
+  const entry = await new ResultEntryPage(timerPage).open(meet);
+  await entry.openDetails(ADA);
+  await expect(entry.field('Mile 2')).toHaveCount(0);
+  await entry.field('Mile 1').fill('5:12.4');
+  await entry.field('Mile 1').press('Enter');
+  await expect.poll(() => meet.stored()).toHaveLength(1);
+
+  await api('POST /meets/:id/publish', { id: meet.meetId });
+  await page.goto(`/events/${meet.eventId}`);
+  await page.getByRole('button', { name: new RegExp(ADA) }).click();
+  await expect(page.getByText(/Mile 1\s+5:12.4/)).toBeVisible();
+});
+
 test('a chute takes bibs in order, splits before the finish, and a missed runner', async ({
   api,
   timerPage,

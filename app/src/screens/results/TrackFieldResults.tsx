@@ -20,6 +20,7 @@ import { EntryLine } from './EntryLine';
 import { hasHeats, heatItems, overallItems, type ResultItem } from './resultItems';
 import { ResultLine } from './ResultLine';
 import { ResultSheet } from './ResultSheet';
+import { SplitTimes } from './SplitTimes';
 import { StandingRecords } from './StandingRecords';
 import { useOpenRow } from './useOpenRow';
 import { WaitingHeading } from './WaitingHeading';
@@ -118,7 +119,11 @@ export function TrackFieldResults({ view, event }: { view: MeetView; event: Meet
           />
         }
       />
-      {sheet.row && <ResultSheet view={view} event={event} row={sheet.row} onClose={sheet.close} />}
+      {sheet.row && (
+        <ResultSheet view={view} event={event} row={sheet.row} onClose={sheet.close}>
+          <SplitTimes row={sheet.row} />
+        </ResultSheet>
+      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 export const race = {
   panel: 'Show',
   panels: { runners: 'Runners', teams: 'Teams', topSeven: 'Top 7' },
-  split: { mile: 'Mile {{n}}', miles: '{{n}} mi', km: '{{n}} km', finish: 'Finish' },
+  split: { mile: 'Mile {{n}}', miles: '{{n}} mi', km: '{{n}} km', metres: '{{n}}m', finish: 'Finish' },
   finishers_one: '{{count}} finisher',
   finishers_other: '{{count}} finishers',
   onCourse: 'On the course',

@@ -27,6 +27,7 @@ export const results = {
     school_cap: 'No points: the school’s scorers are ahead',
   },
   spokenStatus: { dnf: 'did not finish', dq: 'disqualified', dns: 'did not start', no_mark: 'no mark' },
+  splits: 'Splits',
   newRecord: 'New',
   publishedEmpty: 'This event has no results',
   publishedEmptyHint: 'The timer closed it without marks.',

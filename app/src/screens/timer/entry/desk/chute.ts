@@ -1,5 +1,14 @@
 // Cross country: finishers in the order of the chute, and splits called from the course.
-import { athleteName, markOf, oncePer, type Athlete, type EnteredRow, type TypedSplit } from '@tfr/rules';
+import {
+  athleteName,
+  disciplineOf,
+  markOf,
+  METRES_PER_MILE,
+  oncePer,
+  type Athlete,
+  type EnteredRow,
+  type TypedSplit,
+} from '@tfr/rules';
 import { shiftedPlaces } from '@tfr/rules/entry';
 import { checkRow } from '@tfr/rules/scoring';
 import { t } from 'i18next';
@@ -65,11 +74,10 @@ export function recordSplit(desk: Desk, athlete: Athlete, split: TypedSplit): st
 /** Where splits are taken: where some runner has one or the timer added one, and otherwise at each mile. */
 export function splitPoints({ event, rows }: EntrySheet, added: number[]): number[] {
   const inUse = [...rows.flatMap(({ splits = [] }) => splits.map(({ mile }) => mile)), ...added];
+  const miles =
+    event.distanceMiles ?? (event.kind === 'xc' ? 3.1 : (disciplineOf(event).metres ?? 0) / METRES_PER_MILE);
   // A mile mark within sight of the finish is not timed.
-  const wholeMiles = Array.from(
-    { length: Math.floor((event.distanceMiles ?? 3.1) - 0.25) },
-    (_, index) => index + 1,
-  );
+  const wholeMiles = Array.from({ length: Math.floor(miles - 0.25) }, (_, index) => index + 1);
   return [...new Set(inUse.every(Number.isInteger) ? [...inUse, ...wholeMiles] : inUse)].sort(
     (a, b) => a - b,
   );

@@ -35,10 +35,7 @@ export function DetailsSheet({ line, sheet, onClose }: DetailsSheetProps): React
   const { key, row, result } = line;
   const { event, roster } = sheet;
   const isChute = event.kind === 'xc';
-  // On a track, splits come only from timing files.
-  const [miles] = useState(() =>
-    isChute ? splitPoints(sheet, []) : (row.splits ?? []).map(({ mile }) => mile),
-  );
+  const [miles] = useState(() => splitPoints(sheet, []));
   const { form, save } = useDetailsForm(line, miles, onClose);
   const { control, setValue } = form;
   const texts = useWatch({ control });
