@@ -20,6 +20,7 @@ const light = {
   secondary: '#4b5563',
   muted: '#636b78',
   border: 'rgba(0,0,0,0.06)',
+  chipEdge: 'rgba(0,0,0,0.12)',
   /** The edge of an input, which must be seen against the surface. */
   outline: '#8b93a1',
   markEdge: 'rgba(0,0,0,0.15)',
@@ -55,6 +56,7 @@ const dark: Colors = {
   secondary: '#cbd5e1',
   muted: '#94a3b8',
   border: 'rgba(255,255,255,0.06)',
+  chipEdge: 'rgba(255,255,255,0.18)',
   outline: '#64748b',
   markEdge: 'rgba(255,255,255,0.3)',
   error: '#f87171',
