@@ -5,12 +5,16 @@ interface PooledSocket extends Socket {
   _handle: { fd: number };
 }
 
+/** Each waiting write holds memory. When the pool is this far behind, the main thread does the write itself. */
+const MOST_WAITING = 1_000;
+
 const usual = Socket.prototype;
 /** Sockets whose descriptor a thread holds, each with its closing if that has had to wait. */
 const lent = new Map<Socket, (() => void) | undefined>();
 
 function writeInPool(this: PooledSocket, ...[bytes, encoding, done]: Parameters<Socket['_write']>): void {
-  if (!Buffer.isBuffer(bytes)) return usual._write.call(this, bytes, encoding, done);
+  if (!Buffer.isBuffer(bytes) || lent.size >= MOST_WAITING)
+    return usual._write.call(this, bytes, encoding, done);
   lent.set(this, undefined);
   write(this._handle.fd, bytes, (error, written) => {
     const close = lent.get(this);
