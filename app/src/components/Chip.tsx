@@ -62,7 +62,7 @@ export function ChipRow<Value>({
 
 const useFills = perTheme((colors) =>
   StyleSheet.create({
-    plain: { backgroundColor: colors.surface, borderColor: colors.border },
+    plain: { backgroundColor: colors.surface, borderColor: colors.chipEdge },
     selected: { backgroundColor: colors.accentText, borderColor: colors.border },
   }),
 );

@@ -12,6 +12,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     overflowX: 'auto',
     overflowY: 'hidden',
-    scrollbarWidth: 'none',
+    // A mouse's wheel does not go sideways, so only a finger can do without the bar.
+    scrollbarWidth: matchMedia('(pointer: fine)').matches ? 'thin' : 'none',
   } as object,
 });
