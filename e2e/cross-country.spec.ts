@@ -86,6 +86,9 @@ test("a school's page gives its score in the race, and no place points", async (
   await line.click();
   await expect(page.getByRole('heading', { name: 'Scorers' })).toBeVisible();
   await expectAccessible(page);
+
+  await page.goto(`/meets/${plan.meet.id}/scores/women/${schoolId}`);
+  await expect(page.getByText(`= ${score} pts`)).toBeVisible();
 });
 
 test('Team Scores opens on the race that has been run', async ({ page, api }) => {

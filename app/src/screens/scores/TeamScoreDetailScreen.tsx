@@ -1,4 +1,11 @@
-import { findById, GENDERS, type MeetView } from '@tfr/rules';
+import {
+  findById,
+  GENDERS,
+  isCrossCountryMeet,
+  type Gender,
+  type MeetEvent,
+  type MeetView,
+} from '@tfr/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Screen } from '../../components';
@@ -13,6 +20,12 @@ type Params = RouteParams['TeamScoreDetail'];
 
 export const TeamScoreDetailScreen = withMeet<Params>(TeamScoreDetail);
 
+const firstRaceOf = (view: MeetView, schoolId: string, gender: Gender): MeetEvent | undefined =>
+  view.events.find(
+    (race) =>
+      race.gender === gender && view.results[race.id]?.teams?.some((team) => team.schoolId === schoolId),
+  );
+
 /** The frame of one team's score. The body beneath it depends on the kind of meet. */
 function TeamScoreDetail({ view, ...params }: Params & { view: MeetView }): ReactElement {
   const { t } = useTranslation();
@@ -21,9 +34,12 @@ function TeamScoreDetail({ view, ...params }: Params & { view: MeetView }): Reac
   const school = findById(view.schools, schoolId);
   if (!school || !GENDERS.includes(gender)) return <MeetPending title={t('scores.title')} missing />;
 
-  const race = findById(view.events, eventId);
+  // Cross country has no points table, so there a link that names no race means the first that the school ran.
+  const race =
+    findById(view.events, eventId) ??
+    (isCrossCountryMeet(view.events) ? firstRaceOf(view, schoolId, gender) : undefined);
   const scope = race ? eventTitle(race, t) : dotted(t(`common.gender.${gender}`), division);
-  const share = (): void => navigation.navigate('Share', { ...params, card: 'team' });
+  const share = (): void => navigation.navigate('Share', { ...params, eventId: race?.id, card: 'team' });
   return (
     <Screen
       title={school.name}
