@@ -34,6 +34,7 @@ test('a timer previews a heat, answers its question, imports it and exports it',
   await expect(page.getByText(/"5x.0" is not a time/)).toBeVisible();
   const save = page.getByRole('button', { name: 'Import', exact: true });
   await expect(save).toBeDisabled();
+  await expect(page.getByText('Nothing is saved until you choose Import.')).toBeVisible();
   await expectAccessible(page);
 
   await page.getByRole('button', { name: /Which school is "University o"/ }).click();

@@ -8,6 +8,7 @@ export const files = {
   tooLarge: 'That file is larger than the limit of {{megabytes}} MB.',
   unreadable: 'That file could not be opened. Try choosing it again.',
   save: 'Import',
+  notYetSaved: 'Nothing is saved until you choose Import.',
   upToDate: 'The meet already holds everything in this file.',
   saved: '{{name}} is imported',
   savedHint: 'Its results are unofficial until you publish each event.',
@@ -20,7 +21,7 @@ export const files = {
   problems_other: '{{count}} lines could not be read',
   line: 'Line {{line}}',
   cutShort: 'The file is too large to list in full. The counts above are complete.',
-  kinds: { added: 'Added', changed: 'Changed', removed: 'Removed', kept: 'Kept', note: 'Note' },
+  kinds: { added: 'To add', changed: 'To change', removed: 'To remove', kept: 'Kept', note: 'Note' },
   subjects: { result: 'Results', entry: 'Start list', event: 'Event', athlete: 'Athlete', school: 'School' },
   counts: {
     result_one: '{{count}} result',

@@ -58,6 +58,11 @@ export function Preview({
     <>
       <Card>
         <Text variant="label">{file.name}</Text>
+        {changes.some(({ kind }) => kind !== 'kept') && (
+          <Text variant="caption" tone="secondary">
+            {t('files.notYetSaved')}
+          </Text>
+        )}
         {[...groupBy(changes, ({ kind }) => kind)].map(([kind, ofKind]) => (
           <View key={kind} style={styles.count}>
             <KindBadge kind={kind} />
