@@ -33,7 +33,7 @@ export const ResultLine = memo(function ResultLine(props: ResultLineProps): Reac
   const { row, roster, breaks, medal, isPart, position, figureDetail, children, spoken, onPress } = props;
   const { name, school, grade, colour, runners } = competitorWording(row, roster);
   const followed = useIsFollowed(findById(roster.schools, row.schoolId));
-  const wind = row.wind !== undefined && formatWind(row.wind);
+  const wind = row.status === 'ok' && row.wind !== undefined && formatWind(row.wind);
   const records = breaks.map(({ scope }) => t(`common.recordScope.${scope}`));
   const exhibition = row.exhibition && t('results.exhibition');
   const remarks = [runners, row.ineligible && t(`results.ineligible.${row.ineligible}`), row.note].filter(

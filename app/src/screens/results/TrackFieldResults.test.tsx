@@ -20,7 +20,7 @@ const sentences = () => screen.getAllByRole('button').map((row) => row.props.acc
 
 test('each row reads as one sentence, with rows that have no place last', () => {
   const rows = [
-    ['A/Dee', 'DQ', { note: 'False start' }],
+    ['A/Dee', 'DQ', { note: 'False start', wind: 2.3 }],
     ['A/Ann', '10.41', { wind: 2.3 }],
     ['B/Bo', '10.60'],
     ['C/Cy', '10.60'],
