@@ -16,8 +16,9 @@ import {
 import { useIsFollowed } from '../../hooks/useFollows';
 import { useAppNavigation } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { ordinal, sentence } from '../../utils/wording';
+import { sentence } from '../../utils/wording';
 import { withMeet } from '../meet/withMeet';
+import { placeWording } from '../results/competitorWording';
 import { useReportFilter } from './useReportFilter';
 
 const METALS = ['gold', 'silver', 'bronze'] as const;
@@ -42,7 +43,13 @@ export const MedalReportScreen = withMeet(function MedalReport({ view }) {
     <Screen title={t('reports.MedalReport.title')} subtitle={view.meet.name}>
       <List
         data={rows}
-        renderItem={({ item }) => <MedalLine view={view} row={item} />}
+        renderItem={({ item }) => (
+          <MedalLine
+            view={view}
+            row={item}
+            tied={rows.some((other) => other !== item && other.rank === item.rank)}
+          />
+        )}
         header={
           <>
             {controls}
@@ -57,21 +64,26 @@ export const MedalReportScreen = withMeet(function MedalReport({ view }) {
   );
 });
 
-function MedalLine({ view, row }: { view: MeetView; row: MedalRow }): ReactElement {
+function MedalLine({ view, row, tied }: { view: MeetView; row: MedalRow; tied: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const school = findById(view.schools, row.schoolId);
   const followed = useIsFollowed(school);
   return (
     <RowSurface
-      label={sentence(ordinal(row.rank, t), school?.name, t('reports.medals.spoken', { ...row }))}
+      label={sentence(
+        placeWording({ place: row.rank, tied }, t),
+        school?.name,
+        t('reports.medals.spoken', { ...row }),
+      )}
       highlighted={followed}
       onPress={() => navigation.navigate('School', { meetId: view.meet.id, schoolId: row.schoolId })}
     >
       <Box style={styles.counts}>
-        <Box style={textRoom(150)}>
+        <Box style={textRoom(136)}>
           <RankingLine
             place={row.rank}
+            tied={tied}
             colour={school?.colour}
             title={school?.name ?? ''}
             followed={followed}

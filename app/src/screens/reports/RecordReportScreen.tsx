@@ -2,7 +2,7 @@ import { findById, type RecordBreak } from '@tfr/rules';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Box, EmptyState, List, ListRow, Screen, Text } from '../../components';
+import { Badge, Box, EmptyState, List, ListRow, Screen, Text, textRoom } from '../../components';
 import { spacing } from '../../theme';
 import { dotted, eventTitle, sentence } from '../../utils/wording';
 import { useOpenEvent } from '../meet/useOpenEvent';
@@ -68,5 +68,5 @@ export const RecordReportScreen = withMeet(function RecordReport({ view }) {
 const styles = StyleSheet.create({
   marks: { alignItems: 'flex-end', flexShrink: 1, marginLeft: 'auto' },
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  holder: { flexShrink: 1 },
+  holder: textRoom(120),
 });
