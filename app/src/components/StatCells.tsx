@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { spacing, styleFor } from '../theme';
 import { Box } from './primitives';
 import { Text } from './Text';
+import { atTextSize } from './textRoom';
 
 export interface Stat {
   label: string;
@@ -47,4 +48,6 @@ const cellOf = styleFor((minWidth: number, spread: boolean) => ({
   flexShrink: 0,
 }));
 
-const styles = StyleSheet.create({ cells: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, columnGap: atTextSize(spacing.sm) },
+});

@@ -30,6 +30,9 @@ export const dotted = (...parts: Part[]): string => parts.filter(Boolean).join('
 /** Joins the parts that are there into what a screen reader says for a row. */
 export const sentence = (...parts: Part[]): string => parts.filter(Boolean).join(', ');
 
+/** Keeps words that are read as one, such as a split and its time, on one line. */
+export const unbroken = (words: string): string => words.replaceAll(' ', '\u00a0');
+
 /** "1st", "12th". Hermes has no `Intl.PluralRules` to ask. */
 export function ordinal(n: number, t: TFunction): string {
   const isTeen = Math.floor(n / 10) % 10 === 1;

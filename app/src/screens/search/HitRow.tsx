@@ -5,14 +5,14 @@ import { Keyboard } from 'react-native';
 import { EventStatusBadge, ListRow, SchoolMark } from '../../components';
 import { useAppNavigation } from '../../navigation/types';
 import { formatDays } from '../../utils/dates';
-import { dotted, eventTitle, sentence } from '../../utils/wording';
+import { dotted, eventTitle, sentence, unbroken } from '../../utils/wording';
 import type { HitItem } from './hits';
 
 export function HitRow({ type, hit }: HitItem): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id, meetId, meet } = hit;
-  const where = meet && dotted(meet.name, formatDays(meet.startDate, meet.startDate));
+  const where = meet && dotted(meet.name, unbroken(formatDays(meet.startDate, meet.startDate)));
 
   function open(): void {
     Keyboard.dismiss();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touchable } from '../../../components';
+import { atTextSize, Icon, Text, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
 import type { CardContent } from '../content/cardContent';
 import { TOGGLE_NAMES, toggleApplies } from '../content/toggles';
@@ -13,7 +13,7 @@ export function TogglePicker({ content }: { content: CardContent }): ReactElemen
   const toggles = useCardDraft((draft) => draft.toggles);
   return (
     <View role="group" aria-label={t('share.toggles')} style={styles.toggles}>
-      {TOGGLE_NAMES.map((name) => {
+      {TOGGLE_NAMES.map((name, index) => {
         const applies = toggleApplies(content, name);
         const on = applies && toggles[name];
         return (
@@ -23,7 +23,7 @@ export function TogglePicker({ content }: { content: CardContent }): ReactElemen
             aria-checked={on}
             disabled={!applies}
             onPress={() => useCardDraft.setState({ toggles: { ...toggles, [name]: !on } })}
-            style={styles.toggle}
+            style={[styles.toggle, index % 3 === 0 && styles.firstColumn]}
           >
             <Icon name={on ? 'checkbox' : 'square-outline'} size={22} tone={on ? 'accentText' : 'muted'} />
             <Text weight={500}>{t(`share.toggle.${name}`)}</Text>
@@ -39,8 +39,10 @@ const styles = StyleSheet.create({
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    minWidth: '33.3%',
-    paddingRight: spacing.xs,
+    gap: 6,
+    minWidth: '30.5%',
+    paddingRight: atTextSize(6),
   },
+  // It holds the longest name, and must fit it on the narrowest phone.
+  firstColumn: { minWidth: '38.9%' },
 });

@@ -2,7 +2,7 @@ import { competitorName, athleteName, findById, formatWind, markOf, schoolIdOf }
 import type { Competitor, Measure, Roster, TypedRow } from '@tfr/rules';
 import type { KeyedMark } from '@tfr/rules/entry';
 import type { TFunction } from 'i18next';
-import { dotted, sentence } from '../../../utils/wording';
+import { dotted, sentence, unbroken } from '../../../utils/wording';
 import { splitName } from '../../cross-country/raceWording';
 
 /** A mark with its unit, so that 45.06 and 45-06 cannot be mistaken for each other. */
@@ -46,7 +46,7 @@ export function extrasOf(row: TypedRow, roster: Roster, t: TFunction): string[] 
   return [
     row.exhibition && t('entry.line.exhibition'),
     row.nonScoring && t('entry.line.nonScoring'),
-    ...(row.splits ?? []).map(({ mile, elapsedText }) => `${splitName(mile, t)} ${elapsedText}`),
+    ...(row.splits ?? []).map(({ mile, elapsedText }) => unbroken(`${splitName(mile, t)} ${elapsedText}`)),
     row.attempts?.map(({ mark, tries }) => `${mark} ${tries ?? ''}`.trim()).join(', '),
     runners.length > 0 && t('entry.line.runners', { names: runners.join(', ') }),
     row.note,
