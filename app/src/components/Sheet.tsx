@@ -8,6 +8,10 @@ import { IconButton } from './IconButton';
 import { InterruptibleSheet } from './Interruption';
 import { Text } from './Text';
 
+// A browser's Modal takes the focus only once its own fade has ended, even from a field that has just been tapped.
+// There, the content fades instead.
+const IS_WEB = Platform.OS === 'web';
+
 interface SheetProps {
   visible: boolean;
   title: string;
@@ -31,7 +35,7 @@ function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetPro
   const reducedMotion = useReducedMotion();
   const keyboard = useKeyboardHeight();
   // iOS may refuse to present the next sheet while this one fades out, so there it only fades in.
-  const [fades, setFades] = useState(true);
+  const [fades, setFades] = useState(!IS_WEB);
   return (
     <Modal
       transparent
@@ -40,13 +44,17 @@ function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetPro
       aria-label={title}
       animationType={fades && !reducedMotion ? 'fade' : 'none'}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onShow={() => setFades(Platform.OS !== 'ios')}
+      onShow={() => setFades(Platform.OS === 'android')}
       onRequestClose={onClose}
     >
       <InterruptibleSheet>
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.scrim, { backgroundColor: colors.scrim, paddingBottom: keyboard }]}
+          style={[
+            styles.scrim,
+            IS_WEB && !reducedMotion && styles.fadeIn,
+            { backgroundColor: colors.scrim, paddingBottom: keyboard },
+          ]}
         >
           <Pressable
             aria-hidden
@@ -90,6 +98,7 @@ function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetPro
 
 const styles = StyleSheet.create({
   scrim: { flex: 1 },
+  fadeIn: { animationKeyframes: { from: { opacity: 0 } }, animationDuration: '200ms' } as object,
   outside: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
