@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { haptics } from '../services/device/haptics';
-import { radius, spacing, useTheme } from '../theme';
+import { perTheme, radius, spacing } from '../theme';
 import type { ChoiceProps } from './choice';
 import { Icon } from './Icon';
 import { Box } from './primitives';
@@ -9,15 +9,11 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
-  const { colors, isDark } = useTheme();
+  const fills = useFills();
   // In large text, equal widths would break words.
   const isLarge = PixelRatio.getFontScale() > 1.4;
-  const raised = {
-    backgroundColor: isDark ? colors.tints.neutral.fill : colors.surface,
-    boxShadow: colors.shadow,
-  };
   return (
-    <Box role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.sunken }]}>
+    <Box role="radiogroup" aria-label={label} style={[styles.track, fills.track]}>
       {options.map((option) => {
         const selected = option.value === value;
         const tone = selected ? 'accentText' : 'secondary';
@@ -32,7 +28,7 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
             }}
             style={[styles.segment, isLarge ? styles.fitted : styles.equal]}
           >
-            <Box style={[styles.thumb, selected && raised]}>
+            <Box style={[styles.thumb, selected && fills.raised]}>
               {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
               <Text weight={selected ? 600 : 500} tone={tone} style={styles.label}>
                 {option.label}
@@ -44,6 +40,16 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
     </Box>
   );
 }
+
+const useFills = perTheme((colors, isDark) =>
+  StyleSheet.create({
+    track: { backgroundColor: colors.sunken },
+    raised: {
+      backgroundColor: isDark ? colors.tints.neutral.fill : colors.surface,
+      boxShadow: colors.shadow,
+    },
+  }),
+);
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.md },

@@ -6,8 +6,8 @@ import { useTheme } from './useTheme';
  * A hook for styles that are made once for each theme. For parts that a list repeats: a browser turns a
  * style sheet into classes once, but works an inline style out again for every element.
  */
-export function perTheme<Styles>(make: (colors: Colors) => Styles): () => Styles {
-  const [light, dark] = [make(palettes.light), make(palettes.dark)];
+export function perTheme<Styles>(make: (colors: Colors, isDark: boolean) => Styles): () => Styles {
+  const [light, dark] = [make(palettes.light, false), make(palettes.dark, true)];
   return function useStyles(): Styles {
     return useTheme().isDark ? dark : light;
   };

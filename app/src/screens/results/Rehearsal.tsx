@@ -2,6 +2,7 @@ import type { MeetEvent, MeetView } from '@tfr/rules';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { EventBody } from './EventBody';
+import { EventPager } from './EventPager';
 import { EventStatusStrip } from './EventStatusStrip';
 
 const PAUSE_MS = 150;
@@ -30,6 +31,7 @@ export function Rehearsal({ view }: { view: MeetView }): ReactElement | null {
   if (!event) return null;
   return (
     <View aria-hidden style={styles.stage} ref={() => setEvent(undefined)}>
+      <EventPager events={view.events} current={event} onTurn={setEvent} />
       <EventStatusStrip event={event} timeZone={view.meet.timeZone} />
       <EventBody view={view} event={event} />
     </View>
