@@ -1,6 +1,9 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { commands } from './commands';
+import { serveCommand } from './serve';
+
+// A server keeps V8's young heap at the size that it has on starting, which loading every command could double.
+const commands = process.argv[2] === 'serve' ? [serveCommand] : (await import('./commands')).commands;
 
 const program = new Command('track-field-results').description(
   'Live track & field and cross country results with team scores',

@@ -8,7 +8,7 @@ or, where it is installed:
   track-field-results add-timer EMAIL`;
 
 // V8 otherwise lets garbage grow to several times what is in use before it collects any.
-const SMALL_HEAP = ['--heap-growing-percent=10', '--semi-space-growth-factor=1'];
+const SMALL_HEAP = ['--heap-growing-percent=15', '--semi-space-growth-factor=1'];
 
 export function serveCommand(program: Command): void {
   program

@@ -1,25 +1,29 @@
 import { write } from 'node:fs';
 import { Socket } from 'node:net';
 
+// On the socket and not in a Map, whose constant rehashing would fill the old heap.
 interface PooledSocket extends Socket {
   _handle: { fd: number };
+  /** A thread holds its descriptor. */
+  isLent: boolean;
+  closeOnReturn?: () => void;
 }
 
 /** Each waiting write holds memory. When the pool is this far behind, the main thread does the write itself. */
 const MOST_WAITING = 1_000;
 
 const usual = Socket.prototype;
-/** Sockets whose descriptor a thread holds, each with its closing if that has had to wait. */
-const lent = new Map<Socket, (() => void) | undefined>();
+let waiting = 0;
 
 function writeInPool(this: PooledSocket, ...[bytes, encoding, done]: Parameters<Socket['_write']>): void {
-  if (!Buffer.isBuffer(bytes) || lent.size >= MOST_WAITING)
+  if (!Buffer.isBuffer(bytes) || waiting >= MOST_WAITING)
     return usual._write.call(this, bytes, encoding, done);
-  lent.set(this, undefined);
+  this.isLent = true;
+  waiting++;
   write(this._handle.fd, bytes, (error, written) => {
-    const close = lent.get(this);
-    lent.delete(this);
-    close?.();
+    this.isLent = false;
+    waiting--;
+    this.closeOnReturn?.();
     if (written === bytes.length) done();
     // Node's own write waits for room, or reports that the reader has gone.
     else usual._write.call(this, bytes.subarray(error ? 0 : written), encoding, done);
@@ -27,9 +31,9 @@ function writeInPool(this: PooledSocket, ...[bytes, encoding, done]: Parameters<
 }
 
 /** A closed descriptor's number is given out again at once, and the thread would write to its next owner. */
-function closeOnceReturned(this: Socket, ...args: Parameters<Socket['_destroy']>): void {
+function closeOnceReturned(this: PooledSocket, ...args: Parameters<Socket['_destroy']>): void {
   const close = (): void => usual._destroy.apply(this, args);
-  if (lent.has(this)) lent.set(this, close);
+  if (this.isLent) this.closeOnReturn = close;
   else close();
 }
 
@@ -40,6 +44,5 @@ function closeOnceReturned(this: Socket, ...args: Parameters<Socket['_destroy']>
 export function poolWrites(socket: Socket): void {
   // Windows gives sockets no descriptor.
   if ((socket as PooledSocket)._handle.fd < 0) return;
-  socket._write = writeInPool;
-  socket._destroy = closeOnceReturned;
+  Object.assign(socket, { isLent: false, _write: writeInPool, _destroy: closeOnceReturned });
 }
